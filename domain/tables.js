@@ -1,0 +1,147 @@
+import {
+    choice,
+    color,
+    day,
+    fixed,
+    flag,
+    instant,
+    integer,
+    link,
+    optional,
+    reference,
+    requiredText,
+    serverOwned,
+    startingAs,
+    switches,
+    text,
+    typed,
+} from "./fields.js";
+import { FORMATS } from "./formats.js";
+import { MAX_FILE_BYTES } from "./limits.js";
+import { STAGES } from "./stages.js";
+
+const LONG_TEXT = 20_000;
+
+const labelFields = (nameLimit) => ({
+    name: requiredText("Name", nameLimit),
+    color: color(),
+    hidden: flag("Hidden"),
+    sortOrder: startingAs(0, integer("Order", -(2 ** 31))),
+});
+
+/**
+ * Every synced table, each after the tables that it cannot exist without. All records also have
+ * id, createdAt, updatedAt and deletedAt.
+ *
+ * `parent` names the field that points at the record which this one lives and dies with.
+ */
+export const TABLES = {
+    categories: {
+        noun: "category",
+        uniqueName: true,
+        staysDeleted: true,
+        fields: { ...labelFields(40), builtIn: serverOwned(false) },
+    },
+    statuses: {
+        noun: "status",
+        uniqueName: true,
+        staysDeleted: true,
+        fields: {
+            ...labelFields(30),
+            icon: optional(text("Icon", 60)),
+            builtInKey: serverOwned(null),
+        },
+    },
+    ideas: {
+        noun: "idea",
+        fields: {
+            title: typed(requiredText("Title", 120)),
+            description: typed(text("Description", LONG_TEXT)),
+            categoryId: optional(reference("Category", "categories")),
+            statusIds: switches("Statuses", "statuses"),
+            stage: startingAs("idea", choice("Stage", STAGES)),
+            recordDate: optional(day("Recording date")),
+            publishDate: optional(day("Publish date")),
+            publishUrl: optional(link("Link")),
+            assigneeId: optional(reference("Assignee")),
+            chosenVersionId: optional(reference("Chosen version", "versions")),
+        },
+    },
+    versions: {
+        noun: "version",
+        parent: "ideaId",
+        fields: {
+            ideaId: fixed(reference("Idea", "ideas")),
+            format: choice("Format", Object.keys(FORMATS)),
+            hook: typed(text("Hook", LONG_TEXT)),
+            body: typed(text("Script", 200_000)),
+            whyItWorks: typed(text("Why it works", LONG_TEXT)),
+        },
+    },
+    campaigns: {
+        noun: "campaign",
+        uniqueName: true,
+        fields: {
+            name: requiredText("Name", 60),
+            color: color(),
+            deadline: optional(day("Deadline")),
+        },
+    },
+    campaignItems: {
+        noun: "campaign item",
+        parent: "ideaId",
+        fields: {
+            campaignId: fixed(reference("Campaign", "campaigns")),
+            ideaId: fixed(reference("Idea", "ideas")),
+            priority: integer("Priority", 1),
+        },
+    },
+    notes: {
+        noun: "note",
+        fields: { text: typed(requiredText("Note", 5000)) },
+    },
+    todos: {
+        noun: "to-do",
+        fields: {
+            title: typed(requiredText("Title", 200)),
+            dueAt: optional(instant("Due time")),
+            remindAt: optional(instant("Reminder")),
+            done: flag("Done"),
+        },
+    },
+    files: {
+        noun: "file",
+        staysDeleted: true,
+        fields: {
+            title: typed(requiredText("Title", 255)),
+            fileName: optional(text("File name", 255)),
+            mimeType: requiredText("File type", 255),
+            sizeBytes: integer("File size", 0, MAX_FILE_BYTES),
+            ideaId: optional(reference("Idea", "ideas")),
+            remoteStorageId: serverOwned(null),
+        },
+    },
+    conflicts: {
+        noun: "kept copy",
+        parent: "recordId",
+        staysDeleted: true,
+        deleteOnly: true,
+        fields: {
+            table: serverOwned(null),
+            recordId: serverOwned(null),
+            field: serverOwned(null),
+            text: serverOwned(""),
+        },
+    },
+};
+
+export const TABLE_NAMES = Object.keys(TABLES);
+
+const typedFieldsByTable = Object.fromEntries(
+    TABLE_NAMES.map((table) => {
+        const { fields } = TABLES[table];
+        return [table, Object.keys(fields).filter((name) => fields[name].typed)];
+    }),
+);
+
+export const typedFields = (table) => typedFieldsByTable[table];

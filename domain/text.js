@@ -1,0 +1,36 @@
+const LONE_SURROGATE = /\p{Surrogate}/gu;
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
+// A base with its marks, skin tones and joined emoji, or a flag. Hermes has no Intl.Segmenter.
+const CHARACTER =
+    /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^]?)*/gu;
+
+/** Removes the two things that a database cannot store; all else stays as typed. */
+export const cleanText = (text) => text.replaceAll("\0", "").replace(LONE_SURROGATE, "\uFFFD");
+
+/** Length in code points, the unit of every limit. */
+export const textLength = (text) => text.replace(SURROGATE_PAIR, "_").length;
+
+export const fitsLimit = (text, limit) => text.length <= limit || textLength(text) <= limit;
+
+export const isBlank = (text) => !VISIBLE.test(text);
+
+/** The longest start of the text within the limit that ends between two characters. */
+export function cutText(text, limit) {
+    let kept = "";
+    let room = limit;
+    for (const [character] of text.matchAll(CHARACTER)) {
+        room -= textLength(character);
+        if (room < 0) break;
+        kept += character;
+    }
+    return kept;
+}
+
+/** Two names are the same when their keys are. Upper case last makes ß, ẞ and SS agree. */
+export const nameKey = (name) => name.trim().toLowerCase().toUpperCase().normalize("NFC");
+
+export const formatCount = (count) => count.toLocaleString("en-US");
+
+/** "1 idea", "1,200 ideas". */
+export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
