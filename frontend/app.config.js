@@ -1,0 +1,62 @@
+const { PALETTES } = require("./src/constants/tokens.js");
+
+const APP_ID = "app.videoscriptplanner";
+const { brand } = PALETTES.light;
+
+// Google's plugin throws without an id, and wants that id's parts in reverse order.
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const googlePlugins = googleIosClientId
+    ? [
+          [
+              "@react-native-google-signin/google-signin",
+              { iosUrlScheme: googleIosClientId.split(".").reverse().join(".") },
+          ],
+      ]
+    : [];
+
+module.exports = {
+    name: "Video Script Planner",
+    slug: "video-script-planner",
+    version: "1.0.0",
+    scheme: "videoscriptplanner",
+    orientation: "default",
+    userInterfaceStyle: "automatic",
+    icon: "./assets/icon.png",
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+    android: {
+        package: APP_ID,
+        adaptiveIcon: {
+            foregroundImage: "./assets/mark.png",
+            monochromeImage: "./assets/mark.png",
+            backgroundColor: brand,
+        },
+        // Without it, Android may deliver a reminder up to an hour late.
+        permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    },
+    web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+    plugins: [
+        "expo-router",
+        "expo-apple-authentication",
+        "expo-font",
+        "expo-sqlite",
+        "expo-status-bar",
+        "expo-web-browser",
+        ["expo-navigation-bar", { enforceContrast: false }],
+        ["expo-secure-store", { faceIDPermission: false }],
+        ["expo-notifications", { icon: "./assets/notification-icon.png", color: brand }],
+        [
+            "expo-image-picker",
+            {
+                photosPermission: "Choose pictures to keep beside your ideas.",
+                cameraPermission: false,
+                microphonePermission: false,
+            },
+        ],
+        // The splash shows before the saved theme can be read, so it has a colour that suits both.
+        [
+            "expo-splash-screen",
+            { image: "./assets/mark.png", imageWidth: 240, backgroundColor: brand },
+        ],
+        ...googlePlugins,
+    ],
+};

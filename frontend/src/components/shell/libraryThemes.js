@@ -1,0 +1,49 @@
+import { DarkTheme, DefaultTheme } from "expo-router";
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+
+/** The app's theme in the shape that Paper reads. */
+export function paperTheme({ colors, dark }) {
+    const base = dark ? MD3DarkTheme : MD3LightTheme;
+    return {
+        ...base,
+        colors: {
+            ...base.colors,
+            primary: colors.accent,
+            onPrimary: colors.raised,
+            primaryContainer: colors.brand,
+            onPrimaryContainer: colors.onBrand,
+            secondaryContainer: colors.low,
+            onSecondaryContainer: colors.primary,
+            tertiaryContainer: colors.brand,
+            onTertiaryContainer: colors.onBrand,
+            background: colors.canvas,
+            onBackground: colors.primary,
+            surface: colors.raised,
+            onSurface: colors.primary,
+            surfaceVariant: colors.low,
+            onSurfaceVariant: colors.secondary,
+            outline: colors.outline,
+            outlineVariant: colors.divider,
+            error: colors.error,
+            elevation: {
+                level0: "transparent",
+                ...Object.fromEntries([1, 2, 3, 4, 5].map((n) => [`level${n}`, colors.raised])),
+            },
+        },
+    };
+}
+
+/** The app's theme in the shape that the navigators read, for the gaps behind transitions. */
+export function navigationTheme({ colors, dark }) {
+    return {
+        ...(dark ? DarkTheme : DefaultTheme),
+        colors: {
+            primary: colors.accent,
+            background: colors.canvas,
+            card: colors.canvas,
+            text: colors.primary,
+            border: colors.divider,
+            notification: colors.brand,
+        },
+    };
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+export const PROMPTER_SPEED = { min: 1, max: 10 };
+export const PROMPTER_SIZE = { min: 24, max: 96 };
+
+const within =
+    ({ min, max }) =>
+    (value) =>
+        Number.isInteger(value) && value >= min && value <= max;
+
+const PREFERENCES = {
+    theme: { initial: "system", accepts: (value) => ["light", "dark", "system"].includes(value) },
+    prompterSpeed: { initial: 5, accepts: within(PROMPTER_SPEED) },
+    prompterSize: { initial: 40, accepts: within(PROMPTER_SIZE) },
+    prompterMirror: { initial: false, accepts: (value) => typeof value === "boolean" },
+};
+
+const readable = (stored) =>
+    Object.fromEntries(
+        Object.entries(PREFERENCES).map(([name, { initial, accepts }]) => [
+            name,
+            accepts(stored?.[name]) ? stored[name] : initial,
+        ]),
+    );
+
+/** This device's choices, which outlast restarts and sign-outs; `loaded` once they are read. */
+export const usePreferences = create(
+    persist((set) => ({ ...readable(), loaded: false, update: (changes) => set(changes) }), {
+        // public/index.html reads this key too, to paint the page before the app loads.
+        name: "preferences",
+        storage: createJSONStorage(() => AsyncStorage),
+        partialize: readable,
+        merge: (stored, current) => ({ ...current, ...readable(stored) }),
+        onRehydrateStorage: (initial) => () => initial.update({ loaded: true }),
+    }),
+);
