@@ -35,6 +35,7 @@ export const PALETTES = {
 
 export const GUTTER = 16;
 export const READABLE_WIDTH = 720;
+export const TAB_BAR_HEIGHT = 60;
 
 /** The room a list leaves at its end so that the "+" button covers nothing. */
 export const FAB_CLEARANCE = 96;

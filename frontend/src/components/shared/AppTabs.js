@@ -1,0 +1,52 @@
+import { useIsFocused } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TAB_BAR_HEIGHT } from "../../constants/tokens.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import { Icon } from "./Icon.js";
+
+// On the web a tab that was left stays in the page, where the Tab key would still reach it.
+function TabScene({ children }) {
+    const focused = useIsFocused();
+    return <View className={focused ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+}
+
+const sceneLayout = ({ children }) => <TabScene>{children}</TabScene>;
+
+/** The bottom tabs, from a list of { name, title, icon }; `icon` is the filled Ionicon's name. */
+export function AppTabs({ tabs }) {
+    const { colors } = useTheme();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Tabs
+            screenLayout={sceneLayout}
+            screenOptions={{
+                headerShown: false,
+                tabBarActiveTintColor: colors.accent,
+                tabBarInactiveTintColor: colors.muted,
+                tabBarLabelPosition: "below-icon",
+                tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: "500" },
+                tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopWidth: 1, paddingTop: 2 },
+            }}
+        >
+            {tabs.map(({ name, title, icon }) => (
+                <Tabs.Screen
+                    key={name}
+                    name={name}
+                    options={{
+                        title,
+                        tabBarAccessibilityLabel: title,
+                        tabBarIcon: ({ focused, color }) => (
+                            <Icon
+                                name={focused ? icon : `${icon}-outline`}
+                                size={24}
+                                color={color}
+                            />
+                        ),
+                    }}
+                />
+            ))}
+        </Tabs>
+    );
+}

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { labelColorOn, parseHexColor, SWATCHES } from "../../../../domain/colors.js";
+import { ColorDot } from "./ColorDot.js";
+import { Icon } from "./Icon.js";
+import { Text } from "./Text.js";
+import { TextField } from "./TextField.js";
+import { Touchable } from "./Touchable.js";
+
+const HEX_ERROR = "Type 3 or 6 hex digits, such as #F00 or #FF0000.";
+
+// A start that more typing could still make valid is not yet a mistake.
+const UNFINISHED = /^\s*#?[0-9a-f]{0,5}\s*$/i;
+
+/** Swatches and a hex field. `onChange` only ever gets a valid "#RRGGBB". */
+export function ColorField({ label = "Colour", value, onChange }) {
+    const [draft, setDraft] = useState(null);
+    const [typing, setTyping] = useState(false);
+    const invalid = draft !== null && !parseHexColor(draft);
+
+    const pick = (color) => {
+        setDraft(null);
+        onChange(color);
+    };
+    const type = (text) => {
+        const color = parseHexColor(text);
+        setDraft(text);
+        setTyping(true);
+        if (color) onChange(color);
+    };
+    const finishTyping = () => {
+        setTyping(false);
+        if (!invalid) setDraft(null);
+    };
+
+    return (
+        <View className="gap-2">
+            <Text aria-hidden variant="supporting">
+                {label}
+            </Text>
+            <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-2">
+                {SWATCHES.map(({ name, color }) => {
+                    const checked = color === parseHexColor(value);
+                    return (
+                        <Touchable
+                            key={color}
+                            role="radio"
+                            aria-label={name}
+                            aria-checked={checked}
+                            onPress={() => pick(color)}
+                            className="w-[16.66%] items-center rounded-full"
+                        >
+                            <ColorDot color={color} size={44}>
+                                {checked && <Icon name="checkmark" color={labelColorOn(color)} />}
+                            </ColorDot>
+                        </Touchable>
+                    );
+                })}
+            </View>
+            <TextField
+                label="Hex code"
+                value={draft ?? value}
+                onChangeText={type}
+                onBlur={finishTyping}
+                error={invalid && !(typing && UNFINISHED.test(draft)) ? HEX_ERROR : undefined}
+                autoCapitalize="none"
+                autoCorrect={false}
+            />
+        </View>
+    );
+}

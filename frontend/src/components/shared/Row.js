@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { ColorDot } from "./ColorDot.js";
+import { Icon } from "./Icon.js";
+import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
+
+/** One line of a RowGroup: icon or colour dot, label, value, and then any children. */
+export function Row({ icon, color, label, detail, value, danger, children, ...props }) {
+    const Line = props.onPress ? Touchable : View;
+    const name = [label, detail, value].filter(Boolean).join(", ");
+    return (
+        <Line
+            aria-label={props.onPress && name}
+            className="min-h-[52px] flex-row items-center gap-3 px-4 py-2"
+            {...props}
+        >
+            {icon && <Icon name={icon} color={color} tone={danger ? "error" : "secondary"} />}
+            {color && !icon && <ColorDot color={color} size={12} />}
+            <View className="shrink grow">
+                <Text tone={danger ? "error" : "primary"}>{label}</Text>
+                {Boolean(detail) && <Text variant="meta">{detail}</Text>}
+            </View>
+            {Boolean(value) && (
+                <Text variant="supporting" numberOfLines={2} className="max-w-[50%] text-right">
+                    {value}
+                </Text>
+            )}
+            {children}
+        </Line>
+    );
+}

@@ -1,0 +1,18 @@
+import { Platform, TextInput } from "react-native";
+import { useTheme } from "../../hooks/useTheme.js";
+
+/** The bare input inside TextField and SearchField, with the theme's caret and keyboard. */
+export function ThemedInput({ className, ...props }) {
+    const { colors, dark } = useTheme();
+    return (
+        <TextInput
+            keyboardAppearance={dark ? "dark" : "light"}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            // Android would paint the selection solid, hiding the text under it.
+            selectionColor={Platform.OS === "ios" ? colors.accent : undefined}
+            className={`min-w-0 flex-1 web:caret-accent web:outline-none ${className}`}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,29 @@
+import { create } from "zustand";
+
+/** The questions waiting for an answer, oldest first, and the hosts that could show them. */
+export const usePrompts = create(() => ({ queue: [], hosts: [] }));
+
+let lastId = 0;
+
+function ask(question) {
+    return new Promise((resolve) => {
+        const id = ++lastId;
+        const finish = (answer) => {
+            usePrompts.setState(({ queue }) => ({ queue: queue.filter((p) => p.id !== id) }));
+            resolve(answer);
+        };
+        usePrompts.setState(({ queue }) => ({ queue: [...queue, { ...question, id, finish }] }));
+    });
+}
+
+/** Asks { title, message, confirmLabel, cancelLabel, icon, tone }; resolves once it has closed. */
+export const confirm = async (question) => (await ask(question)) === true;
+
+/** Offers { title, options }; resolves to an option's value, or undefined, once it has closed. */
+export const choose = (question) => ask(question);
+
+/** Adds a host above the others, and returns the function that removes it. */
+export function addPromptHost(id) {
+    usePrompts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => usePrompts.setState(({ hosts }) => ({ hosts: hosts.filter((h) => h !== id) }));
+}
