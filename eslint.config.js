@@ -38,7 +38,7 @@ const forbidImports = (files, ...patterns) => ({
     rules: { "no-restricted-imports": ["error", { patterns }] },
 });
 
-const COLOR_VALUE = String.raw`/^#(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|\b(?:rgb|hsl)a?\(|\[#[\da-f]{3,8}\]/i`;
+const COLOR_VALUE = String.raw`/^#(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|\b(?:rgb|hsl)a?\((?!var)|\[#[\da-f]{3,8}\]/i`;
 const COLOR_CLASS = String.raw`/\b(?:bg|text|border)-(?:white|black|[a-z]+-(?:50|[1-9]00|950))\b/`;
 const COLOR_NAME = "/^(?:white|black|red|green|blue|gr[ae]y|yellow|orange|purple|gold)$/";
 const COLOR_LITERALS = [

@@ -12,6 +12,11 @@ config.watchFolders = ["../domain", "../node_modules"].map((folder) =>
 // domain/ is compiled with the app's Babel helpers, which only the app installs.
 config.resolver.nodeModulesPaths = [path.resolve(__dirname, "node_modules")];
 
+// Settings are compiled into the code, and Metro would reuse files compiled with other values.
+config.cacheVersion = JSON.stringify(
+    Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")),
+);
+
 // SQLite on the web is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 

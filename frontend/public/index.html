@@ -8,6 +8,7 @@
         />
         <meta name="theme-color" content="#F5F5F5" />
         <title>%WEB_TITLE%</title>
+        <link rel="manifest" href="/manifest.json" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
         <script>
             // Paints the saved theme before the app's script has loaded.

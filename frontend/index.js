@@ -1,0 +1,4 @@
+import "expo-router/entry";
+import { keepAppOffline } from "./src/services/offline/keepAppOffline";
+
+keepAppOffline();

@@ -1,0 +1,36 @@
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+import "./styles.js";
+
+// Only what needs a phone is replaced: each library's own JavaScript still runs where it can.
+jest.mock("expo-sqlite", () => require("./native/sqlite.js"));
+jest.mock("expo-crypto/build/ExpoCrypto", () => require("./native/crypto.js").crypto);
+jest.mock("expo-network/build/ExpoNetwork", () => require("./native/network.js").network);
+jest.mock(
+    "expo-secure-store/build/ExpoSecureStore",
+    () => require("./native/secureStore.js").secureStore,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+    require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+    require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList draws no row until it has measured something. Its own set-up file is broken in 2.0.2.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+    const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+    return {
+        ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+        measureParentSize: box(844),
+        measureFirstChildLayout: box(844),
+        measureItemLayout: box(80),
+    };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
