@@ -1,0 +1,119 @@
+import { existsSync } from "node:fs";
+import { chmod, copyFile, mkdir, readdir, rename, rm } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import Database from "better-sqlite3";
+import { databaseFile } from "./database/connection.js";
+import { startNewEpoch } from "./epoch.js";
+import { SetupError } from "./errors.js";
+import { filesFolder, syncToDisk, unlessMissing } from "./services/storage.js";
+
+function requireEmbedded({ databaseUrl }) {
+    if (databaseUrl) {
+        throw new SetupError(
+            "DATABASE_URL is set: use pg_dump and pg_restore, and run new-epoch after a restore.",
+        );
+    }
+}
+
+async function withDatabase(file, options, work) {
+    const database = new Database(file, { timeout: 10_000, ...options });
+    try {
+        return await work(database);
+    } finally {
+        database.close();
+    }
+}
+
+// In one step, because a copy made in several starts again whenever the server writes.
+const copyDatabase = (from, to) =>
+    withDatabase(from, { fileMustExist: true }, (database) =>
+        database.backup(to, { progress: () => 2 ** 31 - 1 }),
+    );
+
+const UPLOADED = `from records where table_name = 'files'
+    and json ->> 'remoteStorageId' is not null and json ->> 'deletedAt' is null`;
+
+/** Copies the bytes that the database file knows of. Those deleted since count as not uploaded. */
+const copyUploads = (file, fromFolder, toFolder) =>
+    withDatabase(file, {}, async (database) => {
+        const forget = database.prepare(
+            `update records set json = json_set(json, '$.remoteStorageId', null)
+             where owner_id = ? and table_name = 'files' and id = ?`,
+        );
+        for (const [ownerId, id] of database
+            .prepare(`select owner_id, id ${UPLOADED}`)
+            .raw()
+            .all()) {
+            const target = join(filesFolder(toFolder), ownerId, id);
+            await mkdir(dirname(target), { recursive: true, mode: 0o700 });
+            const source = join(filesFolder(fromFolder), ownerId, id);
+            const copied = await copyFile(source, target).then(() => true, unlessMissing);
+            if (copied) await syncToDisk(target);
+            else forget.run(ownerId, id);
+        }
+    });
+
+/** Copies the embedded database and the uploaded files into an empty folder, while serving. */
+export async function backUp(settings, folder) {
+    requireEmbedded(settings);
+    const source = databaseFile(settings.dataDir);
+    if (!existsSync(source)) throw new SetupError(`There is no database in ${settings.dataDir}.`);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    if ((await readdir(folder)).length > 0) {
+        throw new SetupError(`${folder} is not empty. Give each backup a new folder.`);
+    }
+    // The database takes its name last, so that an interrupted backup cannot be restored.
+    const unfinished = join(folder, "unfinished.sqlite");
+    await copyDatabase(source, unfinished);
+    await chmod(unfinished, 0o600);
+    await copyUploads(unfinished, settings.dataDir, folder);
+    await rename(unfinished, databaseFile(folder));
+    await syncToDisk(folder);
+}
+
+/** Closing the only connection to a database removes its log; a running server keeps it there. */
+async function requireStopped(file) {
+    if (!existsSync(file)) return;
+    await withDatabase(file, {}, (database) => database.pragma("schema_version")).catch(() => {
+        // A damaged database is the reason to restore.
+    });
+    if (existsSync(`${file}-shm`)) throw new SetupError("Stop the server before you restore.");
+}
+
+/** Puts a backup in place, and answers with the folder that now holds what it replaced, if any. */
+export async function restore(settings, folder) {
+    requireEmbedded(settings);
+    const { dataDir } = settings;
+    if (!existsSync(databaseFile(folder)))
+        throw new SetupError(`${folder} holds no finished backup.`);
+    await requireStopped(databaseFile(dataDir));
+
+    const staging = join(dataDir, "restoring");
+    await rm(staging, { recursive: true, force: true });
+    await mkdir(filesFolder(staging), { recursive: true, mode: 0o700 });
+    await copyFile(databaseFile(folder), databaseFile(staging));
+    try {
+        await withDatabase(databaseFile(staging), {}, (database) => {
+            const verdict = database.pragma("quick_check", { simple: true });
+            if (verdict !== "ok") throw new Error(verdict.replaceAll("\n", " "));
+        });
+        await copyUploads(databaseFile(staging), folder, staging);
+        await startNewEpoch({ dataDir: staging });
+    } catch (error) {
+        await rm(staging, { recursive: true });
+        throw new SetupError(`Cannot restore ${folder}, and nothing was changed: ${error.message}`);
+    }
+
+    let replaced;
+    for (const partOf of [filesFolder, databaseFile]) {
+        if (existsSync(partOf(dataDir))) {
+            replaced ??= join(dataDir, `replaced-${new Date().toISOString().replaceAll(":", "-")}`);
+            await mkdir(replaced, { recursive: true });
+            await rename(partOf(dataDir), partOf(replaced));
+        }
+        await rename(partOf(staging), partOf(dataDir));
+    }
+    await rm(staging, { recursive: true });
+    await syncToDisk(dataDir);
+    return replaced;
+}

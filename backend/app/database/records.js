@@ -1,0 +1,100 @@
+import { parentIdOf } from "../../../domain/merge/entries.js";
+import { batchesOf } from "./batches.js";
+
+const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
+const REPLACED_COLUMNS = ["number", "size", "parent_id", "purge_at", "edited_at", "stamps", "json"];
+
+const toEntry = (row) => ({
+    table: row.table_name,
+    record: JSON.parse(row.json),
+    stamps: JSON.parse(row.stamps),
+    editedAt: row.edited_at,
+    purgeAt: row.purge_at,
+});
+
+/** One owner's stored records, read and written as the entries of domain/merge. */
+export function recordsOf(db, ownerId) {
+    const owned = db.selectFrom("records").where("owner_id", "=", ownerId);
+    const inTable = (table) => owned.where("table_name", "=", table).select(ENTRY_COLUMNS);
+    const entriesOf = async (query) => (await query.execute()).map(toEntry);
+
+    async function matching(table, column, values) {
+        const found = [];
+        for (const batch of batchesOf([...values])) {
+            found.push(await entriesOf(inTable(table).where(column, "in", batch)));
+        }
+        return found.flat();
+    }
+
+    return {
+        all: (table) => entriesOf(inTable(table)),
+        find: async (table, id) => (await matching(table, "id", [id]))[0],
+        withIds: (table, ids) => matching(table, "id", ids),
+        withParents: (table, parentIds) => matching(table, "parent_id", parentIds),
+
+        /** Pages of the entries whose record has this UUID anywhere in it. */
+        async *mentioning(table, uuid) {
+            const query = inTable(table).where("json", "like", `%"${uuid}"%`).orderBy("id");
+            let page = await entriesOf(query.limit(500));
+            while (page.length > 0) {
+                yield page;
+                page = await entriesOf(query.where("id", ">", page.at(-1).record.id).limit(500));
+            }
+        },
+
+        /** Stores entries under the numbers that follow `lastNumber`. */
+        async store(entries, lastNumber) {
+            const rows = entries.map((entry, index) => {
+                const json = JSON.stringify(entry.record);
+                return {
+                    owner_id: ownerId,
+                    table_name: entry.table,
+                    id: entry.record.id,
+                    number: lastNumber + index + 1,
+                    size: Buffer.byteLength(json),
+                    parent_id: parentIdOf(entry),
+                    purge_at: entry.purgeAt,
+                    edited_at: entry.editedAt,
+                    stamps: JSON.stringify(entry.stamps),
+                    json,
+                };
+            });
+            const replaced = ({ ref }) =>
+                Object.fromEntries(REPLACED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]));
+            for (const batch of batchesOf(rows)) {
+                await db
+                    .insertInto("records")
+                    .values(batch)
+                    .onConflict((conflict) =>
+                        conflict.columns(["owner_id", "table_name", "id"]).doUpdateSet(replaced),
+                    )
+                    .execute();
+            }
+        },
+
+        sizesAfter: (number, limit) =>
+            owned
+                .select(["number", "size"])
+                .where("number", ">", number)
+                .orderBy("number")
+                .limit(limit)
+                .execute(),
+
+        jsonBetween: (after, upTo) =>
+            owned
+                .select(["table_name", "json"])
+                .where("number", ">", after)
+                .where("number", "<=", upTo)
+                .orderBy("number")
+                .execute(),
+    };
+}
+
+/** Deleted records of any owner whose time is up. */
+export const findDueForPurge = (db, now, limit) =>
+    db
+        .selectFrom("records")
+        .select(["owner_id as ownerId", "table_name as table", "id"])
+        .where("purge_at", "<=", now)
+        .limit(limit)
+        .execute();

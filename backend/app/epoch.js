@@ -1,0 +1,22 @@
+import { deleteAllSessions } from "./database/accounts.js";
+import { replaceEpoch } from "./database/syncState.js";
+import { openData } from "./openData.js";
+
+/** A restored database may hold access that was taken away after its backup. All of it ends. */
+// prettier-ignore
+const AFTER_RESTORE = [
+    replaceEpoch,
+    deleteAllSessions,
+];
+
+/** Makes every device sync from the start and send back what the database lacks. */
+export async function startNewEpoch(settings) {
+    const db = await openData(settings);
+    try {
+        await db.transaction().execute(async (trx) => {
+            for (const step of AFTER_RESTORE) await step(trx);
+        });
+    } finally {
+        await db.destroy();
+    }
+}

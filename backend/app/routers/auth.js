@@ -1,0 +1,60 @@
+import {
+    displayNameSchema,
+    emailSchema,
+    newPasswordSchema,
+    passwordSchema,
+} from "../../../domain/accounts.js";
+import { networkOf } from "../services/limiter.js";
+import { jsonBody, noContent, signedInSchema } from "./schemas.js";
+
+const SIGN_UPS_PER_NETWORK = { name: "sign-up", attempts: 100, minutes: 15 };
+const FAILURES_PER_NETWORK = { name: "login-network", attempts: 100, minutes: 15 };
+const FAILURES_PER_ACCOUNT = { name: "login-account", attempts: 10, minutes: 15 };
+
+export async function authRouter(app, { accounts, sessions, limiter }) {
+    app.post("/auth/signup", {
+        config: { public: true },
+        schema: {
+            summary: "Create an account with an email address and a password",
+            body: jsonBody({
+                email: emailSchema,
+                password: newPasswordSchema,
+                displayName: displayNameSchema.nullish(),
+            }),
+            response: { 201: signedInSchema },
+        },
+        async handler(request, reply) {
+            await limiter.spend(SIGN_UPS_PER_NETWORK, networkOf(request));
+            const user = await accounts.signUp(request.body);
+            return reply.code(201).send(await sessions.start(user));
+        },
+    });
+
+    app.post("/auth/login", {
+        config: { public: true },
+        schema: {
+            summary: "Sign in with an email address and a password",
+            body: jsonBody({ email: emailSchema, password: passwordSchema }),
+            response: { 200: signedInSchema },
+        },
+        async handler(request) {
+            const limits = [
+                [FAILURES_PER_NETWORK, networkOf(request)],
+                [FAILURES_PER_ACCOUNT, request.body.email],
+            ];
+            // Counted before the check, so that guesses sent together cannot outrun the limit.
+            for (const [limit, subject] of limits) await limiter.spend(limit, subject);
+            const user = await accounts.checkPassword(request.body);
+            for (const [limit, subject] of limits) await limiter.refund(limit, subject);
+            return sessions.start(user);
+        },
+    });
+
+    app.post("/auth/logout", {
+        schema: { summary: "End this session", response: { 204: noContent } },
+        async handler(request, reply) {
+            await sessions.end(request.token);
+            return reply.code(204).send();
+        },
+    });
+}

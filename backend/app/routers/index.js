@@ -1,0 +1,16 @@
+import { authRouter } from "./auth.js";
+import { filesRouter } from "./files.js";
+import { healthRouter } from "./health.js";
+import { syncRouter } from "./sync.js";
+
+/**
+ * Fastify plugins, each given the services as its options. A route needs a signed-in
+ * `request.user` unless it has `config: { public: true }`.
+ */
+// prettier-ignore
+export const ROUTERS = [
+    healthRouter,
+    authRouter,
+    syncRouter,
+    filesRouter,
+];

@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES } from "../../../domain/limits.js";
+import { changeSchema } from "../../../domain/merge/change.js";
+import { TABLE_NAMES } from "../../../domain/tables.js";
+import { formatCount } from "../../../domain/text.js";
+import { errorSchema, jsonBody } from "./schemas.js";
+
+const cursorSchema = z.string("A cursor is the text from the last pull.");
+
+// Described here but checked one by one, so that a malformed change is rejected alone.
+const describedChange = z
+    .unknown()
+    .meta(z.toJSONSchema(changeSchema, { io: "input", target: "openapi-3.0" }));
+
+const pushSchema = {
+    summary: "Send a device's changes, in order",
+    body: jsonBody({
+        changes: z
+            .array(describedChange, "changes must be a list.")
+            .max(
+                MAX_PUSH_CHANGES,
+                `Send at most ${formatCount(MAX_PUSH_CHANGES)} changes at once.`,
+            ),
+        cursor: cursorSchema.nullish(),
+    }),
+    response: {
+        200: z.object({
+            results: z.array(
+                z.object({
+                    id: z.string().nullable(),
+                    status: z.enum(["applied", "rejected"]),
+                    error: errorSchema.optional(),
+                }),
+            ),
+        }),
+    },
+};
+
+const pullSchema = {
+    summary: "Get the records that changed after a cursor",
+    querystring: z.object({ since: cursorSchema.optional() }),
+    response: {
+        200: z.object({
+            records: z.array(
+                z.object({
+                    table: z.enum(TABLE_NAMES),
+                    record: z.looseObject({
+                        id: z.string(),
+                        createdAt: z.string(),
+                        updatedAt: z.string(),
+                        deletedAt: z.string().nullable(),
+                    }),
+                }),
+            ),
+            cursor: z.string(),
+            hasMore: z.boolean(),
+            progress: z.number().min(0).max(1),
+            serverTime: z.string(),
+        }),
+    },
+};
+
+export async function syncRouter(app, { push, pull }) {
+    app.post("/sync/push", { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES }, async (request) => ({
+        results: await push(request.user.id, request.body),
+    }));
+
+    app.get("/sync/pull", { schema: pullSchema }, async (request, reply) =>
+        reply.type("application/json").send(await pull(request.user.id, request.query.since)),
+    );
+}

@@ -1,0 +1,87 @@
+import { isIPv6 } from "node:net";
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import Fastify from "fastify";
+import { SetupError } from "./errors.js";
+import { api } from "./http/api.js";
+import { replyWithError } from "./http/errorReplies.js";
+import { loggerOptions } from "./http/logging.js";
+import { securityHeaders } from "./http/securityHeaders.js";
+import { webApp } from "./http/webApp.js";
+import { openData } from "./openData.js";
+import { createServices } from "./services/index.js";
+import { DEFAULT_SETTINGS } from "./settings.js";
+
+const SLOWEST_UPLOAD = 15 * 60 * 1000;
+const CLOSING_GRACE = 3000;
+
+async function buildApp(db, settings) {
+    const app = Fastify({
+        logger: loggerOptions(settings.logLevel),
+        trustProxy: settings.trustProxy,
+        requestTimeout: SLOWEST_UPLOAD,
+        onProtoPoisoning: "remove",
+        onConstructorPoisoning: "remove",
+        frameworkErrors: replyWithError,
+    });
+    const services = createServices(db, settings, app.log);
+    app.decorate("services", services);
+    app.setErrorHandler(replyWithError);
+
+    await app.register(helmet, securityHeaders());
+    // No cookie is used, so another origin can do nothing without a token.
+    await app.register(cors, {
+        methods: ["GET", "POST", "DELETE"],
+        exposedHeaders: ["Retry-After", "Content-Disposition"],
+        maxAge: 7200,
+    });
+    await app.register(compress, {
+        encodings: ["gzip"],
+        zlibOptions: { level: 1 },
+        globalDecompression: false,
+    });
+    await app.register(api, services);
+    await app.register(webApp, settings);
+    return app;
+}
+
+async function listen(app, { host, port }) {
+    await app.ready();
+    try {
+        await app.listen({ host, port });
+    } catch (error) {
+        throw new SetupError(
+            error.code === "EADDRINUSE"
+                ? `Port ${port} is already in use. Stop what is using it, or set PORT to another.`
+                : `Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`,
+        );
+    }
+    const name = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;
+    return `http://${isIPv6(name) ? `[${name}]` : name}:${app.server.address().port}`;
+}
+
+/** Serves the API and the web build. Settings that are left out take their defaults. */
+export async function startServer(chosenSettings) {
+    const settings = { ...DEFAULT_SETTINGS, ...chosenSettings };
+    const db = await openData(settings);
+    const app = await buildApp(db, settings);
+    const { housekeeping } = app.services;
+
+    async function close() {
+        const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
+        await app.close();
+        clearTimeout(impatience);
+        await housekeeping.stop();
+        await db.destroy();
+    }
+
+    try {
+        const url = await listen(app, settings);
+        housekeeping.start();
+        return { url, app, close };
+    } catch (error) {
+        await close();
+        throw error;
+    }
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from "node:crypto";
+import { newEntry } from "../../../domain/merge/entries.js";
+import { blankRecord } from "../../../domain/records.js";
+import { STARTER_CATEGORY, STARTER_STATUSES } from "../../../domain/starters.js";
+import { findIdentity, insertIdentity, insertUser } from "../database/accounts.js";
+import { recordsOf } from "../database/records.js";
+import { setCounter } from "../database/syncState.js";
+import { ApiError } from "../errors.js";
+import { hashPassword, isRightPassword } from "./secrets.js";
+
+/** The provider whose subject is an email address and whose secret is a password hash. */
+const PASSWORD = "password";
+
+function starterEntries(createdAt) {
+    const entry = (table, fields) =>
+        newEntry(table, { ...blankRecord(table, randomUUID(), createdAt), ...fields });
+    return [
+        entry("categories", STARTER_CATEGORY),
+        ...STARTER_STATUSES.map((status, sortOrder) => entry("statuses", { ...status, sortOrder })),
+    ];
+}
+
+/** Accounts, each reached through a (provider, subject) identity and never by its email alone. */
+export function createAccounts({ db, now }) {
+    /** Makes a user with the starter items. `identity` is { provider, subject, secret? }. */
+    async function create(identity, { email, displayName }) {
+        const createdAt = new Date(now()).toISOString();
+        const user = { id: randomUUID(), email, displayName, createdAt };
+        await db.transaction().execute(async (trx) => {
+            await insertUser(trx, user);
+            if (!(await insertIdentity(trx, user.id, identity))) {
+                const message = "You already have an account. Sign in instead.";
+                throw new ApiError(409, "account_exists", message);
+            }
+            const starters = starterEntries(createdAt);
+            await recordsOf(trx, user.id).store(starters, 0);
+            await setCounter(trx, user.id, starters.length);
+        });
+        return user;
+    }
+
+    return {
+        create,
+
+        async signUp({ email, password, displayName }) {
+            const secret = await hashPassword(password);
+            return create(
+                { provider: PASSWORD, subject: email, secret },
+                { email, displayName: displayName || email.split("@")[0] },
+            );
+        },
+
+        async checkPassword({ email, password }) {
+            const identity = await findIdentity(db, PASSWORD, email);
+            if (await isRightPassword(identity?.secret, password)) return identity.user;
+            throw new ApiError(401, "wrong_credentials", "The email or password is not right.");
+        },
+    };
+}

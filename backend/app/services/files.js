@@ -1,0 +1,43 @@
+import { MAX_FILE_BYTES } from "../../../domain/limits.js";
+import { recordsOf } from "../database/records.js";
+import { ApiError, notFound } from "../errors.js";
+
+export const fileTooLarge = () =>
+    new ApiError(413, "too_large", `A file can be at most ${MAX_FILE_BYTES / 2 ** 20} MB.`);
+
+async function liveFile(records, id) {
+    const entry = await records.find("files", id);
+    if (!entry || entry.record.deletedAt) throw notFound("file");
+    return entry;
+}
+
+/** The bytes behind an owner's file records. */
+export function createFiles({ db, storage, workspaces }) {
+    return {
+        /** Stores a multipart file stream for a record. The first complete upload is the one kept. */
+        async upload(ownerId, id, stream) {
+            await liveFile(recordsOf(db, ownerId), id);
+            const received = await storage.receive(stream);
+            try {
+                if (stream.truncated) throw fileTooLarge();
+                await workspaces.writeAs(ownerId, async ({ records, save }) => {
+                    const entry = await liveFile(records, id);
+                    if (entry.record.remoteStorageId && (await storage.has(ownerId, id))) return;
+                    await received.keep(ownerId, id);
+                    entry.record.remoteStorageId = id;
+                    await save([entry]);
+                });
+            } finally {
+                await received.discard();
+            }
+            return { remoteStorageId: id };
+        },
+
+        async download(ownerId, id) {
+            const { record } = await liveFile(recordsOf(db, ownerId), id);
+            const bytes = record.remoteStorageId && (await storage.read(ownerId, id));
+            if (!bytes) throw new ApiError(404, "not_found", "This file is not uploaded yet.");
+            return { record, ...bytes };
+        },
+    };
+}

@@ -1,0 +1,28 @@
+import { createAccounts } from "./accounts.js";
+import { createFiles } from "./files.js";
+import { createHousekeeping } from "./housekeeping.js";
+import { createLimiter } from "./limiter.js";
+import { createPull } from "./pull.js";
+import { createPush } from "./push.js";
+import { createSessions } from "./sessions.js";
+import { createStorage } from "./storage.js";
+import { createWorkspaces } from "./workspaces.js";
+
+/** Each is given { db, settings, now, log } and the services above it. */
+const SERVICES = {
+    limiter: createLimiter,
+    sessions: createSessions,
+    accounts: createAccounts,
+    storage: createStorage,
+    workspaces: createWorkspaces,
+    push: createPush,
+    pull: createPull,
+    files: createFiles,
+    housekeeping: createHousekeeping,
+};
+
+export function createServices(db, settings, log) {
+    const services = { db, settings, log, now: settings.now };
+    for (const [name, create] of Object.entries(SERVICES)) services[name] = create(services);
+    return services;
+}

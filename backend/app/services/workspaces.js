@@ -1,0 +1,54 @@
+import { sweepAfter } from "../../../domain/merge/references.js";
+import { WorkingSet } from "../../../domain/merge/WorkingSet.js";
+import { recordsOf } from "../database/records.js";
+import { lockCounter, setCounter } from "../database/syncState.js";
+import { notFound } from "../errors.js";
+
+/** The one way to change an owner's records. */
+export function createWorkspaces({ db, storage, log }) {
+    /**
+     * Runs `work({ trx, records, save })` in a transaction that first locks the owner's counter, so
+     * that numbers are committed in order. `save(entries)` gives each entry the next number. Inside,
+     * query through `trx` alone: the embedded database has a single connection.
+     */
+    async function writeAs(ownerId, work) {
+        const deletedFiles = [];
+        const result = await db.transaction().execute(async (trx) => {
+            const firstCounter = await lockCounter(trx, ownerId);
+            if (firstCounter === undefined) throw notFound("account");
+            let counter = firstCounter;
+            const records = recordsOf(trx, ownerId);
+
+            async function sweep(cause) {
+                const { table, apply } = sweepAfter(cause);
+                for await (const page of records.mentioning(table, cause.record.id)) {
+                    const set = new WorkingSet();
+                    set.add(cause);
+                    for (const entry of page) apply(set, entry);
+                    await save([...set.touched]);
+                }
+            }
+
+            async function save(entries) {
+                await records.store(entries, counter);
+                counter += entries.length;
+                for (const entry of entries) {
+                    const { table, record } = entry;
+                    if (table === "files" && record.deletedAt) deletedFiles.push(record.id);
+                    if (sweepAfter(entry)) await sweep(entry);
+                }
+            }
+
+            const outcome = await work({ trx, records, save });
+            if (counter > firstCounter) await setCounter(trx, ownerId, counter);
+            return outcome;
+        });
+        // The delete is committed either way, and the record's purge tries again.
+        for (const id of deletedFiles) {
+            await storage.remove(ownerId, id).catch((error) => log.error(error));
+        }
+        return result;
+    }
+
+    return { writeAs };
+}

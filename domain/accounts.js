@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { cleanText, fitsLimit, textLength } from "./text.js";
+
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_NAME_LENGTH = 80;
+
+// Letters of any script pass; what would end an address in a mail header does not.
+const EMAIL = /^[^\s\p{C}@<>()[\],;:"\\]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+
+export const emailSchema = z
+    .string("Enter your email address.")
+    .overwrite((email) => email.trim().toLowerCase().normalize("NFC"))
+    .min(1, { error: "Enter your email address.", abort: true })
+    .max(MAX_EMAIL_LENGTH, { error: "That email address is too long.", abort: true })
+    .refine((email) => EMAIL.test(email), "Enter an email address such as name@example.com.");
+
+/** A password at sign-in, where only the stored one decides whether it is right. */
+export const passwordSchema = z.string("Enter your password.").min(1, "Enter your password.");
+
+export const newPasswordSchema = z
+    .string("Choose a password.")
+    .refine(
+        (password) => textLength(password) >= MIN_PASSWORD_LENGTH,
+        `Use at least ${MIN_PASSWORD_LENGTH} characters for your password.`,
+    )
+    .refine(
+        (password) => fitsLimit(password, MAX_PASSWORD_LENGTH),
+        `Use at most ${MAX_PASSWORD_LENGTH} characters for your password.`,
+    );
+
+export const displayNameSchema = z
+    .string("Your name must be text.")
+    .overwrite((name) => cleanText(name).trim())
+    .refine(
+        (name) => fitsLimit(name, MAX_NAME_LENGTH),
+        `Use at most ${MAX_NAME_LENGTH} characters for your name.`,
+    );

@@ -1,0 +1,54 @@
+import { TABLE_NAMES, TABLES } from "../tables.js";
+import { nameKey } from "../text.js";
+import { parentIdOf } from "./entries.js";
+
+const mapPerTable = () => Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()]));
+
+/** The entries of one owner that a merge can see, and the ones that it has changed. */
+export class WorkingSet {
+    #byId = mapPerTable();
+    #byParent = mapPerTable();
+    #byName = mapPerTable();
+    touched = new Set();
+
+    /** Makes a stored entry visible, unless it already is. */
+    add(entry) {
+        if (this.get(entry.table, entry.record.id)) return;
+        this.#byId[entry.table].set(entry.record.id, entry);
+        this.#indexName(entry);
+        const parentId = parentIdOf(entry);
+        if (!parentId) return;
+        const families = this.#byParent[entry.table];
+        if (!families.has(parentId)) families.set(parentId, []);
+        families.get(parentId).push(entry);
+    }
+
+    /** Marks an entry to be stored and sent to the owner's devices. */
+    touch(entry) {
+        this.add(entry);
+        this.#indexName(entry);
+        this.touched.add(entry);
+    }
+
+    get(table, id) {
+        return this.#byId[table].get(id);
+    }
+
+    childrenOf(parentId, table) {
+        return this.#byParent[table].get(parentId) ?? [];
+    }
+
+    /** Whether another live record of the entry's table has this name. */
+    isNameTaken(entry, name) {
+        const key = nameKey(name);
+        const holder = this.#byName[entry.table].get(key);
+        if (!holder || holder === entry || holder.record.deletedAt) return false;
+        return nameKey(holder.record.name) === key;
+    }
+
+    #indexName(entry) {
+        if (TABLES[entry.table].uniqueName && !entry.record.deletedAt) {
+            this.#byName[entry.table].set(nameKey(entry.record.name), entry);
+        }
+    }
+}

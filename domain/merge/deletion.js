@@ -1,0 +1,44 @@
+import { DAYS_UNTIL_PURGE } from "../limits.js";
+import { tombstone } from "../records.js";
+import { raiseUpdatedAt, toInstant, toTime } from "./entries.js";
+
+const PURGE_DELAY = DAYS_UNTIL_PURGE * 24 * 60 * 60 * 1000;
+
+/** Adding an idea to a campaign again reuses the item's id, so a removed item must stay usable. */
+export const isPurgedAlone = (table) => table !== "campaignItems";
+
+/** The tables whose records are purged with a record of this one. */
+export const childTables = (table) =>
+    table === "ideas" ? ["versions", "campaignItems", "conflicts"] : ["conflicts"];
+
+export function markDeleted(set, entry, stamp, now) {
+    if (stamp > toTime(entry.record.deletedAt)) {
+        entry.record.deletedAt = toInstant(stamp);
+        entry.purgeAt = isPurgedAlone(entry.table) ? now + PURGE_DELAY : null;
+    }
+    if (entry.table === "conflicts") entry.record.text = "";
+    raiseUpdatedAt(entry, stamp);
+    set.touch(entry);
+}
+
+/** Undoes a delete that is older than the stamp, and says whether there was one. */
+export function reviveIfOlder(entry, stamp) {
+    if (!entry.record.deletedAt || toTime(entry.record.deletedAt) >= stamp) return false;
+    entry.record.deletedAt = null;
+    entry.purgeAt = null;
+    raiseUpdatedAt(entry, stamp);
+    return true;
+}
+
+/** Leaves tombstones in place of the entry and of everything that lives and dies with it. */
+export function purge(set, entry, deletedAt) {
+    if (entry.record.purged) return;
+    entry.record = tombstone({ ...entry.record, deletedAt: entry.record.deletedAt ?? deletedAt });
+    entry.stamps = {};
+    entry.purgeAt = null;
+    raiseUpdatedAt(entry, toTime(entry.record.deletedAt));
+    set.touch(entry);
+    for (const table of childTables(entry.table)) {
+        for (const child of set.childrenOf(entry.record.id, table)) purge(set, child, deletedAt);
+    }
+}
