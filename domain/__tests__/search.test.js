@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { findExcerpt, foldText, searchWords } from "../search.js";
+
+const finds = (text, query) => searchWords(query).every((word) => foldText(text).includes(word));
+const marked = (text, query) =>
+    findExcerpt(text, searchWords(query))
+        .map((part) => (part.hit ? `<${part.text}>` : part.text))
+        .join("");
+
+for (const [text, ...queries] of [
+    ["Café à noite", "cafe", "CAFÉ", "noite  cafe "],
+    ["Café à noite".normalize("NFD"), "cafe", "CAFÉ"],
+    ["Ёлка и СВЕТ", "елка", "свет"],
+    ["ΦΩΤΙΣΜΌΣ", "φωτισμος", "ΦΩΤΙΣ"],
+    ["İstanbul IŞIK", "istanbul", "ışık"],
+    ["Straße in Łódź", "STRASSE", "lodz"],
+    ["Đà Nẵng", "da nang"],
+    ["שָׁלוֹם", "שלום"],
+    ["إِضَاءَة", "اضاءة"],
+    ["第3集：灯光技巧，vlog必看", "灯光", "光", "vlog", "ＶＬＯＧ"],
+    ["조명 팁".normalize("NFD"), "조명"],
+    ["ｶﾞｲﾄﾞ", "ガイド"],
+    ["I ❤️ 🎬", "❤", "🎬"],
+    ['Don’t "wing" it', "don't", '"', "“wing”"],
+]) {
+    test(`${text} is found by ${queries.join(" / ")}`, () => {
+        for (const query of queries) assert.ok(finds(text, query), query);
+    });
+}
+
+test("marks that spell a different word are not ignored", () => {
+    assert.ok(!finds("काम", "कम"));
+    assert.ok(!finds("ガイド", "カイト"));
+});
+
+test("an excerpt marks the hits in the text as it was typed", () => {
+    assert.equal(marked("Intro\nUm Café à noite", "cafe NOITE"), "Um <Café> à <noite>");
+    assert.equal(marked("Cafe\u0301 Straße", "café ss"), "<Cafe\u0301> Stra<ß>e");
+    assert.equal(marked("a b c d e f g lamp", "lamp"), "…d e f g <lamp>");
+    assert.equal(marked(`${"一".repeat(99)}灯光`, "灯光"), `…${"一".repeat(30)}<灯光>`);
+    assert.equal(findExcerpt("nothing here", ["lamp"]), null);
+});
+
+test("any text is found by itself, with an excerpt", () => {
+    fc.assert(
+        fc.property(fc.string({ unit: "grapheme", minLength: 1 }), (text) => {
+            const words = searchWords(text);
+            fc.pre(words.length > 0);
+            assert.ok(finds(`before ${text} after`, text));
+            assert.ok(findExcerpt(text, words).length > 0);
+        }),
+        { seed: 7, numRuns: 500 },
+    );
+});

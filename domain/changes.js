@@ -1,0 +1,58 @@
+import { blankRecord, canRevive, tombstone, withPayload } from "./records.js";
+import { TABLES } from "./tables.js";
+
+const later = (a, b) => (a > b ? a : b);
+
+/** A stamp that beats every stamp its author could see, however wrong the clock. */
+export const stampAfter = (clock, seenStamps) =>
+    new Date(
+        Math.max(clock, ...seenStamps.filter(Boolean).map((stamp) => Date.parse(stamp) + 1)),
+    ).toISOString();
+
+/** What the user sees of a record (null if there is none) once a queued change is laid over it. */
+export function layOver(record, { table, recordId, op, updatedAt, payload }) {
+    if (record?.purged || (!record && op !== "upsert")) return record;
+    const before = record ?? blankRecord(table, recordId, updatedAt);
+    const after = { ...before, updatedAt: later(before.updatedAt, updatedAt) };
+    if (op === "delete") return { ...after, deletedAt: updatedAt };
+    if (op === "purge") return tombstone({ ...after, deletedAt: before.deletedAt ?? updatedAt });
+    if (before.deletedAt < updatedAt && canRevive(table, payload)) after.deletedAt = null;
+    return withPayload(table, after, payload);
+}
+
+function difference(table, ours, theirs) {
+    const payload = theirs ? {} : { createdAt: ours.createdAt };
+    for (const [name, field] of Object.entries(TABLES[table].fields)) {
+        if (field.serverOwned) continue;
+        if (field.switches) {
+            const [on, wasOn] = [ours[name], theirs?.[name] ?? []];
+            const flipped = [...on, ...wasOn].filter(
+                (id) => on.includes(id) !== wasOn.includes(id),
+            );
+            if (flipped.length > 0) {
+                payload[name] = Object.fromEntries(flipped.map((id) => [id, on.includes(id)]));
+            }
+        } else if (ours[name] !== theirs?.[name]) {
+            payload[name] = ours[name];
+        }
+    }
+    return payload;
+}
+
+/** The changes that give a restored server what a device holds and its copy (if any) lacks. */
+export function changesToResend(table, ours, theirs) {
+    const change = (op, payload = {}) => ({
+        table,
+        recordId: ours.id,
+        op,
+        updatedAt: ours.updatedAt,
+        payload,
+    });
+    if (theirs?.purged) return [];
+    if (ours.purged && !theirs) return [];
+    const removal = ours.deletedAt ? [change("delete")] : [];
+    if (TABLES[table].deleteOnly) return theirs && !theirs.deletedAt ? removal : [];
+    if (ours.purged) return [...removal, change("purge")];
+    if (theirs?.updatedAt >= ours.updatedAt) return [];
+    return [change("upsert", difference(table, ours, theirs)), ...removal];
+}

@@ -1,0 +1,51 @@
+import { hasReached } from "./stages.js";
+import { TABLES } from "./tables.js";
+import { cutText, fitsLimit, isBlank } from "./text.js";
+
+const TITLE_LIMIT = TABLES.ideas.fields.title.limit;
+const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
+
+/** The soonest day on which the idea still needs something: { step, day }, or null. */
+export function nextDate({ stage, recordDate, publishDate }) {
+    const record = recordDate && !hasReached(stage, "recorded");
+    const publish = publishDate && stage !== "published";
+    if (record && !(publish && publishDate < recordDate)) {
+        return { step: "Record", day: recordDate };
+    }
+    return publish ? { step: "Publish", day: publishDate } : null;
+}
+
+/** The statuses that an idea shows, given all live statuses in their order. */
+export const shownStatuses = (idea, statuses) =>
+    statuses.filter((status) => !status.hidden && idea.statusIds.includes(status.id));
+
+/** The version to record or share: the chosen one, or else the newest. */
+export const versionToRecord = (idea, versions) =>
+    versions.find((version) => version.id === idea.chosenVersionId) ??
+    versions.reduce((a, b) => (a?.createdAt > b.createdAt ? a : b), null);
+
+const linesOf = (text) => {
+    const lines = text.split(LINE_BREAK);
+    return lines.slice(
+        Math.max(
+            0,
+            lines.findIndex((line) => !isBlank(line)),
+        ),
+    );
+};
+
+/** The first line with words in it, cut to fit a title. */
+export const titleFrom = (text) => cutText(linesOf(text)[0].trim(), TITLE_LIMIT);
+
+export const hasLineBreak = (text) => LINE_BREAK.test(text);
+
+/** Shares text that was put into the title between title and description, dropping none. */
+export function splitTitle(text, description) {
+    const [first, ...rest] = linesOf(text);
+    const overflow = fitsLimit(first.trim(), TITLE_LIMIT) ? rest : [first, ...rest];
+    const parts = [overflow.join("\n").trim(), description];
+    return { title: titleFrom(text), description: parts.filter(Boolean).join("\n\n") };
+}
+
+export const bySortOrder = (a, b) =>
+    a.sortOrder - b.sortOrder || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);

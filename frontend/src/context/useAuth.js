@@ -1,0 +1,54 @@
+import { create } from "zustand";
+import { forgetSignIn, readSavedSignIn, saveSignIn } from "../services/auth/savedSignIn.js";
+import { startSession } from "../services/session/startSession.js";
+import { useSyncState } from "./useSyncState.js";
+
+/**
+ * Who is signed in. `phase` is "opening", "signedOut", "signedIn" (with `session`) or "blocked"
+ * (with `error`: the device's data could not be opened). `expiredUser` is set after a 401.
+ */
+export const useAuth = create(() => ({
+    phase: "opening",
+    session: null,
+    error: null,
+    expiredUser: null,
+}));
+
+// The ended session stays in the store, for the screens that are still sliding away.
+async function endSession({ erase }) {
+    const { session } = useAuth.getState();
+    await session.stop();
+    if (erase) await session.erase();
+    await forgetSignIn();
+    useAuth.setState({ phase: "signedOut", expiredUser: erase ? null : session.user });
+}
+
+function onSyncState(state) {
+    if (state.problem?.status === 401) endSession({ erase: false });
+    else useSyncState.setState(state);
+}
+
+/** Opens the saved sign-in, which needs no network. */
+export async function resumeSession() {
+    try {
+        const signIn = await readSavedSignIn();
+        if (!signIn) return useAuth.setState({ phase: "signedOut" });
+        useSyncState.setState(useSyncState.getInitialState());
+        const session = await startSession(signIn, onSyncState);
+        useAuth.setState({ phase: "signedIn", session, error: null, expiredUser: null });
+    } catch (error) {
+        useAuth.setState({ phase: "blocked", error });
+    }
+}
+
+/** Takes the { token, user } that any of the sign-in routes replied with. */
+export async function completeSignIn(signIn) {
+    await saveSignIn(signIn);
+    await resumeSession();
+}
+
+/** Ends the session and removes the account's data from this device. */
+export async function signOut() {
+    useAuth.getState().session.revokeToken();
+    await endSession({ erase: true });
+}

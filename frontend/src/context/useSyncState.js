@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** What the sync engine last reported. */
+export const useSyncState = create(() => ({ problem: null, progress: null, slow: false }));

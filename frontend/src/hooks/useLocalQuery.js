@@ -1,0 +1,50 @@
+import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useWorkspace } from "./useSession.js";
+
+/** A query client that refreshes the queries over each table as the workspace changes it. */
+export function createLocalQueryClient(workspace) {
+    const client = new QueryClient();
+    const cache = client.getQueryCache();
+    // A read that a write overtakes may finish, or a long first sync would never show anything.
+    const overtaken = new WeakSet();
+    const refresh = (query) => client.invalidateQueries({ predicate: (other) => other === query });
+
+    workspace.subscribe((changed) => {
+        for (const query of cache.getAll()) {
+            if (!query.meta?.tables.some((table) => changed.has(table))) continue;
+            if (query.state.fetchStatus === "fetching") overtaken.add(query);
+            else refresh(query);
+        }
+    });
+    cache.subscribe(({ query }) => {
+        if (query.state.fetchStatus === "idle" && overtaken.delete(query)) refresh(query);
+    });
+    return client;
+}
+
+/**
+ * Reads from the device database, and again whenever one of `tables` changes. A screen that is
+ * covered waits until it shows again. `read` gets the workspace and must not return undefined.
+ * With `keepShowing`, the last result stays while a changed key loads.
+ */
+export function useLocalQuery(key, tables, read, { keepShowing, enabled = true } = {}) {
+    const workspace = useWorkspace();
+    return useQuery({
+        queryKey: key,
+        queryFn: () => read(workspace),
+        meta: { tables },
+        networkMode: "always",
+        staleTime: Infinity,
+        gcTime: 60_000,
+        retry: false,
+        // With nothing to show, the error screen is truer than an empty list.
+        throwOnError: (_, query) => query.state.data === undefined,
+        placeholderData: keepShowing ? keepPreviousData : undefined,
+        enabled: useIsFocused() && enabled,
+    });
+}
+
+/** One record, deleted or not: undefined while loading, null if there is none. */
+export const useRecord = (table, id) =>
+    useLocalQuery(["record", table, id], [table], (workspace) => workspace.find(table, id)).data;

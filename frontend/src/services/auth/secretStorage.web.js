@@ -1,0 +1,4 @@
+// Browsers have no keychain. This storage is at least private to the app's own origin.
+export const readSecret = async (key) => localStorage.getItem(key);
+export const writeSecret = async (key, value) => localStorage.setItem(key, value);
+export const deleteSecret = async (key) => localStorage.removeItem(key);

@@ -1,0 +1,84 @@
+import { migrations } from "./migrations/index.js";
+
+const ROWS_PER_INSERT = 500;
+
+/** Runs tasks one at a time, in the order given. */
+export function createQueue() {
+    let last = Promise.resolve();
+    return (task) => {
+        const result = last.then(task);
+        last = result.catch(() => {});
+        return result;
+    };
+}
+
+// The driver's own messages, such as "Error finalizing statement", mean nothing to a user.
+function explainFailure(cause) {
+    throw new Error("This device's storage is full or cannot be used.", { cause });
+}
+
+function statementsOn(connection) {
+    const all = (sql, params = []) => connection.getAllAsync(sql, params).catch(explainFailure);
+    const run = (sql, params = []) => connection.runAsync(sql, params).catch(explainFailure);
+    return {
+        all,
+        run,
+        get: async (sql, params) => (await all(sql, params))[0],
+        /** Inserts or replaces objects of one shape, in few statements. */
+        async put(table, rows) {
+            for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+                const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+                const columns = Object.keys(chunk[0]);
+                const slots = Array(chunk.length).fill(`(${columns.map(() => "?")})`);
+                await run(
+                    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${slots}`,
+                    chunk.flatMap(Object.values),
+                );
+            }
+        },
+    };
+}
+
+/**
+ * Wraps an expo-sqlite connection and brings its schema up to date. All work goes through one
+ * queue, because overlapping transactions on a connection corrupt each other.
+ */
+export async function openDatabase(connection) {
+    const enqueue = createQueue();
+    const statements = statementsOn(connection);
+    const execute = (sql) => connection.execAsync(sql).catch(explainFailure);
+    const read = (task) => enqueue(() => task(statements));
+    const transact = (task) =>
+        enqueue(async () => {
+            await execute("BEGIN IMMEDIATE");
+            try {
+                const result = await task(statements);
+                await execute("COMMIT");
+                return result;
+            } catch (error) {
+                // A full disk rolls back by itself, and that error is the one worth reporting.
+                await connection.execAsync("ROLLBACK").catch(() => {});
+                throw error;
+            }
+        });
+
+    await execute(`
+        PRAGMA journal_mode = WAL;
+        PRAGMA synchronous = FULL;
+        PRAGMA secure_delete = ON;
+        PRAGMA temp_store = MEMORY;
+        PRAGMA cache_size = -48000;
+    `);
+    const { user_version: version } = await statements.get("PRAGMA user_version");
+    if (version > migrations.length) {
+        throw new Error("Your data was saved by a newer version of the app. Update it to go on.");
+    }
+    if (version < migrations.length) {
+        const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
+        await transact(() => execute(steps.join(";\n")));
+    }
+    return { read, transact };
+}
+
+/** With a JSON array as its parameter, this stands in for a list of any length. */
+export const IN_LIST = "IN (SELECT value FROM json_each(?))";

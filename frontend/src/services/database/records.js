@@ -1,0 +1,92 @@
+import { nextDate } from "../../../../domain/ideas.js";
+import { IN_LIST } from "./database.js";
+import { markForIndexing } from "./searchBacklog.js";
+
+/** The fields that queries filter or sort by, which get a column beside the record's JSON. */
+const QUERY_COLUMNS = {
+    ideas: {
+        categoryId: (idea) => idea.categoryId,
+        stage: (idea) => idea.stage,
+        statusIds: (idea) => idea.statusIds?.join(),
+        recordDate: (idea) => idea.recordDate,
+        publishDate: (idea) => idea.publishDate,
+        nextDate: (idea) => nextDate(idea)?.day,
+    },
+    versions: { ideaId: (version) => version.ideaId },
+    campaignItems: {
+        campaignId: (item) => item.campaignId,
+        ideaId: (item) => item.ideaId,
+        priority: (item) => item.priority,
+    },
+    todos: {
+        dueAt: (todo) => todo.dueAt,
+        remindAt: (todo) => todo.remindAt,
+        done: (todo) => (todo.done ? 1 : 0),
+    },
+    files: { ideaId: (file) => file.ideaId },
+    conflicts: { recordId: (conflict) => conflict.recordId },
+};
+
+export const parseRows = (rows) => rows.map((row) => JSON.parse(row.data));
+
+/** Live records. `where` and `orderBy` are SQL over the table's columns; values go in `params`. */
+export async function listRecords(db, table, { where = "1", params, orderBy, limit = -1 } = {}) {
+    const rows = await db.all(
+        `SELECT data FROM ${table} WHERE account = ${db.account} AND deletedAt IS NULL AND (${where})
+        ${orderBy ? `ORDER BY ${orderBy}` : ""} LIMIT ${limit}`,
+        params,
+    );
+    return parseRows(rows);
+}
+
+/** A Map by id, deleted records included. */
+export async function findRecords(db, table, ids) {
+    const rows = await db.all(
+        `SELECT data FROM ${table} WHERE account = ${db.account} AND id ${IN_LIST}`,
+        [JSON.stringify(ids)],
+    );
+    return new Map(parseRows(rows).map((record) => [record.id, record]));
+}
+
+/** The record, deleted or not, or null. */
+export const findRecord = async (db, table, id) =>
+    (await findRecords(db, table, [id])).get(id) ?? null;
+
+/** Stores records as the user sees them. Only the write path and sync call this. */
+export async function storeRecords(db, table, records) {
+    if (records.length === 0) return;
+    const columns = Object.entries(QUERY_COLUMNS[table] ?? {});
+    const rows = records.map((record) => {
+        const { id, createdAt, updatedAt, deletedAt } = record;
+        const row = { account: db.account, id, createdAt, updatedAt, deletedAt };
+        for (const [column, valueOf] of columns) row[column] = valueOf(record) ?? null;
+        row.data = JSON.stringify(record);
+        return row;
+    });
+    const purgedIds = records.filter((record) => record.purged).map((record) => record.id);
+    await forgetTraces(db, table, purgedIds);
+    await db.put(table, rows);
+    await markForIndexing(db, table, records);
+    db.touch(table);
+}
+
+export async function dropRecords(db, table, ids) {
+    if (ids.length === 0) return;
+    await forgetTraces(db, table, ids);
+    await db.run(`DELETE FROM ${table} WHERE account = ${db.account} AND id ${IN_LIST}`, [
+        JSON.stringify(ids),
+    ]);
+    db.touch(table);
+}
+
+/** Clears the text that history and search hold of records that are about to go for good. */
+async function forgetTraces(db, table, ids) {
+    if (ids.length === 0) return;
+    await markForIndexing(db, table, [...(await findRecords(db, table, ids)).values()]);
+    await db.run(
+        `DELETE FROM history WHERE account = ${db.account} AND (versionId ${IN_LIST} OR versionId IN
+            (SELECT id FROM versions WHERE account = ${db.account} AND ideaId ${IN_LIST}))`,
+        [JSON.stringify(ids), JSON.stringify(ids)],
+    );
+    db.touch("history");
+}

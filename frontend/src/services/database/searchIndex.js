@@ -1,0 +1,91 @@
+import { searchWords } from "../../../../domain/search.js";
+import { typedFields } from "../../../../domain/tables.js";
+import { IN_LIST } from "./database.js";
+import { listRecords } from "./records.js";
+
+// Small enough that a tap never waits long behind one round.
+const RECORDS_PER_ROUND = 100;
+
+const typedText = (table, record) =>
+    typedFields(table)
+        .map((field) => record[field])
+        .join(" ");
+
+async function indexRecords(db, kind, ids) {
+    const params = [JSON.stringify(ids)];
+    const records = await listRecords(db, kind, { where: `id ${IN_LIST}`, params });
+    const texts = new Map(records.map((record) => [record.id, typedText(kind, record)]));
+    if (kind === "ideas") {
+        const versions = await listRecords(db, "versions", { where: `ideaId ${IN_LIST}`, params });
+        for (const version of versions.filter(({ ideaId }) => texts.has(ideaId))) {
+            texts.set(
+                version.ideaId,
+                `${texts.get(version.ideaId)} ${typedText("versions", version)}`,
+            );
+        }
+    }
+    for (const table of ["searchWords", "searchBacklog"]) {
+        await db.run(
+            `DELETE FROM ${table} WHERE account = ${db.account} AND kind = ? AND id ${IN_LIST}`,
+            [kind, ...params],
+        );
+    }
+    const { account } = db;
+    await db.put(
+        "searchWords",
+        [...texts].map(([id, text]) => ({ account, kind, id, words: searchWords(text).join(" ") })),
+    );
+}
+
+const nextInBacklog = (db) =>
+    db.all(
+        `SELECT kind, id FROM searchBacklog WHERE account = ${db.account} LIMIT ${RECORDS_PER_ROUND}`,
+    );
+
+/** Brings the search index up to date with every record stored so far. */
+export async function updateSearchIndex(workspace) {
+    while ((await workspace.read(nextInBacklog)).length > 0) {
+        await workspace.transact(async (db) => {
+            const backlog = await nextInBacklog(db);
+            for (const kind of new Set(backlog.map((entry) => entry.kind))) {
+                const ids = backlog.filter((entry) => entry.kind === kind).map(({ id }) => id);
+                await indexRecords(db, kind, ids);
+            }
+        });
+    }
+}
+
+// SQLite refuses very deep expressions, and a pasted page is found by its first words anyway.
+const MAX_WORDS = 64;
+
+/** The condition that a row of "ideas" or "notes" holds all the words. Update the index first. */
+export function holdsWords(kind, allWords) {
+    const words = allWords.slice(0, MAX_WORDS);
+    if (words.length === 0) return { where: "1", params: [] };
+    return {
+        where: `EXISTS (SELECT 1 FROM searchWords AS entry
+            WHERE entry.account = ${kind}.account AND entry.kind = '${kind}' AND entry.id = ${kind}.id
+            AND ${words.map(() => "instr(entry.words, ?)").join(" AND ")})`,
+        params: words,
+    };
+}
+
+const QUIET_MS = 1500;
+
+/** Indexes once writing or syncing has paused, so that a search seldom has to wait for it. */
+export function startSearchIndexing({ workspace }) {
+    let timer;
+    function postpone() {
+        clearTimeout(timer);
+        // A failure is met again, and shown, by the next search.
+        timer = setTimeout(() => updateSearchIndex(workspace).catch(() => {}), QUIET_MS);
+    }
+    postpone();
+    const unsubscribe = workspace.subscribe(postpone);
+    return {
+        stop() {
+            unsubscribe();
+            clearTimeout(timer);
+        },
+    };
+}

@@ -1,0 +1,115 @@
+import { layOver, stampAfter } from "../../../../domain/changes.js";
+import { checkPayload, RuleError } from "../../../../domain/records.js";
+import { TABLES, typedFields } from "../../../../domain/tables.js";
+import { cleanText, nameKey } from "../../../../domain/text.js";
+import { enqueueChanges, lastEntryFor, replaceEntry } from "./changeQueue.js";
+import { keepEarlierText } from "./history.js";
+import { findRecords, listRecords, storeRecords } from "./records.js";
+
+/** Touched by every write of the user's own, and by nothing that sync does. */
+export const LOCAL_EDIT = "localEdit";
+
+/** The message if a live record other than `id` already has this name. */
+export function nameTakenError(table, liveRecords, { id, name }) {
+    const twin = liveRecords.find(
+        (other) => other.id !== id && nameKey(other.name) === nameKey(name),
+    );
+    return twin && `You already have a ${TABLES[table].noun} named “${twin.name.trim()}”.`;
+}
+
+async function checkRules(db, { table, id, op }, before, payload) {
+    if (op !== "upsert" && before.builtInKey) {
+        throw new RuleError("built_in", "A built-in status can be hidden, but not deleted.");
+    }
+    if (TABLES[table].uniqueName && payload.name !== undefined) {
+        const message = nameTakenError(table, await listRecords(db, table), { id, ...payload });
+        if (message) throw new RuleError("name_taken", message, "name");
+    }
+}
+
+/** An idea's delete competes with its versions' edits, so each must beat the other when seen. */
+async function rivalStamp(db, { table, id, op }, record) {
+    const owned = `WHERE account = ${db.account}`;
+    let row;
+    if (table === "ideas" && op === "delete") {
+        row = await db.get(`SELECT max(updatedAt) AS stamp FROM versions ${owned} AND ideaId = ?`, [
+            id,
+        ]);
+    } else if (table === "versions" && record.ideaId) {
+        row = await db.get(`SELECT deletedAt AS stamp FROM ideas ${owned} AND id = ?`, [
+            record.ideaId,
+        ]);
+    }
+    return row?.stamp;
+}
+
+async function buildChange(db, edit, before) {
+    const { table, id, op } = edit;
+    const payload =
+        op === "upsert" ? checkPayload(table, edit.payload ?? {}, { creating: !before }) : {};
+    await checkRules(db, edit, before, payload);
+    const rival = await rivalStamp(db, edit, before ?? payload);
+    const updatedAt = stampAfter(edit.at ?? db.clock(), [before?.updatedAt, rival]);
+    if (!before) payload.createdAt = updatedAt;
+    const was = {};
+    for (const field of typedFields(table).filter((name) => name in payload)) {
+        was[field] = cleanText(edit.was?.[field] ?? before?.[field] ?? "");
+    }
+    return { id: db.newId(), table, recordId: id, op, updatedAt, payload, was };
+}
+
+/** Folds a run of autosaves into one change, unless the earlier one may have reached the server. */
+async function joinLastChange(db, change) {
+    const fields = Object.keys(change.payload);
+    if (fields.length === 0 || !fields.every((field) => field in change.was)) return false;
+    const last = await lastEntryFor(db, change.table, change.recordId);
+    const continuesIt =
+        last?.state === "queued" &&
+        Object.keys(last.change.payload).length === fields.length &&
+        fields.every((field) => last.change.payload[field] === change.was[field]);
+    if (continuesIt) await replaceEntry(db, last, { ...change, was: last.change.was });
+    return continuesIt;
+}
+
+async function writeRun(db, table, edits) {
+    const ids = edits.map((edit) => edit.id);
+    const records = await findRecords(db, table, ids);
+    const changes = [];
+    const written = new Map();
+    for (const edit of edits) {
+        const before = written.get(edit.id) ?? records.get(edit.id) ?? null;
+        if (!before && edit.op !== "upsert") continue;
+        const change = await buildChange(db, edit, before);
+        const after = layOver(before, change);
+        if (table === "versions" && before && !after.purged) {
+            await keepEarlierText(db, before, after, { always: edit.keepEarlierText });
+        }
+        if (written.has(edit.id) || !(await joinLastChange(db, change))) changes.push(change);
+        written.set(edit.id, after);
+    }
+    await db.run(
+        `INSERT OR IGNORE INTO bases SELECT ${db.account}, ?, edited.value, coalesce(
+            (SELECT data FROM ${table} WHERE account = ${db.account} AND id = edited.value), 'null')
+        FROM json_each(?) AS edited`,
+        [table, JSON.stringify([...written.keys()])],
+    );
+    await enqueueChanges(db, changes);
+    await storeRecords(db, table, [...written.values()]);
+    db.touch(LOCAL_EDIT);
+}
+
+/**
+ * The one write path: stores edits and queues their changes, inside the caller's transaction.
+ * An edit is { table, id, op = "upsert", payload }; an editor adds `was` and `at`, the time of the
+ * last keystroke. Throws a RuleError for one that breaks a rule.
+ */
+export async function writeEdits(db, edits) {
+    let run = [];
+    for (const [index, edit] of edits.entries()) {
+        run.push({ op: "upsert", ...edit });
+        if (edits[index + 1]?.table !== edit.table) {
+            await writeRun(db, edit.table, run);
+            run = [];
+        }
+    }
+}

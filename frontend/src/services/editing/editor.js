@@ -1,0 +1,219 @@
+import { blankRecord, checkPayload, fieldError, withPayload } from "../../../../domain/records.js";
+import { TABLES, typedFields } from "../../../../domain/tables.js";
+import { cleanText, isBlank } from "../../../../domain/text.js";
+import { createQueue } from "../database/database.js";
+import { drafts } from "../database/keyedRows.js";
+import { findRecord } from "../database/records.js";
+import { writeEdits } from "../database/writeEdits.js";
+
+const PAUSE_MS = 400;
+const LONGEST_UNSAVED_MS = 2000;
+const RETRY_MS = 3000;
+const IDLE_AFTER_MS = 5000;
+
+const pick = (source, fields) => Object.fromEntries(fields.map((field) => [field, source[field]]));
+const isEmpty = (object) => Object.keys(object).length === 0;
+
+/**
+ * Saves one record as it is typed. A record that does not exist yet is created, with the `initial`
+ * fields, once it has valid text. Text that breaks a rule is kept as a draft.
+ *
+ * The state is { values, record, status, error }. `status` is "loading", "new", "saving", "saved",
+ * "draft" or "failed"; `record` is null until it is stored.
+ */
+export function createEditor({ workspace, table, id, initial = {}, rescued }) {
+    const fields = typedFields(table);
+    const enqueue = createQueue();
+    const listeners = new Set();
+    const texts = {};
+    /** Each text as of the last autosave, which is what the next change replaces. */
+    const was = {};
+    /** Texts that must not be replaced by a pull yet: field -> time. */
+    const heldUntil = {};
+    let taps = [];
+    let record = null;
+    let sending = {};
+    let hasDraft = false;
+    let unsavedSince = null;
+    let typedAt;
+    let saveTimer;
+    let idleTimer;
+    let state = { values: null, record, status: "loading", error: null };
+
+    const changedFields = () => fields.filter((field) => texts[field] !== was[field]);
+    const isValid = (field) => !fieldError(table, field, texts[field]);
+
+    function publish(error = null) {
+        const start = record && !record.purged ? record : { ...blankRecord(table, id), ...initial };
+        const tapped = taps.reduce((values, tap) => withPayload(table, values, tap), start);
+        let status = record ? "saved" : "new";
+        if (changedFields().length > 0) status = "draft";
+        if (unsavedSince !== null) status = "saving";
+        if (error) status = "failed";
+        state = { values: { ...tapped, ...texts }, record, status, error };
+        listeners.forEach((listener) => listener());
+    }
+
+    function takeStoredTexts() {
+        clearTimeout(idleTimer);
+        for (const field of fields) {
+            // A record whose create was refused is gone again, so none of its text is saved.
+            if (!record) was[field] = "";
+            if (!record || record.purged || texts[field] !== was[field]) continue;
+            if (texts[field] === record[field]) continue;
+            if (workspace.now() < heldUntil[field]) {
+                clearTimeout(idleTimer);
+                idleTimer = setTimeout(refresh, IDLE_AFTER_MS);
+            } else {
+                texts[field] = was[field] = record[field];
+            }
+        }
+    }
+
+    const refresh = () =>
+        enqueue(async () => {
+            record = await workspace.find(table, id);
+            takeStoredTexts();
+            publish(state.error);
+        }).catch(publish);
+
+    const draftOf = (unsavedFields, unsavedTaps) => ({
+        table,
+        id,
+        initial,
+        taps: unsavedTaps,
+        texts: pick(texts, unsavedFields),
+        was: pick(was, unsavedFields),
+        typedAt,
+    });
+
+    function planEdits() {
+        const changed = changedFields();
+        const valid = changed.filter(isValid);
+        const payload = pick(texts, valid);
+        const typing = { table, id, payload, was: pick(was, valid), at: typedAt };
+        const tapping = taps.map((tap) => ({ table, id, payload: tap }));
+        if (record) return valid.length > 0 ? [typing, ...tapping] : tapping;
+
+        const required = fields.filter((field) => !("initial" in TABLES[table].fields[field]));
+        const canCreate =
+            required.every(isValid) && changed.some((field) => !isBlank(texts[field]));
+        return canCreate ? [{ ...typing, payload: { ...initial, ...payload } }, ...tapping] : [];
+    }
+
+    async function save() {
+        if (unsavedSince === null) return;
+        clearTimeout(saveTimer);
+        const startedWith = { texts: { ...texts }, taps };
+        const edits = planEdits();
+        const savedTaps = edits.length > 0 ? taps.length : 0;
+        sending = pick(texts, Object.keys(edits[0]?.was ?? {}));
+        const kept = changedFields().filter(
+            (field) => !(field in sending) && !isBlank(texts[field]),
+        );
+        const draft = kept.length > 0 && draftOf(kept, taps.slice(savedTaps));
+        try {
+            record = await workspace.transact(async (db) => {
+                await writeEdits(db, edits);
+                if (draft) await drafts.put(db, table, new Map([[id, draft]]));
+                else if (hasDraft) await drafts.remove(db, table, [id]);
+                return findRecord(db, table, id);
+            });
+        } catch (error) {
+            saveTimer = setTimeout(flush, RETRY_MS);
+            return publish(error);
+        }
+        Object.assign(was, sending);
+        hasDraft = Boolean(draft);
+        const editedSince =
+            taps !== startedWith.taps ||
+            fields.some((field) => texts[field] !== startedWith.texts[field]);
+        taps = taps.slice(savedTaps);
+        unsavedSince = editedSince ? workspace.now() : null;
+        publish();
+    }
+
+    /** Saves now, and resolves with the state that follows. */
+    const flush = () => enqueue(save).then(() => state);
+
+    function resume(draft) {
+        initial = draft.initial;
+        taps = draft.taps;
+        typedAt = draft.typedAt;
+        for (const [field, text] of Object.entries(draft.texts)) {
+            // The write that was under way when the page closed may have finished after all.
+            const stored = [text, draft.sending?.[field]].find(
+                (candidate) => candidate !== undefined && cleanText(candidate) === record?.[field],
+            );
+            texts[field] = text;
+            was[field] = stored ?? draft.was[field];
+        }
+    }
+
+    enqueue(async () => {
+        let draft;
+        await workspace.read(async (db) => {
+            record = await findRecord(db, table, id);
+            draft = (await drafts.find(db, table, [id])).get(id);
+        });
+        for (const field of fields) texts[field] = was[field] = record?.[field] ?? "";
+        hasDraft = Boolean(draft);
+        if (rescued) unsavedSince = workspace.now();
+        if (rescued ?? draft) resume(rescued ?? draft);
+        publish();
+    }).catch(publish);
+    const unsubscribe = workspace.subscribe((tables) => tables.has(table) && refresh());
+
+    function stop() {
+        unsubscribe();
+        clearTimeout(saveTimer);
+        clearTimeout(idleTimer);
+    }
+
+    return {
+        flush,
+        stop,
+        getState: () => state,
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        /** Takes a keystroke. `composing` means that an input method has not finished its word. */
+        type(field, text, { composing = false } = {}) {
+            const now = workspace.now();
+            texts[field] = text;
+            typedAt = workspace.clock();
+            heldUntil[field] = composing ? Infinity : now + IDLE_AFTER_MS;
+            unsavedSince ??= now;
+            clearTimeout(saveTimer);
+            saveTimer = setTimeout(flush, now - unsavedSince < LONGEST_UNSAVED_MS ? PAUSE_MS : 0);
+            publish(state.error);
+        },
+        /** The user left a field, so pulled text may show in it. */
+        release(field) {
+            delete heldUntil[field];
+            flush();
+            refresh();
+        },
+        /** Sets fields that are not typed, such as a stage or a status switch. */
+        set(payload) {
+            taps = [...taps, checkPayload(table, payload, { creating: false })];
+            unsavedSince ??= workspace.now();
+            publish(state.error);
+            return flush();
+        },
+        /** Drops whatever is not stored in the record, the draft included. */
+        discard() {
+            Object.assign(texts, was);
+            taps = [];
+            unsavedSince ??= workspace.now();
+            return flush();
+        },
+        /** What would be lost if the app closed this instant, or null. */
+        unsavedWork() {
+            if (unsavedSince === null) return null;
+            const draft = { ...draftOf(changedFields(), taps), sending };
+            return isEmpty(draft.texts) && taps.length === 0 ? null : draft;
+        },
+    };
+}

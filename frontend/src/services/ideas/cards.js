@@ -1,0 +1,111 @@
+import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js";
+import { typedFields } from "../../../../domain/tables.js";
+import { IN_LIST } from "../database/database.js";
+import { listRecords } from "../database/records.js";
+import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
+
+/** The tables that a list of cards depends on. */
+export const CARD_TABLES = ["ideas", "versions", "conflicts"];
+
+export const UNCATEGORISED = "uncategorised";
+
+const ORDERS = {
+    newest: () => "createdAt DESC, id DESC",
+    nextDate: () => "nextDate IS NULL, nextDate, createdAt DESC",
+    edited: (db) => `max(updatedAt, coalesce((SELECT max(updatedAt) FROM versions
+        WHERE account = ${db.account} AND ideaId = ideas.id), '')) DESC`,
+};
+
+/** Ideas as cards show them: without the description, and with `versionCount` and `hasConflict`. */
+export async function listCards(db, { where = "1", params = [], orderBy, limit = -1 }) {
+    const order = orderBy ?? ORDERS.newest();
+    const live = `account = ${db.account} AND deletedAt IS NULL`;
+    const rows = await db.all(
+        `SELECT json_set(json_remove(data, '$.description'),
+            '$.versionCount', (SELECT count(*) FROM versions WHERE ${live} AND ideaId = ideas.id),
+            '$.hasConflict', ideas.id IN (
+                SELECT coalesce(versions.ideaId, recordId) FROM conflicts LEFT JOIN versions
+                    ON versions.account = conflicts.account AND versions.id = recordId
+                WHERE conflicts.account = ${db.account} AND conflicts.deletedAt IS NULL
+                    AND versions.deletedAt IS NULL)) AS card
+        FROM ideas WHERE rowid IN (
+            SELECT rowid FROM ideas WHERE ${live} AND (${where}) ORDER BY ${order} LIMIT ${limit})
+        ORDER BY ${order}`,
+        params,
+    );
+    return rows.map((row) => JSON.parse(row.card));
+}
+
+function conditionFor(db, { categoryId, statusIds = [], withoutStatusIds = [], stage, publishBy }) {
+    const conditions = [
+        ...statusIds.map((id) => ["instr(statusIds, ?)", id]),
+        ...withoutStatusIds.map((id) => ["NOT instr(statusIds, ?)", id]),
+    ];
+    if (categoryId === UNCATEGORISED) {
+        conditions.push([
+            `coalesce(categoryId, '') NOT IN
+            (SELECT id FROM categories WHERE account = ${db.account} AND deletedAt IS NULL)`,
+        ]);
+    } else if (categoryId) conditions.push(["categoryId = ?", categoryId]);
+    if (stage === "unpublished" || publishBy) conditions.push(["stage != 'published'"]);
+    else if (stage) conditions.push(["stage = ?", stage]);
+    if (publishBy) conditions.push(["publishDate <= ?", publishBy]);
+    return {
+        where: ["1", ...conditions.map(([sql]) => sql)].join(" AND "),
+        params: conditions.flatMap(([, ...values]) => values),
+    };
+}
+
+/** Gives each card whose title does not explain the hit the passage that does. */
+async function addExcerpts(db, cards, words) {
+    const unexplained = (card) => words.filter((word) => !foldText(card.title).includes(word));
+    const ids = cards.filter((card) => unexplained(card).length > 0).map((card) => card.id);
+    if (ids.length === 0) return cards;
+    const params = [JSON.stringify(ids)];
+    const texts = new Map(ids.map((id) => [id, []]));
+    for (const version of await listRecords(db, "versions", {
+        where: `ideaId ${IN_LIST}`,
+        params,
+    })) {
+        texts.get(version.ideaId).push(...typedFields("versions").map((field) => version[field]));
+    }
+    for (const idea of await listRecords(db, "ideas", { where: `id ${IN_LIST}`, params })) {
+        texts.get(idea.id).push(idea.description);
+    }
+    return cards.map((card) => ({
+        ...card,
+        excerpt: texts.has(card.id)
+            ? findExcerpt(texts.get(card.id).join("\n"), unexplained(card))
+            : null,
+    }));
+}
+
+/**
+ * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
+ * stage, publishBy, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
+ */
+export async function findCards(workspace, { search = "", sort = "newest", ...filter }, limit) {
+    const words = searchWords(search);
+    if (words.length > 0) await updateSearchIndex(workspace);
+    return workspace.read(async (db) => {
+        const conditions = [conditionFor(db, filter), holdsWords("ideas", words)];
+        const cards = await listCards(db, {
+            where: conditions.map(({ where }) => where).join(" AND "),
+            params: conditions.flatMap(({ params }) => params),
+            orderBy: ORDERS[sort](db),
+            limit,
+        });
+        return addExcerpts(db, cards, words);
+    });
+}
+
+/** How many ideas pass a filter (without search), for each value of a column: { value: count }. */
+export async function countIdeasBy(db, column, filter = {}) {
+    const { where, params } = conditionFor(db, filter);
+    const rows = await db.all(
+        `SELECT ${column} AS value, count(*) AS count FROM ideas
+        WHERE account = ${db.account} AND deletedAt IS NULL AND ${where} GROUP BY ${column}`,
+        params,
+    );
+    return Object.fromEntries(rows.map(({ value, count }) => [value, count]));
+}

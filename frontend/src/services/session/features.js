@@ -1,0 +1,15 @@
+import { startSearchIndexing } from "../database/searchIndex.js";
+
+/**
+ * What runs in the background while someone is signed in. Each entry is called with
+ * { workspace, api, baseUrl, token, sync }, and returns an object that screens reach as
+ * `session.features.<name>`. The session calls these members of it, where present:
+ *
+ * - `syncStep()`: at the end of each sync that reached the server; an error shows in the banner
+ * - `describeUnsynced()`: what signing out would lose, as "2 files", or null
+ * - `stop()`: when the session ends for any reason
+ * - `erase()`: on signing out, before the account's rows go, to remove what lies outside them
+ */
+export const FEATURES = {
+    search: startSearchIndexing,
+};

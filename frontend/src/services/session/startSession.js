@@ -1,0 +1,91 @@
+import { randomUUID } from "expo-crypto";
+import { countOf } from "../../../../domain/text.js";
+import { createApi } from "../api/client.js";
+import { serverAddress } from "../api/serverAddress";
+import { countPending } from "../database/changeQueue.js";
+import { onStorageWanted } from "../database/claimStorage";
+import { deviceDatabase } from "../database/deviceDatabase.js";
+import { drafts, rejections } from "../database/keyedRows.js";
+import { openWorkspace } from "../database/workspace.js";
+import { createEditors } from "../editing/editors.js";
+import { protectLastWords } from "../editing/lastWords";
+import { createSyncEngine } from "../sync/engine.js";
+import { startSyncTriggers } from "../sync/triggers.js";
+import { FEATURES } from "./features.js";
+
+async function describeUnsyncedRecords(db) {
+    const counts = {
+        change: await countPending(db),
+        draft: (await drafts.list(db)).length,
+        "rejected change": (await rejections.list(db)).length,
+    };
+    return Object.entries(counts).map(([noun, count]) => count > 0 && countOf(count, noun));
+}
+
+/** Opens an account's data on this device and keeps it in sync until `stop`. */
+export async function startSession({ token, user }, onSyncState) {
+    const workspace = await openWorkspace({
+        database: await deviceDatabase(),
+        userId: user.id,
+        now: Date.now,
+        newId: randomUUID,
+    });
+    const baseUrl = serverAddress();
+    const requests = new AbortController();
+    const api = createApi({ baseUrl, token, signal: requests.signal });
+    const editors = createEditors(workspace);
+    const stopProtecting = await protectLastWords(editors, user.id);
+
+    const features = {};
+    async function askFeatures(member) {
+        const answers = [];
+        for (const feature of Object.values(features)) answers.push(await feature[member]?.());
+        return answers;
+    }
+    const engine = createSyncEngine({
+        workspace,
+        api,
+        afterRecords: () => askFeatures("syncStep"),
+        onState: onSyncState,
+    });
+    for (const [name, start] of Object.entries(FEATURES)) {
+        features[name] = start({ workspace, api, baseUrl, token, sync: engine.sync });
+    }
+    const stoppers = [
+        startSyncTriggers(workspace, engine.sync),
+        onStorageWanted(editors.flushAll),
+        stopProtecting,
+        engine.stop,
+        () => requests.abort(),
+    ];
+
+    return {
+        user,
+        workspace,
+        api,
+        editors,
+        features,
+        sync: engine.sync,
+        /** What signing out would lose, such as ["2 changes", "1 draft"]. */
+        async describeUnsynced() {
+            await editors.flushAll();
+            const records = await workspace.read(describeUnsyncedRecords);
+            return [...records, ...(await askFeatures("describeUnsynced"))].filter(Boolean);
+        },
+        // Signing out must work offline too, where the token is simply forgotten.
+        revokeToken: () =>
+            createApi({ baseUrl, token })
+                .post("/auth/logout")
+                .catch(() => {}),
+        async stop() {
+            stoppers.forEach((stop) => stop());
+            await editors.flushAll();
+            editors.stop();
+            await askFeatures("stop");
+        },
+        async erase() {
+            await askFeatures("erase");
+            await workspace.erase();
+        },
+    };
+}

@@ -1,0 +1,28 @@
+import { TABLE_NAMES } from "../../../../domain/tables.js";
+import { dropAcknowledged } from "../database/changeQueue.js";
+import { rebuildRecords } from "./overlay.js";
+import { resendMissing, resendNewer } from "./recovery.js";
+
+/** Stores one pulled page together with its cursor. */
+export async function storePage(db, { records, cursor, hasMore }, clockOffset) {
+    // Only a finished pull is sure to include the acknowledged changes.
+    const settled = hasMore ? [] : await dropAcknowledged(db);
+    const { recovering, caughtUp } = db.syncState;
+
+    for (const table of TABLE_NAMES) {
+        const pulled = new Map();
+        for (const entry of records)
+            if (entry.table === table) pulled.set(entry.record.id, entry.record);
+        const settledIds = settled.filter((entry) => entry.table === table).map(({ id }) => id);
+        if (recovering) await resendNewer(db, table, pulled);
+        if (pulled.size + settledIds.length > 0)
+            await rebuildRecords(db, table, pulled, settledIds);
+        if (recovering && !hasMore) await resendMissing(db, table);
+    }
+    await db.saveSyncState({
+        cursor,
+        clockOffset,
+        caughtUp: caughtUp || !hasMore,
+        recovering: recovering && hasMore,
+    });
+}

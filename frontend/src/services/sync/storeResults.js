@@ -1,0 +1,47 @@
+import { entriesFor, markAcknowledged, removeEntries } from "../database/changeQueue.js";
+import { bases, rejections } from "../database/keyedRows.js";
+import { findRecord } from "../database/records.js";
+import { rebuildRecords } from "./overlay.js";
+
+/** Keeps a refused payload where the user can read it, joined with earlier ones for its record. */
+export async function keepRejected(db, table, id, payload, error) {
+    const earlier = (await rejections.find(db, table, [id])).get(id);
+    const record = await findRecord(db, table, id);
+    const idea = record?.ideaId ? await findRecord(db, "ideas", record.ideaId) : null;
+    const rejection = {
+        table,
+        id,
+        error: earlier?.error ?? error,
+        title: earlier?.title ?? (idea ?? record)?.title ?? record?.name ?? null,
+        format: earlier?.format ?? record?.format ?? null,
+        payload: { ...earlier?.payload, ...payload },
+    };
+    await rejections.put(db, table, new Map([[id, rejection]]));
+}
+
+async function reject(db, entry, error) {
+    const { table, recordId } = entry.change;
+    const queued = await entriesFor(db, table, [recordId]);
+    const wasPulled = (await bases.find(db, table, [recordId])).get(recordId);
+    const wasTheCreate = !wasPulled && queued[0]?.position === entry.position;
+    const refused = queued.filter(({ position, state }) =>
+        wasTheCreate ? state !== "acknowledged" : position === entry.position,
+    );
+    for (const { change } of refused) {
+        // A refused delete loses no work: the record just shows again.
+        if (change.op === "upsert") await keepRejected(db, table, recordId, change.payload, error);
+    }
+    await removeEntries(db, refused);
+    await rebuildRecords(db, table, new Map(), [recordId]);
+}
+
+/** Records the server's answer to each entry of a pushed batch. */
+export async function storeResults(db, entries, results) {
+    await markAcknowledged(
+        db,
+        entries.filter((_, index) => results[index].status === "applied"),
+    );
+    for (const [index, { status, error }] of results.entries()) {
+        if (status !== "applied") await reject(db, entries[index], error);
+    }
+}
