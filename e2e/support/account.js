@@ -1,50 +1,33 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { clientOf, newEmail, PASSWORD } from "../../backend/tests/support/client.js";
 
-const PASSWORD = "a long test password";
+const PUSH_LIMIT = 1000;
 
-/** Signs up a new account through the API and returns a client that acts as it. */
-export async function createAccount(url, fields = {}) {
-    const account = { email: `owner-${randomUUID()}@example.com`, password: PASSWORD, ...fields };
+function bodyOf({ status, body }) {
+    assert.ok(status < 300, `The server answered ${status}: ${JSON.stringify(body)}`);
+    return body;
+}
+
+/** Signs up a new account through the API and returns it with helpers that act as it. */
+export async function createAccount(url, fields) {
+    const credentials = { email: newEmail(), password: PASSWORD, ...fields };
+    const { token, user } = bodyOf(await clientOf(url).post("/auth/signup", credentials));
+    const client = clientOf(url, token);
     let lastStamp = 0;
 
-    /** The reply's JSON. Throws for any status but a success. */
-    async function request(method, path, body) {
-        const response = await fetch(url + path, {
-            method,
-            headers: {
-                ...(account.token && { authorization: `Bearer ${account.token}` }),
-                ...(body && { "content-type": "application/json" }),
-            },
-            body: body && JSON.stringify(body),
-        });
-        const text = await response.text();
-        if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-        return text ? JSON.parse(text) : undefined;
+    function complete(change) {
+        lastStamp = Math.max(lastStamp + 1, Date.now());
+        const updatedAt = new Date(lastStamp).toISOString();
+        return { id: randomUUID(), op: "upsert", updatedAt, ...change };
     }
 
     /** Sends changes, filling in `id`, `op` and a rising `updatedAt`. Throws if one is rejected. */
     async function push(changes) {
-        for (let start = 0; start < changes.length; start += 1000) {
-            const batch = changes.slice(start, start + 1000).map((change) => {
-                lastStamp = Math.max(lastStamp + 1, Date.now());
-                const updatedAt = new Date(lastStamp).toISOString();
-                return { id: randomUUID(), op: "upsert", updatedAt, ...change };
-            });
-            const { results } = await request("POST", "/sync/push", { changes: batch });
-            const rejected = results.find(({ status }) => status !== "applied");
-            if (rejected) throw new Error(`A change was rejected: ${JSON.stringify(rejected)}`);
+        for (let start = 0; start < changes.length; start += PUSH_LIMIT) {
+            await client.apply(...changes.slice(start, start + PUSH_LIMIT).map(complete));
         }
     }
-
-    /** Every `{ table, record }` on the server, deleted ones included. */
-    async function pull(since) {
-        const query = since ? `?since=${encodeURIComponent(since)}` : "";
-        const { records, cursor, hasMore } = await request("GET", `/sync/pull${query}`);
-        return hasMore ? records.concat(await pull(cursor)) : records;
-    }
-
-    const recordsOf = async (table) =>
-        (await pull()).filter((entry) => entry.table === table).map(({ record }) => record);
 
     async function addMany(table, payloads) {
         const changes = payloads.map((payload) => ({ table, recordId: randomUUID(), payload }));
@@ -52,17 +35,21 @@ export async function createAccount(url, fields = {}) {
         return changes.map(({ recordId }) => recordId);
     }
 
-    return Object.assign(account, await request("POST", "/auth/signup", account), {
-        request,
+    return {
+        ...credentials,
+        token,
+        user,
         push,
-        pull,
         addMany,
+        addFile: client.addFile,
         add: async (table, payload) => (await addMany(table, [payload]))[0],
         update: (table, recordId, payload, was) => push([{ table, recordId, payload, was }]),
         remove: (table, recordId) => push([{ table, recordId, op: "delete" }]),
-        record: async (table, id) => (await recordsOf(table)).find((record) => record.id === id),
-        records: async (table) => (await recordsOf(table)).filter(({ deletedAt }) => !deletedAt),
+        request: async (method, path, body) => bodyOf(await client.send(method, path, body)),
+        pull: async () => (await client.pull()).records,
+        record: client.find,
+        records: async (table) => (await client.all(table)).filter(({ deletedAt }) => !deletedAt),
         statusId: async (builtInKey) =>
-            (await recordsOf("statuses")).find((status) => status.builtInKey === builtInKey).id,
-    });
+            (await client.all("statuses")).find((status) => status.builtInKey === builtInKey).id,
+    };
 }

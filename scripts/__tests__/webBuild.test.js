@@ -44,9 +44,7 @@ test("the web app is not built again for what it does not contain", (t) => {
         assert.ok(!rebuildsAfter(t, writing(file)), file);
     }
     assert.ok(!rebuildsAfter(t, (root) => utimesSync(path.join(root, "domain/tables.js"), 1, 1)));
-    assert.ok(
-        !rebuildsAfter(t, () => {}, { EXPO_PUBLIC_API_URL: "https://example.com", PORT: "1" }),
-    );
+    assert.ok(!rebuildsAfter(t, () => {}, { PORT: "1" }));
 });
 
 test("the service worker answers for screens and for nothing else", () => {

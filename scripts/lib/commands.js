@@ -8,7 +8,7 @@ import { FRONTEND, ROOT } from "./paths.js";
 export class TaskError extends Error {}
 
 // Progress goes to stderr, so that the output of `npm pack --json` stays clean.
-export const PROGRESS = ["ignore", 2, 2];
+const PROGRESS = ["ignore", 2, 2];
 
 export const announce = (message) => console.error(`▸ ${message}`);
 
@@ -23,9 +23,12 @@ export const launch = ([program, ...args], { env, ...options } = {}) =>
 /** Runs a command to its end and says whether it succeeded. Stopping us stops it too. */
 export async function succeeds(command, options) {
     const child = launch(command, options);
-    const stop = () => child.kill();
-    process.once("exit", stop);
-    const [code] = await once(child, "exit").finally(() => process.off("exit", stop));
+    const stop = () => {
+        child.kill();
+        process.exit(1);
+    };
+    process.once("SIGTERM", stop);
+    const [code] = await once(child, "exit").finally(() => process.off("SIGTERM", stop));
     return code === 0;
 }
 
@@ -64,7 +67,8 @@ export async function runTask(task) {
     try {
         await task();
     } catch (error) {
-        if (!(error instanceof TaskError)) throw error;
+        if (!(error instanceof TaskError || error.name === "SetupError" || error.syscall))
+            throw error;
         console.error(error.message);
         process.exitCode = 1;
     }

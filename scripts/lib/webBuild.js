@@ -1,8 +1,5 @@
 import { mkdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
-import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
 import { expo, expoOptions, runStep } from "./commands.js";
 import { installApp, installServer } from "./dependencies.js";
 import { FRONTEND, listFiles, ROOT, WEB_BUILD } from "./paths.js";
@@ -12,10 +9,6 @@ import { fingerprint, readStamp } from "./stamps.js";
 const STAMP = ".built-from";
 const SOURCE_FOLDERS = ["frontend", "domain", "scripts/lib"];
 const NOT_SOURCE = /^(?:dist|\.expo|android|ios|testing|coverage)$|__tests__$|\.d\.ts$|\.DS_Store$/;
-const COMPRESSIBLE = /\.(?:css|html|js|json|ttf|wasm)$/;
-
-// Blank values win over .env, so that the page always calls the server that it came from.
-const OWN_ORIGIN = { EXPO_PUBLIC_API_URL: "", EXPO_PUBLIC_API_PORT: "" };
 
 /** Changes when, and only when, something that goes into the web build does. */
 export function sourceFingerprint(root, env) {
@@ -24,7 +17,7 @@ export function sourceFingerprint(root, env) {
             (file) => `${folder}/${file}`,
         ),
     );
-    const settings = Object.entries({ ...env, ...OWN_ORIGIN })
+    const settings = Object.entries(env)
         .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
         .sort();
     return fingerprint(
@@ -33,17 +26,13 @@ export function sourceFingerprint(root, env) {
     );
 }
 
-async function compress(file) {
-    const bytes = await readFile(file);
-    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
-    await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-}
+export const isWebBuilt = () =>
+    readStamp(path.join(WEB_BUILD, STAMP)) === sourceFingerprint(ROOT, process.env);
 
 /** Builds frontend/dist unless it is current. A failed build leaves the last good one in place. */
 export async function buildWeb() {
+    if (isWebBuilt()) return;
     const stamp = sourceFingerprint(ROOT, process.env);
-    if (readStamp(path.join(WEB_BUILD, STAMP)) === stamp) return;
 
     await installServer();
     await installApp();
@@ -52,11 +41,9 @@ export async function buildWeb() {
     await runStep(
         "Building the web app",
         expo("export", "--platform", "web", "--output-dir", staging),
-        expoOptions({ ...OWN_ORIGIN, NODE_ENV: "production" }),
+        expoOptions({ NODE_ENV: "production" }),
     );
     await writeServiceWorker(staging);
-    const compressible = listFiles(staging).filter((file) => COMPRESSIBLE.test(file));
-    await Promise.all(compressible.map((file) => compress(path.join(staging, file))));
     writeFileSync(path.join(staging, STAMP), stamp);
     rmSync(WEB_BUILD, { recursive: true, force: true });
     renameSync(staging, WEB_BUILD);
