@@ -9,6 +9,8 @@ const DAY = "YYYY-MM-DD";
 const TYPED_FORMATS = [
     DAY,
     "YYYY-M-D",
+    "YYYY-MM-D",
+    "YYYY-M-DD",
     "D MMM YYYY",
     "DD MMM YYYY",
     "D MMMM YYYY",
@@ -43,4 +45,17 @@ export function parseDay(typed) {
         .replace(/[a-z]/, (letter) => letter.toUpperCase());
     const date = dayjs(tidy, TYPED_FORMATS, true);
     return date.isValid() ? toDay(date) : null;
+}
+
+/** "09:05" from { hours, minutes }. */
+export const formatTime = ({ hours, minutes }) =>
+    dayjs("2000-01-01").hour(hours).minute(minutes).format("HH:mm");
+
+/** { hours, minutes } from a time that someone typed, such as "14:30" or "2.30 pm", or null. */
+export function parseTime(typed) {
+    const tidy = typed.normalize("NFKC").toLowerCase().replace(/\s/g, "").replace(".", ":");
+    // On a fixed day, since today's clocks may skip the hour that was typed.
+    const formats = ["HH:mm", "H:mm", "HHmm", "H", "h:mma", "ha"].map((time) => `${DAY} ${time}`);
+    const time = dayjs(`2000-01-01 ${tidy}`, formats, true);
+    return time.isValid() ? { hours: time.hour(), minutes: time.minute() } : null;
 }

@@ -26,7 +26,12 @@ export function AppTabs({ tabs }) {
                 tabBarActiveTintColor: colors.accent,
                 tabBarInactiveTintColor: colors.muted,
                 tabBarLabelPosition: "below-icon",
-                tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: "500" },
+                tabBarLabelStyle: {
+                    fontFamily: "System",
+                    fontSize: 11,
+                    lineHeight: 16,
+                    fontWeight: "500",
+                },
                 tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopWidth: 1, paddingTop: 2 },
             }}
         >

@@ -15,7 +15,7 @@ const YEARS_EITHER_WAY = 4;
 function Month({ day, onPick }) {
     const date = day ? dayjs(day) : dayjs();
     return (
-        <View className="-mx-6 -my-3 h-[400px]">
+        <View className="-mx-6 -my-3 h-[428px]">
             <Calendar
                 mode="single"
                 locale={PICKER_LOCALE}
@@ -43,7 +43,7 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
         if (typed === null) return onClose();
         if (clearable && typed.trim() === "") return pick(null);
         const day = parseDay(typed);
-        return day ? pick(day) : setError(`Type a real day, year first, such as ${today()}.`);
+        return day ? pick(day) : setError(`Type a real day, like ${today()}.`);
     };
     // The change waits for the close, so that it may open another dialog.
     const finish = () => {

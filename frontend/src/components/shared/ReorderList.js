@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { GUTTER } from "../../constants/tokens.js";
 import { choose } from "../../context/usePrompts.js";
@@ -31,12 +31,19 @@ function Handle({ label, drag, onTap }) {
         if (!dragged) onTap();
     };
 
+    // A browser aims a tap's click after the row has lifted, and so misses the handle.
+    const releaseTouch = (event) => {
+        if (event.cancelable) event.preventDefault();
+        release({ nativeEvent: event.nativeEvent.changedTouches[0] });
+    };
+
     return (
         <Touchable
             aria-label={`Move ${label}`}
             delayPressIn={0}
             onPressIn={lift}
             onPress={release}
+            onTouchEnd={Platform.OS === "web" ? releaseTouch : undefined}
             className="min-h-11 w-11 items-center justify-center self-stretch web:cursor-grab web:touch-none"
         >
             <Icon name="reorder-two-outline" size={24} tone="muted" />

@@ -11,7 +11,7 @@ export function ThemedInput({ className, ...props }) {
             cursorColor={colors.accent}
             // Android would paint the selection solid, hiding the text under it.
             selectionColor={Platform.OS === "ios" ? colors.accent : undefined}
-            className={`min-w-0 flex-1 web:caret-accent web:outline-none ${className}`}
+            className={`min-w-0 flex-1 web:caret-accent web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
             {...props}
         />
     );
