@@ -1,4 +1,4 @@
-import { Children, Fragment, useEffect, useRef } from "react";
+import { Children, Fragment, useCallback, useEffect, useLayoutEffect, useRef } from "react";
 import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
@@ -11,11 +11,7 @@ const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 
 // Modal's own onDismiss never fires on Android, but everywhere it drops its content once closed.
 function ClosedSignal({ onClosed }) {
-    const latest = useRef(onClosed);
-    useEffect(() => {
-        latest.current = onClosed;
-    });
-    useEffect(() => () => latest.current?.(), []);
+    useEffect(() => onClosed, [onClosed]);
     return null;
 }
 
@@ -37,6 +33,13 @@ export function DialogFrame({ visible, onClose, onClosed, icon, tone, title, act
     // A browser's modal takes no keys until its fade has ended.
     const instant = useReducedMotion() || Platform.OS === "web";
 
+    // Kept out here, because the content may be dropped without a last render.
+    const latestOnClosed = useRef(onClosed);
+    useLayoutEffect(() => {
+        latestOnClosed.current = onClosed;
+    });
+    const reportClosed = useCallback(() => void latestOnClosed.current?.(), []);
+
     return (
         <Modal
             transparent
@@ -48,7 +51,7 @@ export function DialogFrame({ visible, onClose, onClosed, icon, tone, title, act
             supportedOrientations={ORIENTATIONS}
             onRequestClose={() => onClose()}
         >
-            <ClosedSignal onClosed={onClosed} />
+            <ClosedSignal onClosed={reportClosed} />
             <View className="flex-1 bg-scrim/60">
                 <KeyboardAvoidingView behavior="padding" style={FILL}>
                     <View

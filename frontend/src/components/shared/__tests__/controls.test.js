@@ -1,0 +1,105 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { usePreferences } from "../../../context/usePreferences.js";
+import { choose, confirm } from "../../../context/usePrompts.js";
+import { AppProviders } from "../../shell/AppProviders.js";
+import { ColorField } from "../ColorField.js";
+import { DayRow } from "../DayRow.js";
+import { Dialog } from "../Dialog.js";
+import { ReorderList } from "../ReorderList.js";
+import { TimePicker } from "../TimePicker.js";
+
+async function show(children) {
+    usePreferences.setState({ loaded: true, theme: "dark" });
+    render(<AppProviders>{children}</AppProviders>);
+    await act(async () => {});
+}
+
+const press = (name, role = "button") =>
+    act(async () => fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} }));
+
+test("questions wait their turn, and each answers once it has closed", async () => {
+    await show(null);
+    let picked, agreed;
+    await act(async () => {
+        picked = choose({
+            title: "Stage",
+            options: [{ value: 0, label: "Idea", selected: false }],
+        });
+        agreed = confirm({ title: "Delete it?", confirmLabel: "Delete" });
+    });
+    expect(screen.queryByText("Delete it?")).toBeNull();
+
+    await press("Idea", "radio");
+    expect(await picked).toBe(0);
+    await press("Cancel");
+    expect(await agreed).toBe(false);
+    expect(screen.queryByText("Delete it?")).toBeNull();
+});
+
+test("a question asked from a dialog is presented inside it, as iOS needs", async () => {
+    await show(<Dialog visible title="New status" onClose={() => {}} />);
+    await act(async () => void confirm({ title: "Discard it?" }));
+
+    expect(screen.getByLabelText("New status")).toContainElement(screen.getByText("Discard it?"));
+    await press("OK");
+});
+
+test("the hex field passes on valid colours only, and names the fault in others", async () => {
+    const onChange = jest.fn();
+    await show(<ColorField value="#EF4444" onChange={onChange} />);
+    expect(screen.getByRole("radio", { name: "Red" })).toBeChecked();
+
+    fireEvent.changeText(screen.getByLabelText("Hex code"), "reddish");
+    expect(screen.getByRole("alert")).toHaveTextContent(/3 or 6 hex digits/);
+    fireEvent.changeText(screen.getByLabelText("Hex code"), " f00 ");
+    expect(onChange.mock.calls).toEqual([["#FF0000"]]);
+});
+
+test("a day that does not exist is refused at its field, and a real one is taken", async () => {
+    const onChange = jest.fn();
+    await show(<DayRow label="Deadline" value={null} onChange={onChange} />);
+    await press("Deadline, Not set");
+
+    fireEvent.changeText(screen.getByLabelText("Date"), "2027-02-30");
+    await press("Done");
+    expect(screen.getByRole("alert")).toHaveTextContent(/real day/);
+    fireEvent.changeText(screen.getByLabelText("Date"), "10 March 2027");
+    await press("Done");
+    expect(onChange.mock.calls).toEqual([["2027-03-10"]]);
+});
+
+test("a typed time is taken", async () => {
+    const onChange = jest.fn();
+    await show(<TimePicker visible title="Time" onChange={onChange} onClose={() => {}} />);
+
+    fireEvent.changeText(screen.getByLabelText("Hours and minutes"), "2:05 pm");
+    await press("Done");
+    expect(onChange.mock.calls).toEqual([[{ hours: 14, minutes: 5 }]]);
+});
+
+describe("moving a row by its menu", () => {
+    const rows = ["A", "B", "C"].map((name) => ({ id: name, name }));
+    const shownOrder = () =>
+        screen.getAllByLabelText(/^Move [ABC]$/).map((h) => h.props.accessibilityLabel.at(-1));
+
+    async function moveLastToTop(onReorder) {
+        await show(
+            <ReorderList data={rows} onReorder={onReorder} renderItem={(row) => row.handle} />,
+        );
+        await press("Move C");
+        await press("Move to top");
+    }
+
+    test("shows the new order at once", async () => {
+        const onReorder = jest.fn();
+        await moveLastToTop(onReorder);
+        expect(onReorder).toHaveBeenCalledWith([rows[2], rows[0], rows[1]]);
+        expect(shownOrder()).toEqual(["C", "A", "B"]);
+    });
+
+    test("goes back, and says so, when the save fails", async () => {
+        await moveLastToTop(() => Promise.reject(new Error("The device is full.")));
+        expect(screen.getByText("The order was not saved. The device is full.")).toBeOnTheScreen();
+        expect(shownOrder()).toEqual(["A", "B", "C"]);
+    });
+});
