@@ -84,7 +84,7 @@ export function upsert(set, change, stamp, context) {
     // Nothing below throws, so a rejected change leaves no trace.
     mergeFields(set, entry, { fields, was, stamp }, context);
     raiseUpdatedAt(entry, stamp);
-    if (canRevive(table, fields)) {
+    if (canRevive(table, payload)) {
         entry.editedAt = Math.max(entry.editedAt ?? stamp, stamp);
         reviveIfOlder(entry, stamp);
     }
