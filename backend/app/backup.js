@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { chmod, copyFile, mkdir, readdir, rename, rm } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { basename, dirname, join } from "node:path";
 import Database from "better-sqlite3";
 import { databaseFile } from "./database/connection.js";
 import { startNewEpoch } from "./epoch.js";
@@ -71,13 +71,30 @@ export async function backUp(settings, folder) {
     await syncToDisk(folder);
 }
 
-/** Closing the only connection to a database removes its log; a running server keeps it there. */
+/** A running server holds a shared lock on its database, which rules out an exclusive one. */
 async function requireStopped(file) {
-    if (!existsSync(file)) return;
-    await withDatabase(file, {}, (database) => database.pragma("schema_version")).catch(() => {
-        // A damaged database is the reason to restore.
-    });
-    if (existsSync(`${file}-shm`)) throw new SetupError("Stop the server before you restore.");
+    try {
+        await withDatabase(file, { fileMustExist: true, timeout: 0 }, (database) =>
+            database.exec("pragma locking_mode = exclusive; begin exclusive"),
+        );
+    } catch (error) {
+        // Any other failure is a missing or damaged database, the reason to restore.
+        if (error.code === "SQLITE_BUSY")
+            throw new SetupError("Stop the server before you restore.");
+    }
+}
+
+/** Moves the files and the database, with any log that a crash left, and says if there were any. */
+async function moveData(from, to) {
+    const file = databaseFile(from);
+    const paths = [filesFolder(from), `${file}-wal`, `${file}-shm`, file].filter((path) =>
+        existsSync(path),
+    );
+    for (const path of paths) {
+        await mkdir(to, { recursive: true });
+        await rename(path, join(to, basename(path)));
+    }
+    return paths.length > 0;
 }
 
 /** Puts a backup in place, and answers with the folder that now holds what it replaced, if any. */
@@ -104,16 +121,10 @@ export async function restore(settings, folder) {
         throw new SetupError(`Cannot restore ${folder}, and nothing was changed: ${error.message}`);
     }
 
-    let replaced;
-    for (const partOf of [filesFolder, databaseFile]) {
-        if (existsSync(partOf(dataDir))) {
-            replaced ??= join(dataDir, `replaced-${new Date().toISOString().replaceAll(":", "-")}`);
-            await mkdir(replaced, { recursive: true });
-            await rename(partOf(dataDir), partOf(replaced));
-        }
-        await rename(partOf(staging), partOf(dataDir));
-    }
+    const replaced = join(dataDir, `replaced-${new Date().toISOString().replaceAll(":", "-")}`);
+    const hadData = await moveData(dataDir, replaced);
+    await moveData(staging, dataDir);
     await rm(staging, { recursive: true });
     await syncToDisk(dataDir);
-    return replaced;
+    return hadData ? replaced : undefined;
 }

@@ -21,8 +21,6 @@ async function buildApp(db, settings) {
         logger: loggerOptions(settings.logLevel),
         trustProxy: settings.trustProxy,
         requestTimeout: SLOWEST_UPLOAD,
-        onProtoPoisoning: "remove",
-        onConstructorPoisoning: "remove",
         frameworkErrors: replyWithError,
     });
     const services = createServices(db, settings, app.log);
@@ -38,7 +36,7 @@ async function buildApp(db, settings) {
     });
     await app.register(compress, {
         encodings: ["gzip"],
-        zlibOptions: { level: 1 },
+        zlibOptions: { level: 1, chunkSize: 128 * 1024 },
         globalDecompression: false,
     });
     await app.register(api, services);
@@ -70,7 +68,10 @@ export async function startServer(chosenSettings) {
 
     async function close() {
         const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
+        // Fastify closes only the connections that are idle at first.
+        const reaper = setInterval(() => app.server.closeIdleConnections(), 20);
         await app.close();
+        clearInterval(reaper);
         clearTimeout(impatience);
         await housekeeping.stop();
         await db.destroy();

@@ -49,16 +49,25 @@ export function dropDeadReferences(set, entry) {
     }
 }
 
-/**
- * A deleted label or purged campaign affects any number of records, too many for one working set.
- * This names their table and says what to do with each, so that the caller can go page by page.
- */
-export function sweepAfter({ table, record }) {
-    if (record.deletedAt && (table === "categories" || table === "statuses")) {
-        return { table: "ideas", apply: dropDeadReferences };
-    }
-    if (record.purged && table === "campaigns") {
-        return { table: "campaignItems", apply: (set, item) => purge(set, item, record.deletedAt) };
-    }
-    return null;
+function purgeWithCampaign(set, item) {
+    const campaign = set.get("campaigns", item.record.campaignId);
+    if (campaign) purge(set, item, campaign.record.deletedAt);
 }
+
+/**
+ * A deleted label or a purged campaign affects any number of records, too many for one working set.
+ * The caller goes through `table` page by page, and calls `apply` with a set that holds the causes.
+ */
+export const SWEEPS = [
+    {
+        isCause: ({ table, record }) =>
+            record.deletedAt && ["categories", "statuses"].includes(table),
+        table: "ideas",
+        apply: dropDeadReferences,
+    },
+    {
+        isCause: ({ table, record }) => record.purged && table === "campaigns",
+        table: "campaignItems",
+        apply: purgeWithCampaign,
+    },
+];

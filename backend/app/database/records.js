@@ -1,6 +1,7 @@
 import { parentIdOf } from "../../../domain/merge/entries.js";
 import { batchesOf } from "./batches.js";
 
+const PAGE_SIZE = 500;
 const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
 const REPLACED_COLUMNS = ["number", "size", "parent_id", "purge_at", "edited_at", "stamps", "json"];
 
@@ -32,13 +33,14 @@ export function recordsOf(db, ownerId) {
         withIds: (table, ids) => matching(table, "id", ids),
         withParents: (table, parentIds) => matching(table, "parent_id", parentIds),
 
-        /** Pages of the entries whose record has this UUID anywhere in it. */
-        async *mentioning(table, uuid) {
-            const query = inTable(table).where("json", "like", `%"${uuid}"%`).orderBy("id");
-            let page = await entriesOf(query.limit(500));
+        /** A table page by page; with a UUID, only the records that mention it. */
+        async *pages(table, uuid) {
+            let query = inTable(table).orderBy("id").limit(PAGE_SIZE);
+            if (uuid) query = query.where("json", "like", `%"${uuid}"%`);
+            let page = await entriesOf(query);
             while (page.length > 0) {
                 yield page;
-                page = await entriesOf(query.where("id", ">", page.at(-1).record.id).limit(500));
+                page = await entriesOf(query.where("id", ">", page.at(-1).record.id));
             }
         },
 

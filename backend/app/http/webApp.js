@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import fastifyStatic from "@fastify/static";
@@ -13,6 +14,11 @@ const INLINE_SCRIPT = /<script\b[^>]*>([^]*?)<\/script>/gi;
 const cspHash = (script) =>
     `'sha256-${createHash("sha256").update(script.replace(/\r\n?/g, "\n")).digest("base64")}'`;
 
+function setHeaders(response, path) {
+    const hashed = HASHED_NAME.test(basename(path));
+    response.setHeader("cache-control", hashed ? "max-age=31536000, immutable" : "no-cache");
+}
+
 /** Serves the web build, and its one page for every address that a browser opens. */
 export async function webApp(app, { webRoot }) {
     async function sendPage(request, reply) {
@@ -26,18 +32,14 @@ export async function webApp(app, { webRoot }) {
             .send(html);
     }
 
-    await app.register(fastifyStatic, {
-        root: webRoot,
-        index: false,
-        cacheControl: false,
-        setHeaders(response, path) {
-            const hashed = HASHED_NAME.test(basename(path));
-            response.setHeader(
-                "cache-control",
-                hashed ? "max-age=31536000, immutable" : "no-cache",
-            );
-        },
-    });
+    if (existsSync(webRoot)) {
+        await app.register(fastifyStatic, {
+            root: webRoot,
+            index: false,
+            cacheControl: false,
+            setHeaders,
+        });
+    }
     app.get("/", sendPage);
     app.get("/index.html", sendPage);
     app.setNotFoundHandler((request, reply) => {

@@ -13,9 +13,11 @@ const fileId = idSchema("id");
 const badForm = () =>
     new ApiError(400, "invalid", "Send a multipart form with the file record's id, then the file.");
 
-// The header's library would keep only what follows the last slash.
-const attachment = ({ fileName, title }) =>
-    contentDisposition((fileName || title).replace(/[/\\\p{Cc}]/gu, "_"), { fallback: "file" });
+function attachment({ fileName, title }) {
+    // The header's library would keep only what follows the last slash.
+    const name = (fileName || title).replace(/[/\\\p{Cc}]/gu, "_");
+    return contentDisposition(name, { fallback: name.replace(/[^ -~]/gu, "_") });
+}
 
 async function readForm(request) {
     if (request.headers["content-length"] > MAX_FILE_BYTES + FORM_OVERHEAD) throw fileTooLarge();

@@ -3,7 +3,12 @@ import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES } from "../../../domain/limits.js";
 import { changeSchema } from "../../../domain/merge/change.js";
 import { TABLE_NAMES } from "../../../domain/tables.js";
 import { formatCount } from "../../../domain/text.js";
+import { ApiError } from "../errors.js";
+import { countJsonValues } from "../http/jsonValues.js";
 import { errorSchema, jsonBody } from "./schemas.js";
+
+const MAX_PUSH_VALUES = 250 * MAX_PUSH_CHANGES;
+const TOO_MANY = `Send at most ${formatCount(MAX_PUSH_CHANGES)} changes at once.`;
 
 const cursorSchema = z.string("A cursor is the text from the last pull.");
 
@@ -17,10 +22,7 @@ const pushSchema = {
     body: jsonBody({
         changes: z
             .array(describedChange, "changes must be a list.")
-            .max(
-                MAX_PUSH_CHANGES,
-                `Send at most ${formatCount(MAX_PUSH_CHANGES)} changes at once.`,
-            ),
+            .max(MAX_PUSH_CHANGES, TOO_MANY),
         cursor: cursorSchema.nullish(),
     }),
     response: {
@@ -61,11 +63,19 @@ const pullSchema = {
 };
 
 export async function syncRouter(app, { push, pull }) {
+    const parseJson = app.getDefaultJsonParser("remove", "remove");
+    app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body, done) => {
+        if (countJsonValues(body) > MAX_PUSH_VALUES) done(new ApiError(400, "invalid", TOO_MANY));
+        else parseJson(request, body.toString(), done);
+    });
+
     app.post("/sync/push", { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES }, async (request) => ({
         results: await push(request.user.id, request.body),
     }));
 
     app.get("/sync/pull", { schema: pullSchema }, async (request, reply) =>
-        reply.type("application/json").send(await pull(request.user.id, request.query.since)),
+        reply
+            .type("application/json; charset=utf-8")
+            .send(await pull(request.user.id, request.query.since)),
     );
 }

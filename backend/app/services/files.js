@@ -17,7 +17,11 @@ export function createFiles({ db, storage, workspaces }) {
         /** Stores a multipart file stream for a record. The first complete upload is the one kept. */
         async upload(ownerId, id, stream) {
             await liveFile(recordsOf(db, ownerId), id);
-            const received = await storage.receive(stream);
+            // The parser would read an oversized file to its end, then hand over the start as whole.
+            stream.once("limit", () => stream.destroy());
+            const received = await storage.receive(stream).catch((error) => {
+                throw stream.truncated ? fileTooLarge() : error;
+            });
             try {
                 if (stream.truncated) throw fileTooLarge();
                 await workspaces.writeAs(ownerId, async ({ records, save }) => {

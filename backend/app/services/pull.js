@@ -3,7 +3,7 @@ import { locateCursor, toCursor } from "./cursor.js";
 
 // The first page is small, so that a new device has something to show at once.
 const FIRST_PAGE = { count: 500, bytes: 512 * 1024 };
-const LATER_PAGE = { count: 4000, bytes: 4 * 1024 * 1024 };
+const LATER_PAGE = { count: 2000, bytes: 2 * 1024 * 1024 };
 
 /** The number of the last record that fits in the page, or the counter if they all do. */
 async function findPageEnd(records, { reached, counter }, page) {
@@ -17,7 +17,7 @@ async function findPageEnd(records, { reached, counter }, page) {
 }
 
 /**
- * Gives the page after a cursor as JSON text, built from the stored text without parsing it.
+ * Gives the page after a cursor as JSON bytes, built from the stored text without parsing it.
  *
  * It needs no transaction: every number up to the counter is already committed, and a record that
  * changes meanwhile moves past the counter, where a later pull finds it.
@@ -40,6 +40,6 @@ export function createPull({ db, now }) {
             progress: end / counter,
             serverTime: new Date(now()).toISOString(),
         });
-        return `{"records":[${items.join(",")}],${rest.slice(1)}`;
+        return Buffer.from(`{"records":[${items.join(",")}],${rest.slice(1)}`);
     };
 }

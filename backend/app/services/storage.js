@@ -3,6 +3,7 @@ import { createWriteStream } from "node:fs";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
+import { ApiError } from "../errors.js";
 
 export const filesFolder = (dataDir) => join(dataDir, "files");
 
@@ -39,7 +40,8 @@ export function createStorage({ settings }) {
                 await pipeline(stream, createWriteStream(path, { flush: true }));
             } catch (error) {
                 await discard();
-                throw error;
+                if (error.syscall) throw error;
+                throw new ApiError(400, "invalid", "The upload was cut short. Send it again.");
             }
             async function keep(ownerId, id) {
                 const target = pathOf(ownerId, id);

@@ -1,4 +1,4 @@
-import { sweepAfter } from "../../../domain/merge/references.js";
+import { SWEEPS } from "../../../domain/merge/references.js";
 import { WorkingSet } from "../../../domain/merge/WorkingSet.js";
 import { recordsOf } from "../database/records.js";
 import { lockCounter, setCounter } from "../database/syncState.js";
@@ -19,11 +19,12 @@ export function createWorkspaces({ db, storage, log }) {
             let counter = firstCounter;
             const records = recordsOf(trx, ownerId);
 
-            async function sweep(cause) {
-                const { table, apply } = sweepAfter(cause);
-                for await (const page of records.mentioning(table, cause.record.id)) {
+            async function sweep({ table, apply }, causes) {
+                // One pass serves any number of causes; for a single one, the database filters.
+                const onlyId = causes.length === 1 ? causes[0].record.id : undefined;
+                for await (const page of records.pages(table, onlyId)) {
                     const set = new WorkingSet();
-                    set.add(cause);
+                    for (const cause of causes) set.add(cause);
                     for (const entry of page) apply(set, entry);
                     await save([...set.touched]);
                 }
@@ -32,10 +33,12 @@ export function createWorkspaces({ db, storage, log }) {
             async function save(entries) {
                 await records.store(entries, counter);
                 counter += entries.length;
-                for (const entry of entries) {
-                    const { table, record } = entry;
+                for (const { table, record } of entries) {
                     if (table === "files" && record.deletedAt) deletedFiles.push(record.id);
-                    if (sweepAfter(entry)) await sweep(entry);
+                }
+                for (const kind of SWEEPS) {
+                    const causes = entries.filter(kind.isCause);
+                    if (causes.length > 0) await sweep(kind, causes);
                 }
             }
 

@@ -18,6 +18,13 @@ export const change = (op, table, recordId, payload, extra) => ({
 
 export const create = (table, payload) => change("upsert", table, randomUUID(), payload);
 
+export const UPLOAD_TYPE = { "content-type": "multipart/form-data; boundary=edge" };
+
+/** An upload's form up to the file's first byte. */
+export const startOfUpload = (id) =>
+    `--edge\r\nContent-Disposition: form-data; name="id"\r\n\r\n${id}\r\n` +
+    `--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n`;
+
 /** A client of the API. Replies are { status, headers, body }. */
 export function clientOf(url, token) {
     const authorization = token && { authorization: `Bearer ${token}` };
@@ -26,6 +33,7 @@ export function clientOf(url, token) {
         const isJson = body !== undefined && body.constructor === Object;
         const response = await fetch(url + path, {
             method,
+            duplex: "half",
             headers: {
                 ...authorization,
                 ...(isJson && { "content-type": "application/json" }),

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
 import { startStandIn } from "../../app/standIn.js";
+import { clientOf, signUp } from "./client.js";
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -33,5 +34,19 @@ export async function startTestServer(overrides) {
             await server.close();
             await database.drop();
         },
+    };
+}
+
+/** A test server for one test, with a clock that `advance` moves, and a signed-in `owner`. */
+export async function serverFor(t, overrides) {
+    let ahead = 0;
+    const server = await startTestServer({ now: () => Date.now() + ahead, ...overrides });
+    t.after(server.close);
+    return {
+        ...server,
+        services: server.app.services,
+        guest: clientOf(server.url),
+        owner: await signUp(server.url),
+        advance: (milliseconds) => (ahead += milliseconds),
     };
 }
