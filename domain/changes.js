@@ -20,7 +20,8 @@ export function layOver(record, { table, recordId, op, updatedAt, payload }) {
     return withPayload(table, after, payload);
 }
 
-function difference(table, ours, theirs) {
+/** The payload that turns `theirs` (or nothing) into `ours`. */
+export function difference(table, ours, theirs) {
     const payload = theirs ? {} : { createdAt: ours.createdAt };
     for (const [name, field] of Object.entries(TABLES[table].fields)) {
         if (field.serverOwned) continue;

@@ -25,10 +25,16 @@ export const instantSchema = (label) =>
         })
         .overwrite((value) => new Date(value).toJSON() ?? value);
 
-export const text = (label, limit) => ({ schema: limitedText(label, limit), limit, initial: "" });
+export const text = (label, limit) => ({
+    schema: limitedText(label, limit),
+    label,
+    limit,
+    initial: "",
+});
 
 export const requiredText = (label, limit) => ({
     schema: limitedText(label, limit).refine((value) => !isBlank(value), `${label} is required.`),
+    label,
     limit,
 });
 

@@ -37,6 +37,9 @@ const linesOf = (text) => {
 /** The first line with words in it, cut to fit a title. */
 export const titleFrom = (text) => cutText(linesOf(text)[0].trim(), TITLE_LIMIT);
 
+export const titleWithSuffix = (title, suffix) =>
+    cutText(title, TITLE_LIMIT - suffix.length) + suffix;
+
 export const hasLineBreak = (text) => LINE_BREAK.test(text);
 
 /** Shares text that was put into the title between title and description, dropping none. */
@@ -49,3 +52,10 @@ export function splitTitle(text, description) {
 
 export const bySortOrder = (a, b) =>
     a.sortOrder - b.sortOrder || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+
+/** A link as people paste it, without stray spaces and with https:// if it names no scheme. */
+export function tidyLink(typed) {
+    const link = typed.trim();
+    if (link === "") return null;
+    return /^[^\s:/]+\.[^\s:/]+(?:\/|$)/.test(link) ? `https://${link}` : link;
+}

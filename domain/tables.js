@@ -76,6 +76,8 @@ export const TABLES = {
             hook: typed(text("Hook", LONG_TEXT)),
             body: typed(text("Script", 200_000)),
             whyItWorks: typed(text("Why it works", LONG_TEXT)),
+            // Whether its latest delete cleared the idea's choice, which a restore then brings back.
+            wasChosen: serverOwned(false),
         },
     },
     campaigns: {

@@ -33,8 +33,12 @@ function remove(set, entry, change, stamp, now) {
         set.touch(entry);
         return;
     }
+    const wasLive = !entry.record.deletedAt;
     markDeleted(set, entry, stamp, now);
-    if (entry.table === "versions") dropDeadReferences(set, set.get("ideas", entry.record.ideaId));
+    if (entry.table !== "versions" || !wasLive) return;
+    const idea = set.get("ideas", entry.record.ideaId);
+    entry.record.wasChosen = idea.record.chosenVersionId === entry.record.id;
+    dropDeadReferences(set, idea);
 }
 
 function removeForever(set, entry, stamp) {

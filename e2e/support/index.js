@@ -2,3 +2,4 @@ export { expect } from "@playwright/test";
 export { expectAccessible } from "./accessibility.js";
 export { mouseDrag, touchDrag } from "./drag.js";
 export { signIn, syncNow, tab, test } from "./fixtures.js";
+export * from "./screens.js";

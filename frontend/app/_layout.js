@@ -1,15 +1,17 @@
 import "../global.css";
-import { Stack } from "expo-router";
-import { TopBar } from "../src/components/shared/TopBar.js";
 import { AppProviders } from "../src/components/shell/AppProviders.js";
+import { RootNavigator } from "../src/components/shell/RootNavigator.js";
+import { resumeSession } from "../src/context/useAuth.js";
 
 export { ErrorScreen as ErrorBoundary } from "../src/components/shell/ErrorScreen.js";
+
+// The database opens while the theme is being read.
+resumeSession();
 
 export default function RootLayout() {
     return (
         <AppProviders>
-            <TopBar />
-            <Stack screenOptions={{ headerShown: false }} />
+            <RootNavigator />
         </AppProviders>
     );
 }

@@ -1,15 +1,12 @@
-import { bySortOrder } from "../../../domain/ideas.js";
-import { useLocalQuery } from "./useLocalQuery.js";
+import { createContext, use } from "react";
 
-const NONE = [];
-
-const useSorted = (table) =>
-    useLocalQuery(["labels", table], [table], async (workspace) =>
-        (await workspace.list(table)).sort(bySortOrder),
-    ).data ?? NONE;
+export const StatusesContext = createContext([]);
+export const CategoriesContext = createContext([]);
 
 /** Every live status in the user's order, hidden ones included. */
-export const useStatuses = () => useSorted("statuses");
+export const useStatuses = () => use(StatusesContext);
 
 /** Every live category in the user's order, hidden ones included. */
-export const useCategories = () => useSorted("categories");
+export const useCategories = () => use(CategoriesContext);
+
+export const withoutHidden = (labels) => labels.filter((label) => !label.hidden);

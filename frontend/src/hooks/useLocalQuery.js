@@ -10,7 +10,7 @@ export function createLocalQueryClient(workspace) {
     const overtaken = new WeakSet();
     const refresh = (query) => client.invalidateQueries({ predicate: (other) => other === query });
 
-    workspace.subscribe((changed) => {
+    workspace?.subscribe((changed) => {
         for (const query of cache.getAll()) {
             if (!query.meta?.tables.some((table) => changed.has(table))) continue;
             if (query.state.fetchStatus === "fetching") overtaken.add(query);

@@ -47,7 +47,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         const start = record && !record.purged ? record : { ...blankRecord(table, id), ...initial };
         const tapped = taps.reduce((values, tap) => withPayload(table, values, tap), start);
         let status = record ? "saved" : "new";
-        if (changedFields().length > 0) status = "draft";
+        if (changedFields().length > 0 && (record || hasDraft)) status = "draft";
         if (unsavedSince !== null) status = "saving";
         if (error) status = "failed";
         state = { values: { ...tapped, ...texts }, record, status, error };
@@ -171,6 +171,8 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     }
 
     return {
+        table,
+        id,
         flush,
         stop,
         getState: () => state,

@@ -35,6 +35,7 @@ export function createEditors(workspace) {
 
     return {
         acquire,
+        find: (table, id) => open.get(`${table}/${id}`)?.editor,
         flushAll: () => Promise.all(editors().map((editor) => editor.flush())),
         unsavedWork: () => editors().flatMap((editor) => editor.unsavedWork() ?? []),
         /** Saves what `unsavedWork` returned before the app last closed. */

@@ -80,32 +80,34 @@ async function addExcerpts(db, cards, words) {
     }));
 }
 
+/** Runs `task` with the SQL condition for a filter, and the words that it searches for. */
+async function readFiltered(workspace, { search = "", ...filter }, task) {
+    const words = searchWords(search);
+    if (words.length > 0) await updateSearchIndex(workspace);
+    return workspace.read((db) => {
+        const conditions = [conditionFor(db, filter), holdsWords("ideas", words)];
+        const where = conditions.map((condition) => condition.where).join(" AND ");
+        return task(db, { where, params: conditions.flatMap(({ params }) => params) }, words);
+    });
+}
+
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
  * stage, publishBy, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
  */
-export async function findCards(workspace, { search = "", sort = "newest", ...filter }, limit) {
-    const words = searchWords(search);
-    if (words.length > 0) await updateSearchIndex(workspace);
-    return workspace.read(async (db) => {
-        const conditions = [conditionFor(db, filter), holdsWords("ideas", words)];
-        const cards = await listCards(db, {
-            where: conditions.map(({ where }) => where).join(" AND "),
-            params: conditions.flatMap(({ params }) => params),
-            orderBy: ORDERS[sort](db),
-            limit,
-        });
-        return addExcerpts(db, cards, words);
+export const findCards = (workspace, filter, limit) =>
+    readFiltered(workspace, filter, async (db, condition, words) => {
+        const orderBy = ORDERS[filter.sort ?? "newest"](db);
+        return addExcerpts(db, await listCards(db, { ...condition, orderBy, limit }), words);
     });
-}
 
-/** How many ideas pass a filter (without search), for each value of a column: { value: count }. */
-export async function countIdeasBy(db, column, filter = {}) {
-    const { where, params } = conditionFor(db, filter);
-    const rows = await db.all(
-        `SELECT ${column} AS value, count(*) AS count FROM ideas
-        WHERE account = ${db.account} AND deletedAt IS NULL AND ${where} GROUP BY ${column}`,
-        params,
-    );
-    return Object.fromEntries(rows.map(({ value, count }) => [value, count]));
-}
+/** How many ideas pass a filter, for each value of a column: { value: count }. */
+export const countIdeasBy = (workspace, column, filter = {}) =>
+    readFiltered(workspace, filter, async (db, { where, params }) => {
+        const rows = await db.all(
+            `SELECT ${column} AS value, count(*) AS count FROM ideas
+            WHERE account = ${db.account} AND deletedAt IS NULL AND ${where} GROUP BY ${column}`,
+            params,
+        );
+        return Object.fromEntries(rows.map(({ value, count }) => [value, count]));
+    });

@@ -1,0 +1,35 @@
+import { expect } from "@playwright/test";
+import { tab } from "./fixtures.js";
+
+const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+
+/** By exact name, unless the name is a pattern. */
+const byRole = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
+
+export const button = byRole("button");
+export const checkbox = byRole("checkbox");
+export const field = byRole("textbox");
+export const radio = byRole("radio");
+
+export const dialog = (page) => page.getByRole("dialog").last();
+
+/** A button whose name starts with the text, as a card's or a row's does. */
+export const card = (scope, text) => button(scope, new RegExp(`^${escaped(text)}`));
+
+export const stripeColors = (scope) =>
+    scope
+        .getByTestId("stripe")
+        .evaluateAll((stripes) =>
+            stripes.map((stripe) => getComputedStyle(stripe).backgroundColor),
+        );
+
+export const goBack = (page) => button(page, "Back").click();
+
+/** Opens a row of the More tab. */
+export async function openFromMore(page, name) {
+    await tab(page, "More").click();
+    await card(page, name).click();
+}
+
+export const expectSaved = (page) =>
+    expect(page.getByText("Saved", { exact: true }).filter({ visible: true })).toBeVisible();

@@ -1,0 +1,1 @@
+export { IdeasScreen as default } from "../../../src/components/ideas/IdeasScreen.js";

@@ -1,0 +1,1 @@
+export { ConflictsScreen as default } from "../../src/components/sync/ConflictsScreen.js";

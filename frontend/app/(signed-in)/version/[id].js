@@ -1,0 +1,1 @@
+export { VersionScreen as default } from "../../../src/components/versions/VersionScreen.js";

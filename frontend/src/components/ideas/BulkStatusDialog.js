@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
+import { Button } from "../shared/Button.js";
+import { Dialog } from "../shared/Dialog.js";
+import { Row } from "../shared/Row.js";
+
+export function BulkStatusDialog({ ideas, onApply, onClose }) {
+    return (
+        <Dialog
+            visible
+            title={`Statuses of ${ideas}`}
+            onClose={onClose}
+            actions={<Button variant="outlined" label="Cancel" onPress={onClose} />}
+        >
+            <View className="-mx-4">
+                {withoutHidden(useStatuses()).map(({ id, name, color }) => (
+                    <Row key={id} color={color} label={name}>
+                        <Button
+                            variant="text"
+                            label="Set"
+                            aria-label={`Set ${name}`}
+                            onPress={() =>
+                                onApply({ statusIds: { [id]: true } }, `“${name}” set on ${ideas}`)
+                            }
+                        />
+                        <Button
+                            variant="text"
+                            label="Clear"
+                            aria-label={`Clear ${name}`}
+                            onPress={() =>
+                                onApply(
+                                    { statusIds: { [id]: false } },
+                                    `“${name}” cleared from ${ideas}`,
+                                )
+                            }
+                        />
+                    </Row>
+                ))}
+            </View>
+        </Dialog>
+    );
+}

@@ -1,0 +1,116 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { STAGE_NAMES } from "../../../../domain/stages.js";
+import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
+import { useCategories, useStatuses, withoutHidden } from "../../hooks/useLabels.js";
+import { UNCATEGORISED } from "../../services/ideas/cards.js";
+import { Chip } from "../shared/Chip.js";
+import { ChipRow } from "../shared/ChipRow.js";
+import { IconButton } from "../shared/IconButton.js";
+import { SearchField } from "../shared/SearchField.js";
+import { SortAndStageDialog } from "./SortAndStageDialog.js";
+import { StatusChip } from "./StatusChip.js";
+
+function CategoryChips({ filter: { choices, update } }) {
+    const categories = useCategories();
+    const usedIds = Object.keys(useIdeaCounts("categoryId") ?? {});
+    const offersUncategorised =
+        choices.categoryId === UNCATEGORISED ||
+        usedIds.some((usedId) => !categories.some(({ id }) => id === usedId));
+    const options = [
+        { id: null, name: "All" },
+        ...withoutHidden(categories),
+        ...(offersUncategorised ? [{ id: UNCATEGORISED, name: "Uncategorised" }] : []),
+    ];
+    return (
+        <ChipRow label="Category" role="radiogroup">
+            {options.map(({ id, name, color }) => (
+                <Chip
+                    key={id}
+                    role="radio"
+                    label={name}
+                    dot={color}
+                    selected={id === choices.categoryId}
+                    onPress={() => update({ categoryId: id })}
+                />
+            ))}
+        </ChipRow>
+    );
+}
+
+function StatusChips({ filter: { choices, update } }) {
+    const { statusIds, noStatus, toPublish, stage } = choices;
+    const toggle = (id, on) =>
+        update({
+            noStatus: false,
+            statusIds: on ? [...statusIds, id] : statusIds.filter((other) => other !== id),
+        });
+    return (
+        <ChipRow label="Status filter">
+            {stage && (
+                <Chip
+                    small
+                    selected
+                    label={`Stage: ${STAGE_NAMES[stage] ?? "Unpublished"}`}
+                    trailingIcon="close"
+                    onPress={() => update({ stage: null })}
+                />
+            )}
+            <Chip
+                small
+                role="checkbox"
+                label="To publish"
+                icon="send-outline"
+                selected={toPublish}
+                onPress={() => update({ toPublish: !toPublish })}
+            />
+            {withoutHidden(useStatuses()).map((status) => (
+                <StatusChip
+                    key={status.id}
+                    status={status}
+                    on={statusIds.includes(status.id)}
+                    onToggle={toggle}
+                />
+            ))}
+            <Chip
+                small
+                role="checkbox"
+                label="No status"
+                selected={noStatus}
+                onPress={() => update({ noStatus: !noStatus, statusIds: [] })}
+            />
+        </ChipRow>
+    );
+}
+
+/** Search, category and status chips for a filter from useIdeaFilter; `sortable` adds stage and order. */
+export function FilterBar({ filter, sortable }) {
+    const [showsOptions, setShowsOptions] = useState(false);
+    const { search, sort, stage } = filter.choices;
+    return (
+        <View className="px-4 pb-1">
+            <SearchField
+                value={search}
+                onChangeText={(text) => filter.update({ search: text })}
+                placeholder="Search titles, hooks and scripts"
+                trailing={
+                    sortable && (
+                        <IconButton
+                            icon="options-outline"
+                            label="Sort and filter"
+                            tone={stage || sort !== "newest" ? "accent" : "secondary"}
+                            onPress={() => setShowsOptions(true)}
+                        />
+                    )
+                }
+            />
+            <View className="pt-1.5">
+                <CategoryChips filter={filter} />
+                <StatusChips filter={filter} />
+            </View>
+            {showsOptions && (
+                <SortAndStageDialog filter={filter} onClose={() => setShowsOptions(false)} />
+            )}
+        </View>
+    );
+}

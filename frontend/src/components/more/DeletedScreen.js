@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+import { FORMATS } from "../../../../domain/formats.js";
+import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
+import { GUTTER } from "../../constants/tokens.js";
+import { confirm } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
+import { attempt } from "../../hooks/attempt.js";
+import { usePagedQuery } from "../../hooks/usePagedQuery.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { formatDay, toDay } from "../../services/days.js";
+import { listDeleted, restoreRecord } from "../../services/ideas/deleted.js";
+import { Button } from "../shared/Button.js";
+import { Card } from "../shared/Card.js";
+import { EmptyState } from "../shared/EmptyState.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
+import { Text } from "../shared/Text.js";
+
+const RULE = `Deleted ideas and versions stay here for ${DAYS_UNTIL_PURGE} days.`;
+
+function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
+    const workspace = useWorkspace();
+    const name = format ? `${title} · ${FORMATS[format].name}` : title;
+
+    async function restore() {
+        await restoreRecord(workspace, table, id);
+        showToast({ tone: "success", message: `“${name}” restored` });
+    }
+    async function purge() {
+        const confirmed = await confirm({
+            title: "Delete forever?",
+            message: `“${name}” will leave the server and all your devices. This cannot be undone.`,
+            icon: "trash",
+            tone: "error",
+            confirmLabel: "Delete forever",
+        });
+        if (confirmed) await workspace.write([{ table, id, op: "purge" }]);
+    }
+
+    return (
+        <Card className="mb-3 px-4 pt-3">
+            <Text variant="cardTitle">{name}</Text>
+            {Boolean(hook) && (
+                <Text variant="supporting" numberOfLines={1}>
+                    {hook}
+                </Text>
+            )}
+            <Text variant="meta">
+                {format ? "Version" : "Idea"}, deleted {formatDay(toDay(deletedAt))}
+            </Text>
+            <View className="-mr-2 flex-row flex-wrap justify-end gap-x-2">
+                <Button
+                    variant="text"
+                    label="Delete forever"
+                    aria-label={`Delete forever ${name}`}
+                    onPress={() => attempt(purge)}
+                />
+                <Button
+                    variant="text"
+                    label="Restore"
+                    aria-label={`Restore ${name}`}
+                    onPress={() => attempt(restore)}
+                />
+            </View>
+        </Card>
+    );
+}
+
+export function DeletedScreen() {
+    const { items, loadMore } = usePagedQuery(
+        ["deleted"],
+        ["ideas", "versions"],
+        (workspace, limit) => workspace.read((db) => listDeleted(db, limit)),
+    );
+    return (
+        <InnerScreen title="Recently deleted">
+            <FlashList
+                data={items}
+                keyExtractor={(item) => item.id}
+                renderItem={({ item }) => <DeletedItem item={item} />}
+                ListHeaderComponent={
+                    items?.length > 0 && (
+                        <Text variant="supporting" className="pb-3">
+                            {RULE}
+                        </Text>
+                    )
+                }
+                ListEmptyComponent={
+                    items && <EmptyState icon="trash" message={`Nothing is deleted. ${RULE}`} />
+                }
+                contentContainerStyle={{ padding: GUTTER }}
+                onEndReached={loadMore}
+            />
+        </InnerScreen>
+    );
+}

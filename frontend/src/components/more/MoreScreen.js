@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { ScrollView } from "react-native";
+import { formatCount } from "../../../../domain/text.js";
+import { useConflicts } from "../../hooks/useConflicts.js";
+import { Row } from "../shared/Row.js";
+import { RowGroup } from "../shared/RowGroup.js";
+import { Icon } from "../shared/Icon.js";
+import { TabScreen } from "../shared/TabScreen.js";
+
+function LinkRow({ href, ...props }) {
+    return (
+        <Row onPress={() => router.push(href)} {...props}>
+            <Icon name="chevron-forward" size={18} tone="muted" />
+        </Row>
+    );
+}
+
+export function MoreScreen() {
+    const conflictCount = useConflicts()?.length;
+    return (
+        <TabScreen title="More">
+            <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
+                <RowGroup>
+                    {conflictCount > 0 && (
+                        <LinkRow
+                            icon="git-compare-outline"
+                            label="Changed on two devices"
+                            value={formatCount(conflictCount)}
+                            href="/conflicts"
+                        />
+                    )}
+                    <LinkRow icon="trash-outline" label="Recently deleted" href="/deleted" />
+                    <LinkRow icon="settings-outline" label="Settings" href="/settings" />
+                </RowGroup>
+            </ScrollView>
+        </TabScreen>
+    );
+}

@@ -1,0 +1,60 @@
+import { signOut } from "../../context/useAuth.js";
+import { usePreferences } from "../../context/usePreferences.js";
+import { confirm } from "../../context/usePrompts.js";
+import { attempt } from "../../hooks/attempt.js";
+import { useSession } from "../../hooks/useSession.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
+import { Row } from "../shared/Row.js";
+import { RowGroup } from "../shared/RowGroup.js";
+import { Section } from "../shared/Section.js";
+import { SegmentedControl } from "../shared/SegmentedControl.js";
+
+const APPEARANCES = [
+    { value: "light", label: "Light", icon: "sunny" },
+    { value: "dark", label: "Dark", icon: "moon" },
+    { value: "system", label: "System", icon: "phone-portrait-outline" },
+];
+
+async function askToSignOut(session) {
+    const unsynced = await session.describeUnsynced();
+    const confirmed = await confirm({
+        title: "Sign out?",
+        message:
+            unsynced.length > 0
+                ? `Not synced yet: ${unsynced.join(", ")}. This work will be lost if you sign out now.`
+                : "Your work is safe on the server. This device's copy and its script history will be removed.",
+        confirmLabel: "Sign out",
+        ...(unsynced.length === 0 && { icon: "log-out-outline", tone: "accent" }),
+    });
+    if (confirmed) await signOut();
+}
+
+export function SettingsScreen() {
+    const session = useSession();
+    const theme = usePreferences((state) => state.theme);
+    const update = usePreferences((state) => state.update);
+    const { email, displayName } = session.user;
+
+    return (
+        <InnerScreen title="Settings" scroll>
+            <Section small title="Appearance">
+                <SegmentedControl
+                    label="Appearance"
+                    options={APPEARANCES}
+                    value={theme}
+                    onChange={(value) => update({ theme: value })}
+                />
+            </Section>
+            <Section small title="Account">
+                <RowGroup>
+                    <Row icon="person-outline" label={email ?? displayName} />
+                    <Row
+                        icon="log-out-outline"
+                        label="Sign out"
+                        onPress={() => attempt(() => askToSignOut(session))}
+                    />
+                </RowGroup>
+            </Section>
+        </InnerScreen>
+    );
+}

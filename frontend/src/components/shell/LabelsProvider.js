@@ -1,0 +1,20 @@
+import { bySortOrder } from "../../../../domain/ideas.js";
+import { CategoriesContext, StatusesContext } from "../../hooks/useLabels.js";
+import { useLocalQuery } from "../../hooks/useLocalQuery.js";
+
+const useSorted = (table) =>
+    useLocalQuery(["labels", table], [table], async (workspace) =>
+        (await workspace.list(table)).sort(bySortOrder),
+    ).data;
+
+/** Reads statuses and categories once for every card, and before any card can show grey. */
+export function LabelsProvider({ children }) {
+    const statuses = useSorted("statuses");
+    const categories = useSorted("categories");
+    if (!statuses || !categories) return null;
+    return (
+        <StatusesContext value={statuses}>
+            <CategoriesContext value={categories}>{children}</CategoriesContext>
+        </StatusesContext>
+    );
+}

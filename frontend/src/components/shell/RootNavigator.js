@@ -1,0 +1,31 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { useMemo } from "react";
+import { useAuth } from "../../context/useAuth.js";
+import { createLocalQueryClient } from "../../hooks/useLocalQuery.js";
+import { TopBar } from "../shared/TopBar.js";
+import { SyncBanner } from "../sync/SyncBanner.js";
+import { BlockedScreen } from "./BlockedScreen.js";
+
+/** Shows the signed-in or the signed-out routes. Each session has a query cache of its own. */
+export function RootNavigator() {
+    const { phase, session, error } = useAuth();
+    const queryClient = useMemo(() => createLocalQueryClient(session?.workspace), [session]);
+    const signedIn = phase === "signedIn";
+
+    if (phase === "opening") return null;
+    if (phase === "blocked") return <BlockedScreen error={error} />;
+    return (
+        <QueryClientProvider client={queryClient}>
+            <TopBar>{signedIn && <SyncBanner />}</TopBar>
+            <Stack screenOptions={{ headerShown: false, animation: "none" }}>
+                <Stack.Protected guard={signedIn}>
+                    <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!signedIn}>
+                    <Stack.Screen name="(signed-out)" />
+                </Stack.Protected>
+            </Stack>
+        </QueryClientProvider>
+    );
+}

@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import { FORMATS } from "../../../../domain/formats.js";
+import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
+import { choose } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
+import { attempt } from "../../hooks/attempt.js";
+import { copyText } from "../../hooks/copyText.js";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
+import { useEditorState } from "../../hooks/useEditor.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { branchIdea } from "../../services/versions/versions.js";
+import { IconButton } from "../shared/IconButton.js";
+import { goBack } from "../shared/InnerScreen.js";
+
+async function duplicate(workspace, version) {
+    const format = await choose({
+        title: "Duplicate as",
+        options: Object.entries(FORMATS).map(([value, { name }]) => ({
+            value,
+            label: name,
+            detail: value === version.format ? "Same format" : undefined,
+        })),
+    });
+    if (!format) return;
+    router.replace(`/version/${await workspace.create("versions", { ...version, format })}`);
+    showToast({ tone: "success", message: "Now editing the copy" });
+}
+
+/** Copy, history and the menu in the Version Editor's header, once the version is stored. */
+export function VersionActions({ editor }) {
+    const workspace = useWorkspace();
+    const askToDelete = useDeleteWithUndo(editor, goBack);
+    if (!useEditorState(editor, ({ record }) => record !== null)) return null;
+
+    function copy() {
+        const { hook, body } = editor.getState().values;
+        copyText([hook, body].filter(Boolean).join("\n\n"), "Script");
+    }
+    async function openMenu() {
+        const { values: version } = await editor.flush();
+        const options = [
+            {
+                label: "Duplicate",
+                icon: "duplicate-outline",
+                value: () => duplicate(workspace, version),
+            },
+            {
+                label: "New idea from this version",
+                icon: "git-branch-outline",
+                value: async () => router.push(`/idea/${await branchIdea(workspace, version)}`),
+            },
+            {
+                label: "Delete",
+                icon: "trash-outline",
+                danger: true,
+                value: () =>
+                    askToDelete({
+                        title: "Delete this version?",
+                        message: `“${FORMATS[version.format].name}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
+                        done: "Version deleted",
+                    }),
+            },
+        ];
+        const action = await choose({ title: "Version", options });
+        if (action) await attempt(action);
+    }
+
+    return (
+        <>
+            <IconButton icon="copy-outline" label="Copy script" size={22} onPress={copy} />
+            <IconButton
+                icon="time-outline"
+                label="History"
+                size={22}
+                onPress={() => router.push(`/history/${editor.id}`)}
+            />
+            <IconButton
+                icon="ellipsis-vertical"
+                label="More actions"
+                size={22}
+                onPress={openMenu}
+            />
+        </>
+    );
+}

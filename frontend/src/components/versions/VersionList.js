@@ -1,0 +1,102 @@
+import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
+import { View } from "react-native";
+import { titleFrom } from "../../../../domain/ideas.js";
+import { useEditorValue } from "../../hooks/useEditor.js";
+import { useVersions } from "../../hooks/useVersions.js";
+import { Button } from "../shared/Button.js";
+import { Card } from "../shared/Card.js";
+import { Icon } from "../shared/Icon.js";
+import { Section } from "../shared/Section.js";
+import { Text } from "../shared/Text.js";
+import { Touchable } from "../shared/Touchable.js";
+import { versionNames } from "./versionNames.js";
+import { VersionTime } from "./VersionTime.js";
+
+function VersionRow({ version, name, chosen, onChoose }) {
+    return (
+        <Card selected={chosen} className="flex-row">
+            <Touchable
+                role="radio"
+                aria-label={`Chosen: ${name}`}
+                aria-checked={chosen}
+                onPress={onChoose}
+                className="w-12 items-center justify-center"
+            >
+                <Icon
+                    name={chosen ? "radio-button-on" : "radio-button-off"}
+                    size={24}
+                    tone={chosen ? "accent" : "muted"}
+                />
+            </Touchable>
+            <Touchable
+                className="flex-1 py-3 pr-4"
+                onPress={() => router.navigate(`/version/${version.id}`)}
+            >
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                    <Text variant="cardTitle">{name}</Text>
+                    <Text variant="meta" tone="accent" weight="semibold" className="grow">
+                        {chosen ? "Chosen" : ""}
+                    </Text>
+                    <VersionTime version={version} />
+                </View>
+                <Text variant="supporting" numberOfLines={1}>
+                    {titleFrom(version.hook) || titleFrom(version.body) || "No text yet"}
+                </Text>
+            </Touchable>
+        </Card>
+    );
+}
+
+/** An idea's versions, each with the radio that chooses it. `editor` is the idea's. */
+export function VersionList({ editor, ensureStored }) {
+    const versions = useVersions(editor.id);
+    const chosenId = useEditorValue(editor, "chosenVersionId");
+    const names = versionNames(versions ?? []);
+
+    async function add() {
+        if (!(await ensureStored())) return;
+        router.push({ pathname: `/version/${randomUUID()}`, params: { ideaId: editor.id } });
+    }
+
+    return (
+        <Section
+            title="Versions"
+            actions={
+                <>
+                    {versions?.length > 1 && (
+                        <Button
+                            variant="text"
+                            label="Compare"
+                            onPress={() => router.push(`/compare/${editor.id}`)}
+                        />
+                    )}
+                    <Button
+                        variant="text"
+                        icon="add"
+                        label="Add version"
+                        className="-mr-2"
+                        onPress={add}
+                    />
+                </>
+            }
+        >
+            {versions?.length === 0 && (
+                <Text variant="supporting" tone="muted">
+                    No script yet. Write one for each format you want to try.
+                </Text>
+            )}
+            {versions?.map((version) => (
+                <VersionRow
+                    key={version.id}
+                    version={version}
+                    name={names[version.id]}
+                    chosen={version.id === chosenId}
+                    onChoose={() =>
+                        version.id !== chosenId && editor.set({ chosenVersionId: version.id })
+                    }
+                />
+            ))}
+        </Section>
+    );
+}

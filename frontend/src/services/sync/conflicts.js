@@ -1,0 +1,50 @@
+import { findRecord, listRecords } from "../database/records.js";
+import { writeEdits } from "../database/writeEdits.js";
+
+/**
+ * Kept copies of live records, as { copy, record, idea }. With an id, only those of that record
+ * and, for an idea, of its versions.
+ */
+export async function listConflicts(db, id) {
+    const copies = await listRecords(db, "conflicts", {
+        orderBy: "createdAt DESC",
+        ...(id && {
+            where: `recordId = ? OR recordId IN
+                (SELECT id FROM versions WHERE account = ${db.account} AND ideaId = ?)`,
+            params: [id, id],
+        }),
+    });
+    const conflicts = [];
+    for (const copy of copies) {
+        const record = await findRecord(db, copy.table, copy.recordId);
+        if (!record || record.deletedAt) continue;
+        const idea =
+            copy.table === "versions" ? await findRecord(db, "ideas", record.ideaId) : null;
+        if (!idea?.deletedAt) conflicts.push({ copy, record, idea });
+    }
+    return conflicts;
+}
+
+/** An idea or file cannot be doubled, so its other text is added to what it has. */
+function keepBoth(db, { table, field, text }, record) {
+    const joined = (name, separator) => ({
+        table,
+        id: record.id,
+        payload: { [name]: [record[name], text].filter(Boolean).join(separator) },
+    });
+    if (table === "ideas") return joined("description", "\n\n");
+    if (table === "files") return joined(field, " / ");
+    return { table, id: db.newId(), payload: { ...record, [field]: text } };
+}
+
+/** Settles a conflict by keeping the "current" text, the "other" one, or "both". */
+export const settleConflict = (workspace, copy, keep) =>
+    workspace.transact(async (db) => {
+        const { table, recordId: id, field, text } = copy;
+        const edits = {
+            current: [],
+            other: [{ table, id, payload: { [field]: text }, keepEarlierText: true }],
+            both: [keepBoth(db, copy, await findRecord(db, table, id))],
+        };
+        await writeEdits(db, [...edits[keep], { table: "conflicts", id: copy.id, op: "delete" }]);
+    });
