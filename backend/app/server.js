@@ -79,6 +79,7 @@ export async function startServer(chosenSettings) {
 
     try {
         const url = await listen(app, settings);
+        settings.publicUrl ??= url;
         housekeeping.start();
         return { url, app, close };
     } catch (error) {

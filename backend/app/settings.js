@@ -52,6 +52,24 @@ const VARIABLES = {
         z.union([proxyCount, proxyAddresses]),
         "the number of proxies in front of the server, or their addresses",
     ],
+    PUBLIC_URL: [
+        "publicUrl",
+        z
+            .url({ protocol: /^https?$/ })
+            .regex(/^\w+:\/\/[^/?#@]+\/?$/)
+            .transform((url) => new URL(url).origin),
+        "the address that people open, with no path, such as https://planner.example.com",
+    ],
+    SMTP_URL: [
+        "smtpUrl",
+        z.url({ protocol: /^smtps?$/, hostname: /./ }),
+        "a mail server's address such as smtps://user:password@mail.example.com",
+    ],
+    MAIL_FROM: [
+        "mailFrom",
+        z.string().regex(/^(?:[^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/),
+        "a sender such as planner@example.com or Planner <planner@example.com>",
+    ],
     LOG_LEVEL: [
         "logLevel",
         z.enum(["silent", "error", "warn", "info"]),
@@ -76,5 +94,6 @@ export function readSettings(env) {
         if (error) throw new SetupError(`${variable} must be ${expected}.`);
         settings[name] = data;
     }
+    if (settings.smtpUrl && !settings.mailFrom) throw new SetupError("SMTP_URL needs MAIL_FROM.");
     return settings;
 }

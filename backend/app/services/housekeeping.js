@@ -11,7 +11,7 @@ const CHANGE_IDS_KEPT = 365 * DAY;
 const PURGES_PER_BATCH = 200;
 
 /** Hourly clearing-up. Any number of instances may run it at once. */
-export function createHousekeeping({ db, now, storage, workspaces, log }) {
+export function createHousekeeping({ db, now, mail, storage, workspaces, log }) {
     let timer;
     let running;
 
@@ -51,6 +51,7 @@ export function createHousekeeping({ db, now, storage, workspaces, log }) {
         await purgeExpired();
         await deleteExpiredAttempts(db, now());
         await forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT);
+        await mail.removeBefore(now() - 7 * DAY);
         await storage.removeIncomingBefore(now() - DAY);
     }
 

@@ -2,6 +2,7 @@ import { createAccounts } from "./accounts.js";
 import { createFiles } from "./files.js";
 import { createHousekeeping } from "./housekeeping.js";
 import { createLimiter } from "./limiter.js";
+import { createMail } from "./mail.js";
 import { createPull } from "./pull.js";
 import { createPush } from "./push.js";
 import { createSessions } from "./sessions.js";
@@ -11,6 +12,7 @@ import { createWorkspaces } from "./workspaces.js";
 /** Each is given { db, settings, now, log } and the services above it. */
 const SERVICES = {
     limiter: createLimiter,
+    mail: createMail,
     sessions: createSessions,
     accounts: createAccounts,
     storage: createStorage,
