@@ -5,6 +5,10 @@ import "./styles.js";
 // Only what needs a phone is replaced: each library's own JavaScript still runs where it can.
 jest.mock("expo-sqlite", () => require("./native/sqlite.js"));
 jest.mock("expo-crypto/build/ExpoCrypto", () => require("./native/crypto.js").crypto);
+jest.mock("react-native/Libraries/AppState/AppState", () => ({
+    __esModule: true,
+    default: require("./native/appState.js").appState,
+}));
 jest.mock("expo-network/build/ExpoNetwork", () => require("./native/network.js").network);
 jest.mock(
     "expo-secure-store/build/ExpoSecureStore",
