@@ -1,4 +1,5 @@
 import { deleteAllSessions } from "./database/accounts.js";
+import { revokeAllMemberships } from "./database/memberships.js";
 import { replaceEpoch } from "./database/syncState.js";
 import { openData } from "./openData.js";
 
@@ -7,6 +8,7 @@ import { openData } from "./openData.js";
 const AFTER_RESTORE = [
     replaceEpoch,
     deleteAllSessions,
+    revokeAllMemberships,
 ];
 
 /** Makes every device sync from the start and send back what the database lacks. */

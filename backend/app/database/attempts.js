@@ -26,3 +26,9 @@ export const uncountAttempt = (db, key) =>
 
 export const deleteExpiredAttempts = (db, now) =>
     db.deleteFrom("attempts").where("resets_at", "<=", now).execute();
+
+export const deleteAttemptsStarting = (db, prefix) =>
+    db
+        .deleteFrom("attempts")
+        .where(sql`substr(key, 1, ${sql.lit(prefix.length)})`, "=", prefix)
+        .execute();

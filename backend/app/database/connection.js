@@ -36,6 +36,7 @@ function sqliteDialect(file) {
     // better-sqlite3's default for WAL does not sync a commit to disk.
     database.pragma("synchronous = FULL");
     database.pragma("foreign_keys = ON");
+    database.pragma("secure_delete = ON");
     return Object.assign(new SqliteDialect({ database }), {
         createDriver: () => new ImmediateDriver({ database }),
         createAdapter: () => new TransactionalAdapter(),

@@ -3,7 +3,16 @@ import { batchesOf } from "./batches.js";
 
 const PAGE_SIZE = 500;
 const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
-const REPLACED_COLUMNS = ["number", "size", "parent_id", "purge_at", "edited_at", "stamps", "json"];
+const REPLACED_COLUMNS = [
+    "number",
+    "size",
+    "parent_id",
+    "assignee_id",
+    "purge_at",
+    "edited_at",
+    "stamps",
+    "json",
+];
 
 const toEntry = (row) => ({
     table: row.table_name,
@@ -32,6 +41,8 @@ export function recordsOf(db, ownerId) {
         find: async (table, id) => (await matching(table, "id", [id]))[0],
         withIds: (table, ids) => matching(table, "id", ids),
         withParents: (table, parentIds) => matching(table, "parent_id", parentIds),
+        assignedTo: (userId) =>
+            entriesOf(owned.where("assignee_id", "=", userId).select(ENTRY_COLUMNS)),
 
         /** A table page by page; with a UUID, only the records that mention it. */
         async *pages(table, uuid) {
@@ -55,6 +66,7 @@ export function recordsOf(db, ownerId) {
                     number: lastNumber + index + 1,
                     size: Buffer.byteLength(json),
                     parent_id: parentIdOf(entry),
+                    assignee_id: entry.record.assigneeId ?? null,
                     purge_at: entry.purgeAt,
                     edited_at: entry.editedAt,
                     stamps: JSON.stringify(entry.stamps),
@@ -100,3 +112,13 @@ export const findDueForPurge = (db, now, limit) =>
         .where("purge_at", "<=", now)
         .limit(limit)
         .execute();
+
+export async function ownersAssigningTo(db, userId) {
+    const rows = await db
+        .selectFrom("records")
+        .select("owner_id")
+        .distinct()
+        .where("assignee_id", "=", userId)
+        .execute();
+    return rows.map((row) => row.owner_id);
+}

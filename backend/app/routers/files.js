@@ -3,8 +3,9 @@ import contentDisposition from "content-disposition";
 import { z } from "zod";
 import { idSchema } from "../../../domain/fields.js";
 import { MAX_FILE_BYTES } from "../../../domain/limits.js";
-import { ApiError, notFound } from "../errors.js";
+import { ApiError } from "../errors.js";
 import { fileTooLarge } from "../services/files.js";
+import { idParams, requireId } from "./schemas.js";
 
 const FORM_OVERHEAD = 64 * 1024;
 const MEDIA_TYPE = /^[\w.+-]+\/[\w.+-]+$/;
@@ -51,10 +52,10 @@ export async function filesRouter(app, { files }) {
 
     app.get("/files/:id", {
         compress: false,
-        schema: { summary: "Download a file", params: z.object({ id: z.string() }) },
+        schema: { summary: "Download a file", params: idParams },
         async handler({ user, params }, reply) {
-            if (!fileId.safeParse(params.id).success) throw notFound("file");
-            const { record, stream, size } = await files.download(user.id, params.id);
+            const id = requireId(params, "file");
+            const { record, stream, size } = await files.download(user.id, id);
             return reply
                 .type(
                     MEDIA_TYPE.test(record.mimeType) ? record.mimeType : "application/octet-stream",

@@ -1,7 +1,10 @@
+import { accountRouter } from "./account.js";
+import { assignedRouter } from "./assigned.js";
 import { authRouter } from "./auth.js";
 import { filesRouter } from "./files.js";
 import { healthRouter } from "./health.js";
 import { syncRouter } from "./sync.js";
+import { teamRouter } from "./team.js";
 
 /**
  * Fastify plugins, each given the services as its options. A route needs a signed-in
@@ -13,4 +16,7 @@ export const ROUTERS = [
     authRouter,
     syncRouter,
     filesRouter,
+    teamRouter,
+    assignedRouter,
+    accountRouter,
 ];

@@ -1,6 +1,19 @@
 import { z } from "zod";
+import { idSchema } from "../../../domain/fields.js";
+import { roleSchema } from "../../../domain/team.js";
+import { notFound } from "../errors.js";
 
 export const jsonBody = (shape) => z.object(shape, "Send a JSON object.");
+
+export const idParams = z.object({ id: z.string() });
+
+const anyId = idSchema("id");
+
+/** The id in a path. A malformed one answers as a missing record does. */
+export function requireId({ id }, noun) {
+    if (!anyId.safeParse(id).success) throw notFound(noun);
+    return id;
+}
 
 export const noContent = z.undefined().describe("Done");
 
@@ -15,3 +28,5 @@ export const signedInSchema = z.object({
         createdAt: z.string(),
     }),
 });
+
+export const teamSchema = z.object({ id: z.string(), ownerName: z.string(), role: roleSchema });

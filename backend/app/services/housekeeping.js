@@ -11,7 +11,7 @@ const CHANGE_IDS_KEPT = 365 * DAY;
 const PURGES_PER_BATCH = 200;
 
 /** Hourly clearing-up. Any number of instances may run it at once. */
-export function createHousekeeping({ db, now, mail, storage, workspaces, log }) {
+export function createHousekeeping({ db, now, mail, storage, workspaces, accountDeletion, log }) {
     let timer;
     let running;
 
@@ -53,6 +53,7 @@ export function createHousekeeping({ db, now, mail, storage, workspaces, log }) 
         await forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT);
         await mail.removeBefore(now() - 7 * DAY);
         await storage.removeIncomingBefore(now() - DAY);
+        await accountDeletion.erase();
     }
 
     function start() {

@@ -1,4 +1,6 @@
+import { createAccountDeletion } from "./accountDeletion.js";
 import { createAccounts } from "./accounts.js";
+import { createAssigned } from "./assigned.js";
 import { createFiles } from "./files.js";
 import { createHousekeeping } from "./housekeeping.js";
 import { createLimiter } from "./limiter.js";
@@ -7,6 +9,7 @@ import { createPull } from "./pull.js";
 import { createPush } from "./push.js";
 import { createSessions } from "./sessions.js";
 import { createStorage } from "./storage.js";
+import { createTeam } from "./team.js";
 import { createWorkspaces } from "./workspaces.js";
 
 /** Each is given { db, settings, now, log } and the services above it. */
@@ -20,6 +23,9 @@ const SERVICES = {
     push: createPush,
     pull: createPull,
     files: createFiles,
+    team: createTeam,
+    assigned: createAssigned,
+    accountDeletion: createAccountDeletion,
     housekeeping: createHousekeeping,
 };
 

@@ -1,6 +1,6 @@
 import ipaddr from "ipaddr.js";
 import { countOf } from "../../../domain/text.js";
-import { countAttempt, uncountAttempt } from "../database/attempts.js";
+import { countAttempt, deleteAttemptsStarting, uncountAttempt } from "../database/attempts.js";
 import { ApiError } from "../errors.js";
 import { digest } from "./secrets.js";
 
@@ -25,7 +25,7 @@ function tooManyAttempts(wait) {
  * { name, attempts, minutes }. Call it outside any transaction.
  */
 export function createLimiter({ db, now, settings }) {
-    const keyOf = (limit, subject) => digest(`${limit.name}:${subject}`);
+    const keyOf = (limit, subject) => `${digest(subject)}:${limit.name}`;
     return {
         /** Counts one attempt by the subject, and throws a 429 if that is one too many. */
         async spend(limit, subject) {
@@ -43,5 +43,8 @@ export function createLimiter({ db, now, settings }) {
 
         /** Takes back an attempt that succeeded, for limits that count only failures. */
         refund: (limit, subject) => uncountAttempt(db, keyOf(limit, subject)),
+
+        /** Removes the subject's counts under every limit. */
+        forget: (subject) => deleteAttemptsStarting(db, digest(subject)),
     };
 }

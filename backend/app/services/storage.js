@@ -64,6 +64,8 @@ export function createStorage({ settings }) {
 
         remove: (ownerId, id) => rm(pathOf(ownerId, id), { force: true }),
 
+        removeOwner: (ownerId) => rm(join(root, ownerId), { recursive: true, force: true }),
+
         /** Clears what a crash in mid-upload left behind. */
         async removeIncomingBefore(time) {
             for (const name of (await readdir(incoming).catch(unlessMissing)) ?? []) {

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { STAGES } from "../../../domain/stages.js";
+import { idParams, noContent, requireId, teamSchema } from "./schemas.js";
+
+const progress = { id: z.string(), stage: z.enum(STAGES), recorded: z.boolean() };
+
+const ideaSchema = z.object({
+    ...progress,
+    title: z.string(),
+    description: z.string(),
+    recordDate: z.string().nullable(),
+    ownerName: z.string(),
+    version: z
+        .object({
+            id: z.string(),
+            format: z.string(),
+            hook: z.string(),
+            body: z.string(),
+            whyItWorks: z.string(),
+        })
+        .nullable(),
+});
+
+export async function assignedRouter(app, { assigned }) {
+    app.get("/assigned", {
+        schema: {
+            summary: "Get your teams, and the ideas that are assigned to you",
+            querystring: z.object({ tag: z.string("A tag is text.").optional() }),
+            response: {
+                200: z.object({
+                    ideas: z.array(ideaSchema),
+                    teams: z.array(teamSchema),
+                    tag: z.string(),
+                }),
+                204: noContent.describe("Nothing has changed since the reply with this tag"),
+            },
+        },
+        async handler({ user, query }, reply) {
+            const snapshot = await assigned.snapshot(user.id);
+            return snapshot.tag === query.tag ? reply.code(204).send() : snapshot;
+        },
+    });
+
+    app.post("/assigned/:id/recorded", {
+        schema: {
+            summary: "Mark an assigned idea as recorded",
+            params: idParams,
+            response: { 200: z.object(progress) },
+        },
+        handler: ({ user, params }) => assigned.markRecorded(user.id, requireId(params, "idea")),
+    });
+}
