@@ -1,9 +1,8 @@
 import { hasReached } from "./stages.js";
 import { TABLES } from "./tables.js";
-import { cutText, fitsLimit, isBlank } from "./text.js";
+import { cutText, fitsLimit, isBlank, LINE_BREAK } from "./text.js";
 
 const TITLE_LIMIT = TABLES.ideas.fields.title.limit;
-const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
 
 /** The soonest day on which the idea still needs something: { step, day }, or null. */
 export function nextDate({ stage, recordDate, publishDate }) {

@@ -1,8 +1,11 @@
 import { listVersions } from "../services/versions/versions.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
-/** An idea's live versions, oldest first; undefined while loading. */
-export const useVersions = (ideaId) =>
+/** The query behind useVersions, for a caller that must know whether it is up to date. */
+export const useVersionsQuery = (ideaId) =>
     useLocalQuery(["versions", ideaId], ["versions"], (workspace) =>
         listVersions(workspace, ideaId),
-    ).data;
+    );
+
+/** An idea's live versions, oldest first; undefined while loading. */
+export const useVersions = (ideaId) => useVersionsQuery(ideaId).data;

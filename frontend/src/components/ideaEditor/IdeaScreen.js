@@ -15,6 +15,7 @@ import { goBack, InnerScreen } from "../shared/InnerScreen.js";
 import { VersionList } from "../versions/VersionList.js";
 import { CategoryPicker } from "./CategoryPicker.js";
 import { IdeaDetails } from "./IdeaDetails.js";
+import { IdeaFooter } from "./IdeaFooter.js";
 import { IdeaTexts } from "./IdeaTexts.js";
 import { StageStepper } from "./StageStepper.js";
 import { StatusToggles } from "./StatusToggles.js";
@@ -52,6 +53,7 @@ function IdeaForm({ editor, isNew }) {
                     <IconButton icon="trash-outline" label="Delete" size={22} onPress={remove} />
                 </>
             }
+            footer={<IdeaFooter editor={editor} ensureStored={ensureStored} />}
         >
             <EditorNotices editor={editor} />
             <IdeaTexts editor={editor} form={form} titleRef={title}>

@@ -5,6 +5,7 @@ import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { attempt } from "../../hooks/attempt.js";
 import { copyText } from "../../hooks/copyText.js";
+import { shareScript } from "../../hooks/shareScript.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
@@ -38,7 +39,14 @@ export function VersionActions({ editor }) {
     }
     async function openMenu() {
         const { values: version } = await editor.flush();
+        const idea = await workspace.find("ideas", version.ideaId);
         const options = [
+            {
+                label: "Teleprompter",
+                icon: "play-outline",
+                value: () => router.push(`/prompter/${version.ideaId}?versionId=${editor.id}`),
+            },
+            { label: "Share", icon: "logo-whatsapp", value: () => shareScript(idea, version) },
             {
                 label: "Duplicate",
                 icon: "duplicate-outline",

@@ -1,0 +1,1 @@
+export { PrompterScreen as default } from "../../../src/components/prompter/PrompterScreen.js";
