@@ -21,6 +21,13 @@ export function MoreScreen() {
         <TabScreen title="More">
             <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
                 <RowGroup>
+                    <LinkRow
+                        icon="pricetags-outline"
+                        label="Categories and Statuses"
+                        href="/labels"
+                    />
+                </RowGroup>
+                <RowGroup>
                     {conflictCount > 0 && (
                         <LinkRow
                             icon="git-compare-outline"

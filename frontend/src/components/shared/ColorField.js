@@ -12,20 +12,22 @@ const HEX_ERROR = "Type 3 or 6 hex digits, such as #F00 or #FF0000.";
 // A start that more typing could still make valid is not yet a mistake.
 const UNFINISHED = /^\s*#?[0-9a-f]{0,5}\s*$/i;
 
-/** Swatches and a hex field. `onChange` only ever gets a valid "#RRGGBB". */
-export function ColorField({ label = "Colour", value, onChange }) {
+/** Swatches and a hex field. `onChange` only gets a valid "#RRGGBB"; `onInvalid` gets a flag. */
+export function ColorField({ label = "Colour", value, onChange, onInvalid }) {
     const [draft, setDraft] = useState(null);
     const [typing, setTyping] = useState(false);
     const invalid = draft !== null && !parseHexColor(draft);
 
     const pick = (color) => {
         setDraft(null);
+        onInvalid?.(false);
         onChange(color);
     };
     const type = (text) => {
         const color = parseHexColor(text);
         setDraft(text);
         setTyping(true);
+        onInvalid?.(!color);
         if (color) onChange(color);
     };
     const finishTyping = () => {

@@ -1,0 +1,33 @@
+import { unusedColor } from "./colors.js";
+
+/** What a new category or status starts with: a colour of its own, and the last place. */
+export const newLabel = (labels) => ({
+    color: unusedColor(labels.map(({ color }) => color)),
+    sortOrder: Math.max(-1, ...labels.map(({ sortOrder }) => sortOrder)) + 1,
+});
+
+/**
+ * The { id, sortOrder } of each label that must change for the list to keep this order. The labels
+ * trade the numbers that they have, so those outside the move keep theirs.
+ */
+export function sortOrderChanges(ordered) {
+    const places = ordered.map(({ sortOrder }) => sortOrder).sort((a, b) => a - b);
+    // Two devices may each have added a label at the same place.
+    for (let index = 1; index < places.length; index++) {
+        places[index] = Math.max(places[index], places[index - 1] + 1);
+    }
+    return ordered
+        .map(({ id }, index) => ({ id, sortOrder: places[index] }))
+        .filter(({ sortOrder }, index) => sortOrder !== ordered[index].sortOrder);
+}
+
+const IDS = /[0-9a-f-]{36}/gi;
+
+/** Ideas per label, from counts per group of ideas whose key holds the ids of their labels. */
+export function countsByLabel(groups) {
+    const counts = {};
+    for (const [ids, count] of Object.entries(groups)) {
+        for (const id of ids.match(IDS) ?? []) counts[id] = (counts[id] ?? 0) + count;
+    }
+    return counts;
+}

@@ -1,0 +1,1 @@
+export { LabelsScreen as default } from "../../src/components/labels/LabelsScreen.js";

@@ -1,0 +1,133 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { countOf, isBlank } from "../../../../domain/text.js";
+import { confirm } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
+import { attempt } from "../../hooks/attempt.js";
+import { useEditor, useEditorState } from "../../hooks/useEditor.js";
+import { totalOf } from "../../hooks/useIdeaCounts.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { countIdeasBy } from "../../services/ideas/cards.js";
+import { MissingRecord } from "../editing/MissingRecord.js";
+import { SaveStatus } from "../editing/SaveStatus.js";
+import { Button } from "../shared/Button.js";
+import { CheckRow } from "../shared/CheckRow.js";
+import { goBack, InnerScreen } from "../shared/InnerScreen.js";
+import { Notice } from "../shared/Notice.js";
+import { RowGroup } from "../shared/RowGroup.js";
+import { Section } from "../shared/Section.js";
+import { Text } from "../shared/Text.js";
+import { TextField } from "../shared/TextField.js";
+import { LabelPreview } from "./LabelPreview.js";
+import { LookFields } from "./LookFields.js";
+import { useRenaming } from "./useRenaming.js";
+
+function DeleteButton({ kind, label: { id, name }, onConfirmed }) {
+    const workspace = useWorkspace();
+
+    async function askToDelete() {
+        const count = totalOf(await countIdeasBy(workspace, "stage", kind.carrying(id)));
+        const effect = count > 0 ? kind.whenDeleted(countOf(count, "idea")) : "No idea has it.";
+        const confirmed = await confirm({
+            title: `Delete “${name}”?`,
+            message: `${effect} This cannot be undone.`,
+            icon: "trash",
+            tone: "error",
+            confirmLabel: "Delete",
+        });
+        if (!confirmed) return;
+        onConfirmed();
+        await workspace.remove(kind.table, id);
+        showToast({ message: `“${name}” deleted` });
+    }
+
+    return (
+        <Button
+            variant="danger"
+            icon="trash-outline"
+            label={`Delete ${kind.noun}`}
+            onPress={() => attempt(askToDelete)}
+        />
+    );
+}
+
+function LabelForm({ kind, editor, onDeleting }) {
+    const { values: label, error } = useEditorState(editor, (state) => state);
+    const { field: name, abandon } = useRenaming(kind, editor);
+    const [invalidColor, setInvalidColor] = useState(false);
+
+    function leaveToDelete() {
+        abandon();
+        onDeleting();
+        goBack();
+    }
+
+    return (
+        <InnerScreen
+            scroll
+            title={`Edit ${kind.noun}`}
+            headerRight={
+                name.error || invalidColor ? (
+                    <Text variant="meta" tone="warning" className="px-2">
+                        Not saved
+                    </Text>
+                ) : (
+                    <SaveStatus editor={editor} />
+                )
+            }
+            footer={
+                !label.builtInKey && (
+                    <DeleteButton kind={kind} label={label} onConfirmed={leaveToDelete} />
+                )
+            }
+        >
+            {error && !error.field && <Notice tone="error" message={error.message} />}
+            <Section small title="Preview">
+                <LabelPreview
+                    kind={kind}
+                    label={isBlank(name.value) ? label : { ...label, name: name.value }}
+                />
+            </Section>
+            <TextField label="Name" enterKeyHint="done" {...name} />
+            <LookFields
+                kind={kind}
+                label={label}
+                onChange={editor.set}
+                onInvalidColor={setInvalidColor}
+            />
+            <RowGroup>
+                <CheckRow
+                    icon="eye-off-outline"
+                    label="Hidden"
+                    detail={kind.whenHidden}
+                    checked={label.hidden}
+                    onPress={() => editor.set({ hidden: !label.hidden })}
+                />
+            </RowGroup>
+            {Boolean(label.builtInKey) && (
+                <Text variant="supporting" tone="muted">
+                    A built-in status can be hidden, but not deleted.
+                </Text>
+            )}
+        </InnerScreen>
+    );
+}
+
+function LoadedLabel({ kind, editor }) {
+    const gone = useEditorState(editor, ({ record }) => !record || Boolean(record.deletedAt));
+    const [deleting, setDeleting] = useState(false);
+    if (gone && !deleting) return <MissingRecord title={`Edit ${kind.noun}`} />;
+    return <LabelForm kind={kind} editor={editor} onDeleting={() => setDeleting(true)} />;
+}
+
+function Label({ kind, id }) {
+    const editor = useEditor(kind.table, id);
+    if (!editor) return <InnerScreen title={`Edit ${kind.noun}`} />;
+    return <LoadedLabel kind={kind} editor={editor} />;
+}
+
+/** The editor of a category or status, which saves as it changes. */
+export function LabelScreen({ kind }) {
+    const { id } = useLocalSearchParams();
+    return <Label key={id} kind={kind} id={id} />;
+}

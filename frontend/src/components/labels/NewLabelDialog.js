@@ -1,0 +1,95 @@
+import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import { newLabel } from "../../../../domain/labels.js";
+import { isBlank } from "../../../../domain/text.js";
+import { confirm } from "../../context/usePrompts.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { Button } from "../shared/Button.js";
+import { Dialog } from "../shared/Dialog.js";
+import { TextField } from "../shared/TextField.js";
+import { useLabelsOf } from "./kinds.js";
+import { LabelPreview } from "./LabelPreview.js";
+import { LookFields } from "./LookFields.js";
+import { nameError } from "./nameError.js";
+
+/** Makes a category or status over the current screen; `onCreated` gets its id. */
+export function NewLabelDialog({ kind, onCreated, onClose }) {
+    const workspace = useWorkspace();
+    const labels = useLabelsOf(kind);
+    const nameInput = useRef(null);
+    const [label, setLabel] = useState(() => ({
+        ...newLabel(labels),
+        id: workspace.newId(),
+        name: "",
+    }));
+    const [invalidColor, setInvalidColor] = useState(false);
+    const [failure, setFailure] = useState();
+    const problem = nameError(kind, labels, label);
+
+    function change(fields) {
+        setLabel((current) => ({ ...current, ...fields }));
+        if ("name" in fields) setFailure(undefined);
+    }
+    function refuse(message) {
+        setFailure(message);
+        nameInput.current.focus();
+    }
+    async function add() {
+        if (problem) return refuse(problem);
+        // Leaving the hex field is what shows its message.
+        if (invalidColor) return Keyboard.dismiss();
+        const { id, name, ...fields } = label;
+        try {
+            // The id is fixed, so a second tap makes no second label.
+            await workspace.update(kind.table, id, { ...fields, name: name.trim() });
+        } catch (error) {
+            return refuse(error.message);
+        }
+        onCreated(id);
+        onClose();
+    }
+    async function cancel() {
+        const discards =
+            isBlank(label.name) ||
+            (await confirm({
+                title: `Discard this ${kind.noun}?`,
+                message: `“${label.name.trim()}” has not been added.`,
+                cancelLabel: "Keep editing",
+                confirmLabel: "Discard",
+            }));
+        if (discards) onClose();
+    }
+
+    return (
+        <Dialog
+            visible
+            title={`New ${kind.noun}`}
+            onClose={cancel}
+            actions={
+                <>
+                    <Button variant="outlined" label="Cancel" onPress={cancel} />
+                    <Button label="Add" onPress={add} />
+                </>
+            }
+        >
+            <LabelPreview kind={kind} label={label} />
+            <TextField
+                ref={nameInput}
+                autoFocus
+                label="Name"
+                value={label.name}
+                error={failure ?? (isBlank(label.name) ? undefined : problem)}
+                onChangeText={(name) => change({ name })}
+                enterKeyHint="done"
+                blurOnSubmit={false}
+                onSubmitEditing={add}
+            />
+            <LookFields
+                kind={kind}
+                label={label}
+                onChange={change}
+                onInvalidColor={setInvalidColor}
+            />
+        </Dialog>
+    );
+}

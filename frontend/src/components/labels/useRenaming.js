@@ -1,0 +1,57 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef, useState } from "react";
+import { confirm } from "../../context/usePrompts.js";
+import { useEditorValue } from "../../hooks/useEditor.js";
+import { useLabelsOf } from "./kinds.js";
+import { nameError } from "./nameError.js";
+
+/**
+ * The name field of a stored label. A good name is saved as it is typed. While it is not good, the
+ * label has the name from before the typing, not the last fragment that happened to pass, and
+ * leaving the screen asks first, unless `abandon` was called.
+ */
+export function useRenaming(kind, editor) {
+    const navigation = useNavigation();
+    const labels = useLabelsOf(kind);
+    const stored = useEditorValue(editor, "name");
+    const [typing, setTyping] = useState(null);
+    const abandoned = useRef(false);
+    const errorFor = (name) => nameError(kind, labels, { id: editor.id, name });
+    const error = typing ? errorFor(typing.text) : undefined;
+
+    // A sync can take a name just before its write, which would then hold up every later one.
+    const dropRefusedName = () => editor.getState().error?.field === "name" && editor.discard();
+
+    function type(text) {
+        const before = typing?.before ?? stored;
+        const name = errorFor(text) ? before : text.trim();
+        setTyping({ text, before });
+        dropRefusedName();
+        if (name !== editor.getState().values.name && !errorFor(name)) editor.set({ name });
+    }
+
+    usePreventRemove(Boolean(error), async ({ data }) => {
+        const leaves =
+            abandoned.current ||
+            (await confirm({
+                title: "Keep the old name?",
+                message: `${error} If you leave now, it stays “${editor.getState().record.name}”.`,
+                cancelLabel: "Keep editing",
+                confirmLabel: "Leave",
+            }));
+        if (!leaves) return;
+        dropRefusedName();
+        navigation.dispatch(data.action);
+    });
+
+    return {
+        field: {
+            value: typing?.text ?? stored,
+            error,
+            onChangeText: type,
+            onBlur: () => !error && setTyping(null),
+        },
+        abandon: () => (abandoned.current = true),
+    };
+}
