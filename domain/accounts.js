@@ -4,7 +4,7 @@ import { cleanText, fitsLimit, textLength } from "./text.js";
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 
 // Letters of any script pass; what would end an address in a mail header does not.
 const EMAIL = /^[^\s\p{C}@<>()[\],;:"\\]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;

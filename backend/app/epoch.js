@@ -1,5 +1,6 @@
 import { deleteAllSessions } from "./database/accounts.js";
 import { revokeAllMemberships } from "./database/memberships.js";
+import { deleteAllSecrets } from "./database/oneTimeSecrets.js";
 import { replaceEpoch } from "./database/syncState.js";
 import { openData } from "./openData.js";
 
@@ -8,6 +9,7 @@ import { openData } from "./openData.js";
 const AFTER_RESTORE = [
     replaceEpoch,
     deleteAllSessions,
+    deleteAllSecrets,
     revokeAllMemberships,
 ];
 

@@ -64,7 +64,7 @@ export async function startServer(chosenSettings) {
     const settings = { ...DEFAULT_SETTINGS, ...chosenSettings };
     const db = await openData(settings);
     const app = await buildApp(db, settings);
-    const { housekeeping } = app.services;
+    const { housekeeping, background } = app.services;
 
     async function close() {
         const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
@@ -74,6 +74,7 @@ export async function startServer(chosenSettings) {
         clearInterval(reaper);
         clearTimeout(impatience);
         await housekeeping.stop();
+        await background.settled();
         await db.destroy();
     }
 

@@ -6,6 +6,11 @@ import ipaddr from "ipaddr.js";
 import { z } from "zod";
 import { SetupError } from "./errors.js";
 import { PRODUCT } from "./product.js";
+import {
+    PROVIDER_DEFAULTS,
+    PROVIDER_VARIABLES,
+    requireWholeProviders,
+} from "./providerSettings.js";
 
 const fromBackend = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
@@ -18,6 +23,7 @@ export const DEFAULT_SETTINGS = {
     webRoot: fromBackend("../frontend/dist"),
     attemptScale: 1,
     now: Date.now,
+    ...PROVIDER_DEFAULTS,
 };
 
 const proxyCount = z
@@ -75,6 +81,7 @@ const VARIABLES = {
         z.enum(["silent", "error", "warn", "info"]),
         "silent, error, warn or info",
     ],
+    ...PROVIDER_VARIABLES,
 };
 
 /** Adds .env in the current folder, then backend/.env, to the variables that are not yet set. */
@@ -95,5 +102,6 @@ export function readSettings(env) {
         settings[name] = data;
     }
     if (settings.smtpUrl && !settings.mailFrom) throw new SetupError("SMTP_URL needs MAIL_FROM.");
+    requireWholeProviders(settings);
     return settings;
 }

@@ -54,3 +54,24 @@ export const deleteSession = (db, tokenHash) =>
     db.deleteFrom("sessions").where("token_hash", "=", tokenHash).execute();
 
 export const deleteAllSessions = (db) => db.deleteFrom("sessions").execute();
+
+export const replaceSecret = (db, { provider, subject, secret }) =>
+    db
+        .updateTable("identities")
+        .set({ secret })
+        .where("provider", "=", provider)
+        .where("subject", "=", subject)
+        .execute();
+
+/** Written as an update, so that it waits for a change that has not been committed yet. */
+export const hasSecret = (db, provider, subject, secret) =>
+    db
+        .updateTable("identities")
+        .set({ secret })
+        .where((eb) => eb.and({ provider, subject, secret }))
+        .returning("user_id")
+        .executeTakeFirst()
+        .then(Boolean);
+
+export const deleteSessionsOf = (db, userId) =>
+    db.deleteFrom("sessions").where("user_id", "=", userId).execute();

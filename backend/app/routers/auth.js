@@ -44,9 +44,9 @@ export async function authRouter(app, { accounts, sessions, limiter }) {
             ];
             // Counted before the check, so that guesses sent together cannot outrun the limit.
             for (const [limit, subject] of limits) await limiter.spend(limit, subject);
-            const user = await accounts.checkPassword(request.body);
+            const signIn = await accounts.logIn(request.body);
             for (const [limit, subject] of limits) await limiter.refund(limit, subject);
-            return sessions.start(user);
+            return signIn;
         },
     });
 

@@ -3,6 +3,8 @@ import { assignedRouter } from "./assigned.js";
 import { authRouter } from "./auth.js";
 import { filesRouter } from "./files.js";
 import { healthRouter } from "./health.js";
+import { passwordResetRouter } from "./passwordReset.js";
+import { providersRouter } from "./providers.js";
 import { syncRouter } from "./sync.js";
 import { teamRouter } from "./team.js";
 
@@ -14,6 +16,8 @@ import { teamRouter } from "./team.js";
 export const ROUTERS = [
     healthRouter,
     authRouter,
+    providersRouter,
+    passwordResetRouter,
     syncRouter,
     filesRouter,
     teamRouter,

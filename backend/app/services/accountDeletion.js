@@ -8,7 +8,8 @@ import { forgetInvitedAddress } from "../database/memberships.js";
 import { ownersAssigningTo } from "../database/records.js";
 
 /** Removes an account and every trace of it. */
-export function createAccountDeletion({ db, log, limiter, mail, storage, workspaces }) {
+export function createAccountDeletion(services) {
+    const { db, log, limiter, background, mail, apple, storage, workspaces } = services;
     const unassign = (ownerId, userId) =>
         workspaces.writeAs(ownerId, async ({ records, save }) => {
             const entries = await records.assignedTo(userId);
@@ -36,6 +37,7 @@ export function createAccountDeletion({ db, log, limiter, mail, storage, workspa
                 if (email) await forgetInvitedAddress(trx, email);
                 await deleteUser(trx, id);
             });
+            background.run(apple.revokeForDeletedUsers);
             await erase().catch((error) => log.error(error));
         },
     };

@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 import { newEntry } from "../../../domain/merge/entries.js";
 import { blankRecord } from "../../../domain/records.js";
 import { STARTER_CATEGORY, STARTER_STATUSES } from "../../../domain/starters.js";
-import { findIdentity, insertIdentity, insertUser } from "../database/accounts.js";
+import { findIdentity, hasSecret, insertIdentity, insertUser } from "../database/accounts.js";
 import { recordsOf } from "../database/records.js";
 import { setCounter } from "../database/syncState.js";
 import { ApiError } from "../errors.js";
 import { hashPassword, isRightPassword } from "./secrets.js";
 
 /** The provider whose subject is an email address and whose secret is a password hash. */
-const PASSWORD = "password";
+export const PASSWORD = "password";
 
 function starterEntries(createdAt) {
     const entry = (table, fields) =>
@@ -21,7 +21,7 @@ function starterEntries(createdAt) {
 }
 
 /** Accounts, each reached through a (provider, subject) identity and never by its email alone. */
-export function createAccounts({ db, now }) {
+export function createAccounts({ db, now, sessions }) {
     /** Makes a user with the starter items. `identity` is { provider, subject, secret? }. */
     async function create(identity, { email, displayName }) {
         const createdAt = new Date(now()).toISOString();
@@ -50,9 +50,14 @@ export function createAccounts({ db, now }) {
             );
         },
 
-        async checkPassword({ email, password }) {
+        async logIn({ email, password }) {
             const identity = await findIdentity(db, PASSWORD, email);
-            if (await isRightPassword(identity?.secret, password)) return identity.user;
+            if (await isRightPassword(identity?.secret, password)) {
+                const signIn = await sessions.start(identity.user);
+                // A reset during the check must end this session too.
+                if (await hasSecret(db, PASSWORD, email, identity.secret)) return signIn;
+                await sessions.end(signIn.token);
+            }
             throw new ApiError(401, "wrong_credentials", "The email or password is not right.");
         },
     };

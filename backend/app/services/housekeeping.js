@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { purge } from "../../../domain/merge/deletion.js";
 import { deleteExpiredAttempts } from "../database/attempts.js";
+import { deleteExpiredSecrets } from "../database/oneTimeSecrets.js";
 import { findDueForPurge } from "../database/records.js";
 import { forgetAppliedBefore } from "../database/syncState.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
@@ -11,7 +12,8 @@ const CHANGE_IDS_KEPT = 365 * DAY;
 const PURGES_PER_BATCH = 200;
 
 /** Hourly clearing-up. Any number of instances may run it at once. */
-export function createHousekeeping({ db, now, mail, storage, workspaces, accountDeletion, log }) {
+export function createHousekeeping(services) {
+    const { db, now, log, mail, apple, storage, workspaces, accountDeletion } = services;
     let timer;
     let running;
 
@@ -50,9 +52,11 @@ export function createHousekeeping({ db, now, mail, storage, workspaces, account
     async function run() {
         await purgeExpired();
         await deleteExpiredAttempts(db, now());
+        await deleteExpiredSecrets(db, now());
         await forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT);
         await mail.removeBefore(now() - 7 * DAY);
         await storage.removeIncomingBefore(now() - DAY);
+        await apple.revokeForDeletedUsers();
         await accountDeletion.erase();
     }
 

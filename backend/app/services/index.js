@@ -1,13 +1,20 @@
 import { createAccountDeletion } from "./accountDeletion.js";
 import { createAccounts } from "./accounts.js";
 import { createAssigned } from "./assigned.js";
+import { createBackground } from "./background.js";
 import { createFiles } from "./files.js";
 import { createHousekeeping } from "./housekeeping.js";
 import { createLimiter } from "./limiter.js";
 import { createMail } from "./mail.js";
+import { createPasswordReset } from "./passwordReset.js";
 import { createPull } from "./pull.js";
 import { createPush } from "./push.js";
 import { createSessions } from "./sessions.js";
+import { createApple } from "./signIn/apple.js";
+import { createAppleBrowser } from "./signIn/appleBrowser.js";
+import { createGoogle } from "./signIn/google.js";
+import { createIdentities } from "./signIn/identities.js";
+import { createWhatsapp } from "./signIn/whatsapp.js";
 import { createStorage } from "./storage.js";
 import { createTeam } from "./team.js";
 import { createWorkspaces } from "./workspaces.js";
@@ -15,9 +22,16 @@ import { createWorkspaces } from "./workspaces.js";
 /** Each is given { db, settings, now, log } and the services above it. */
 const SERVICES = {
     limiter: createLimiter,
+    background: createBackground,
     mail: createMail,
     sessions: createSessions,
     accounts: createAccounts,
+    passwordReset: createPasswordReset,
+    identities: createIdentities,
+    google: createGoogle,
+    appleBrowser: createAppleBrowser,
+    apple: createApple,
+    whatsapp: createWhatsapp,
     storage: createStorage,
     workspaces: createWorkspaces,
     push: createPush,

@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { emailSchema, newPasswordSchema } from "../../../domain/accounts.js";
+import { networkOf } from "../services/limiter.js";
+import { jsonBody, noContent } from "./schemas.js";
+
+const LINKS_PER_NETWORK = { name: "forgot-network", attempts: 50, minutes: 15 };
+const LINKS_PER_ADDRESS = { name: "forgot-address", attempts: 5, minutes: 15 };
+const RESETS_PER_NETWORK = { name: "reset-network", attempts: 50, minutes: 15 };
+
+export async function passwordResetRouter(app, { passwordReset, limiter, mail }) {
+    app.post("/auth/forgot", {
+        config: { public: true },
+        schema: {
+            summary: "Mail a link that sets a new password, if this address has one",
+            body: jsonBody({ email: emailSchema }),
+            response: { 202: z.object({ mail: z.boolean().describe("This server sends mail") }) },
+        },
+        async handler(request, reply) {
+            await limiter.spend(LINKS_PER_NETWORK, networkOf(request));
+            await limiter.spend(LINKS_PER_ADDRESS, request.body.email);
+            await passwordReset.request(request.body.email);
+            return reply.code(202).send({ mail: mail.sends });
+        },
+    });
+
+    app.post("/auth/reset", {
+        config: { public: true },
+        schema: {
+            summary: "Set a new password with a mailed token, and end every session",
+            body: jsonBody({
+                token: z.string("Send the token from the link."),
+                password: newPasswordSchema,
+            }),
+            response: { 204: noContent },
+        },
+        async handler(request, reply) {
+            await limiter.spend(RESETS_PER_NETWORK, networkOf(request));
+            const email = await passwordReset.complete(request.body);
+            // Those who reset have often just used up their guesses.
+            await limiter.forget(email);
+            return reply.code(204).send();
+        },
+    });
+}

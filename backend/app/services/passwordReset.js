@@ -1,0 +1,70 @@
+import { setTimeout as delay } from "node:timers/promises";
+import { deleteSessionsOf, findIdentity, replaceSecret } from "../database/accounts.js";
+import { deleteSecretsOf, putSecret, takeSecret } from "../database/oneTimeSecrets.js";
+import { ApiError } from "../errors.js";
+import { PASSWORD } from "./accounts.js";
+import { digest, hashPassword, newToken } from "./secrets.js";
+
+const LINK_MINUTES = 30;
+const ANSWER_AFTER = 300;
+
+const keyOf = (token) => digest(`reset:${token}`);
+
+const linkMail = (link) => ({
+    subject: "Reset your Video Script Planner password",
+    text: [
+        "Open this link to choose a new password:",
+        link,
+        `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this message and your password stays as it is.`,
+    ].join("\n\n"),
+});
+
+const changedMail = (publicUrl) => ({
+    subject: "Your Video Script Planner password was changed",
+    text: [
+        "Your password was changed, and all your devices were signed out.",
+        `If this was not you, secure your mailbox, then choose "Forgot password?" at ${publicUrl}`,
+    ].join("\n\n"),
+});
+
+/** Mailed links that each set a new password once. */
+export function createPasswordReset({ db, now, settings, mail, background }) {
+    async function mailLink(email) {
+        const identity = await findIdentity(db, PASSWORD, email);
+        if (!identity) return;
+        const token = newToken();
+        const userId = identity.user.id;
+        const expiresAt = now() + LINK_MINUTES * 60_000;
+        await putSecret(db, { key: keyOf(token), userId, data: { userId, email }, expiresAt });
+        // Browsers send a fragment to no server, and put it in no referrer.
+        const link = `${settings.publicUrl}/reset-password#token=${token}`;
+        await mail.send({ to: email, ...linkMail(link) });
+    }
+
+    return {
+        /** Takes the same time whether or not the address has an account. */
+        request(email) {
+            const pause = delay(ANSWER_AFTER);
+            background.run(() => mailLink(email));
+            return pause;
+        },
+
+        /** Sets the password, ends the user's sessions and other links, and gives their address. */
+        async complete({ token, password }) {
+            const secret = await hashPassword(password);
+            const email = await db.transaction().execute(async (trx) => {
+                const link = await takeSecret(trx, keyOf(token), now());
+                if (!link) {
+                    const message = "This link has expired or was already used. Ask for a new one.";
+                    throw new ApiError(400, "invalid_link", message);
+                }
+                await replaceSecret(trx, { provider: PASSWORD, subject: link.email, secret });
+                await deleteSessionsOf(trx, link.userId);
+                await deleteSecretsOf(trx, link.userId);
+                return link.email;
+            });
+            background.run(() => mail.send({ to: email, ...changedMail(settings.publicUrl) }));
+            return email;
+        },
+    };
+}
