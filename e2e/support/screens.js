@@ -33,3 +33,21 @@ export async function openFromMore(page, name) {
 
 export const expectSaved = (page) =>
     expect(page.getByText("Saved", { exact: true }).filter({ visible: true })).toBeVisible();
+
+/** The titles of the idea cards on screen, from the top. A recycling list's DOM order differs. */
+export const cardTitles = (scope) =>
+    button(scope, /\d versions?/).evaluateAll((cards) =>
+        cards
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .filter((element) => element.getBoundingClientRect().top > 0)
+            .map((element) => element.getAttribute("aria-label").split(", ")[0]),
+    );
+
+export const expectCards = (scope, titles) => expect.poll(() => cardTitles(scope)).toEqual(titles);
+
+/** Types a day into the picker that a row opens. */
+export async function pickDay(page, row, day) {
+    await card(page, row).click();
+    await field(dialog(page), "Date").fill(day);
+    await button(dialog(page), "Done").click();
+}
