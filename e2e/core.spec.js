@@ -158,3 +158,13 @@ test("a second tab explains itself and can take over", async ({ app }) => {
     await expect(card(second, "Typed in the first tab")).toBeVisible();
     await expect(app.getByText("Open in another tab")).toBeVisible();
 });
+
+test("an unknown address leads somewhere useful", async ({ app, newDevice }) => {
+    const signedOut = await newDevice();
+    await signedOut.goto("/nowhere");
+    await expect(button(signedOut, "Sign in")).toBeVisible();
+    await app.goto("/nowhere");
+    await expect(button(app, "New idea")).toBeVisible();
+    await app.goto("/idea/unknown");
+    await expect(app.getByText(/This is not on this device/)).toBeVisible();
+});

@@ -15,6 +15,8 @@ export async function createAccount(url, fields) {
     const { token, user } = bodyOf(await clientOf(url).post("/auth/signup", credentials));
     const client = clientOf(url, token);
     let lastStamp = 0;
+    // In the past, because the server would lower a run of future times to one and the same.
+    let lastCreated = Date.now() - 60_000;
 
     function complete(change) {
         lastStamp = Math.max(lastStamp + 1, Date.now());
@@ -30,7 +32,11 @@ export async function createAccount(url, fields) {
     }
 
     async function addMany(table, payloads) {
-        const changes = payloads.map((payload) => ({ table, recordId: randomUUID(), payload }));
+        const changes = payloads.map((payload) => ({
+            table,
+            recordId: randomUUID(),
+            payload: { createdAt: new Date(++lastCreated).toISOString(), ...payload },
+        }));
         await push(changes);
         return changes.map(({ recordId }) => recordId);
     }

@@ -184,3 +184,19 @@ test("another account on the same device sees and sends none of the first one's 
         assert.deepEqual(await device.connection.getAllAsync(`SELECT * FROM ${name}`), [], name);
     }
 });
+
+test("adding a removed campaign item again revives it, and a drag does not", async () => {
+    const { devices, ideaId } = await startDevices(server.url, 2);
+    const [a, b] = devices;
+    const campaignId = await a.create("campaigns", { name: "Launch", color: "#FF0000" });
+    const id = await a.create("campaignItems", { campaignId, ideaId, priority: 1 });
+    await a.remove("campaignItems", id);
+    await a.update("campaignItems", id, { priority: 2 });
+    await syncInTurn(a, b);
+    assert.deepEqual(await b.list("campaignItems"), []);
+
+    await a.update("campaignItems", id, { campaignId, ideaId, priority: 1 });
+    assert.equal((await a.list("campaignItems")).length, 1);
+    await syncInTurn(a, b);
+    assert.equal((await b.list("campaignItems")).length, 1);
+});

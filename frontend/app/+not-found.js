@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
+import { useAuth } from "../src/context/useAuth.js";
 
 export default function NotFound() {
-    return <Redirect href="/" />;
+    return <Redirect href={useAuth(({ phase }) => (phase === "signedIn" ? "/" : "/sign-in"))} />;
 }

@@ -47,6 +47,10 @@ async function buildChange(db, edit, before) {
     const { table, id, op } = edit;
     const payload =
         op === "upsert" ? checkPayload(table, edit.payload ?? {}, { creating: !before }) : {};
+    // Naming its campaign and idea again is what tells a re-added item from a dragged one.
+    for (const [name, { fixed }] of Object.entries(TABLES[table].fields)) {
+        if (fixed && edit.payload?.[name]) payload[name] ??= before[name];
+    }
     await checkRules(db, edit, before, payload);
     const rival = await rivalStamp(db, edit, before ?? payload);
     const updatedAt = stampAfter(edit.at ?? db.clock(), [before?.updatedAt, rival]);
