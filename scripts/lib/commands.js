@@ -62,6 +62,18 @@ export const expoOptions = (env) => ({
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
 });
 
+// npm passes a stop signal only to the shell between it and us, and Debian's dies without a word.
+function stopWithNpm() {
+    const parent = process.ppid;
+    const watch = setInterval(() => {
+        if (process.ppid === parent) return;
+        clearInterval(watch);
+        process.kill(process.pid, "SIGTERM");
+    }, 250).unref();
+}
+
+if (process.env.npm_lifecycle_event) stopWithNpm();
+
 /** Runs a script's body, ending with one line instead of a stack when the cause is known. */
 export async function runTask(task) {
     try {
