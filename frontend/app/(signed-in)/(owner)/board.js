@@ -1,10 +1,1 @@
-import { EmptyState } from "../../../src/components/shared/EmptyState.js";
-import { TabScreen } from "../../../src/components/shared/TabScreen.js";
-
-export default function Board() {
-    return (
-        <TabScreen title="Board">
-            <EmptyState icon="hourglass" message="Nothing here yet." />
-        </TabScreen>
-    );
-}
+export { BoardScreen as default } from "../../../src/components/board/BoardScreen.js";

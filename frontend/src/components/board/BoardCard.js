@@ -1,0 +1,34 @@
+import { STAGE_NAMES, STAGES } from "../../../../domain/stages.js";
+import { choose } from "../../context/usePrompts.js";
+import { Draggable, DRAGGABLE_CARD } from "../drag/Draggable.js";
+import { IdeaCard } from "../ideas/IdeaCard.js";
+import { openIdea } from "../ideas/openIdea.js";
+
+const CARD = `min-h-20 ${DRAGGABLE_CARD}`;
+
+/** An idea on the board, which a drag or its menu takes to another stage. */
+export function BoardCard({ idea, onMove, onDrop }) {
+    async function openMenu() {
+        const stage = await choose({
+            title: "Move to",
+            message: idea.title,
+            options: STAGES.map((value) => ({
+                value,
+                label: STAGE_NAMES[value],
+                selected: value === idea.stage,
+            })),
+        });
+        if (stage) onMove(idea, stage);
+    }
+
+    return (
+        <Draggable
+            id={idea.id}
+            lifted={<IdeaCard compact selected idea={idea} className={CARD} />}
+            onDrop={(stage) => onDrop(idea, stage)}
+            menu={{ label: `Move to another stage: ${idea.title}`, onPress: openMenu }}
+        >
+            <IdeaCard compact idea={idea} className={CARD} onPress={openIdea} />
+        </Draggable>
+    );
+}

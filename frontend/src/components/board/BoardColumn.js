@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+import { STAGE_NAMES } from "../../../../domain/stages.js";
+import { countOf, formatCount } from "../../../../domain/text.js";
+import { DropTarget } from "../drag/DropTarget.js";
+import { Text } from "../shared/Text.js";
+
+const PADDING = { paddingHorizontal: 8 };
+// Otherwise a card that arrives at the top would land out of sight.
+const NO_ANCHORING = { disabled: true };
+
+/** One stage's cards under its name and count, outlined while a drag is over it. */
+export function BoardColumn({ stage, cards, count, width, emptyText, renderCard, onEndReached }) {
+    const name = STAGE_NAMES[stage];
+    const content = (
+        <>
+            <View
+                accessible
+                role="heading"
+                aria-level={2}
+                aria-label={`${name}, ${countOf(count, "idea")}`}
+                className="flex-row items-center gap-2 px-3 py-3"
+            >
+                <Text variant="cardTitle" className="shrink">
+                    {name}
+                </Text>
+                <View className="min-w-6 items-center rounded-full bg-raised px-2 py-0.5">
+                    <Text variant="meta" weight="semibold">
+                        {formatCount(count)}
+                    </Text>
+                </View>
+            </View>
+            <FlashList
+                data={cards}
+                keyExtractor={(idea) => idea.id}
+                renderItem={renderCard}
+                ListEmptyComponent={
+                    <Text variant="supporting" tone="muted" className="px-4 py-8 text-center">
+                        {emptyText}
+                    </Text>
+                }
+                contentContainerStyle={PADDING}
+                maintainVisibleContentPosition={NO_ANCHORING}
+                keyboardShouldPersistTaps="handled"
+                onEndReached={onEndReached}
+                onEndReachedThreshold={0.5}
+            />
+        </>
+    );
+
+    return (
+        <DropTarget id={stage} className="px-1.5 pb-3" style={{ width }}>
+            {(over) => (
+                <View
+                    role="group"
+                    aria-label={name}
+                    className={`flex-1 overflow-hidden rounded-2xl border bg-low ${over ? "border-accent" : "border-low"}`}
+                >
+                    {content}
+                </View>
+            )}
+        </DropTarget>
+    );
+}

@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { STAGE_NAMES } from "../../../../domain/stages.js";
+import { countOf } from "../../../../domain/text.js";
+import { useSyncState } from "../../context/useSyncState.js";
+import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { useBoard } from "../../hooks/useBoard.js";
+import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { useCaughtUp } from "../../hooks/useSyncSummary.js";
+import { FilterBar } from "../ideas/FilterBar.js";
+import { newIdeaHref } from "../ideas/openIdea.js";
+import { useStageOffers } from "../ideas/useStageOffers.js";
+import { Chip } from "../shared/Chip.js";
+import { EmptyState } from "../shared/EmptyState.js";
+import { IconButton } from "../shared/IconButton.js";
+import { Skeleton } from "../shared/Skeleton.js";
+import { TabScreen } from "../shared/TabScreen.js";
+import { BoardColumns } from "./BoardColumns.js";
+
+function EmptyBoard({ filtered, onClear }) {
+    const caughtUp = useCaughtUp();
+    const stalled = useSyncState((state) => state.problem !== null);
+    if (caughtUp === undefined) return null;
+    if (!caughtUp && !stalled) {
+        return (
+            <View className="px-4">
+                <Skeleton />
+            </View>
+        );
+    }
+    if (filtered) {
+        const action = { label: "Show all ideas", onPress: onClear };
+        return <EmptyState icon="search" message="No ideas match." action={action} />;
+    }
+    return (
+        <EmptyState
+            icon="albums"
+            message="Capture an idea, then move it here from Idea to Published."
+            action={{ label: "Capture an idea", onPress: () => router.push(newIdeaHref()) }}
+        />
+    );
+}
+
+export function BoardScreen() {
+    const workspace = useWorkspace();
+    const filter = useIdeaFilter();
+    const board = useBoard(filter.query);
+    const { offerAfterMove, offerDialog } = useStageOffers();
+    const [showsFilter, setShowsFilter] = useState(false);
+    const total = Object.values(board.columns ?? {}).reduce((sum, { count }) => sum + count, 0);
+
+    async function move(idea, stage) {
+        if (stage === idea.stage || !(await board.move(idea, stage))) return;
+        const save = (payload) => workspace.update("ideas", idea.id, payload);
+        offerUndo(`Moved to ${STAGE_NAMES[stage]}`, () => save({ stage: idea.stage }));
+        offerAfterMove(idea, stage, (payload) => attempt(() => save(payload)));
+    }
+
+    return (
+        <TabScreen
+            wide
+            title="Board"
+            subtitle={
+                filter.narrows ? `Filtered: ${countOf(total, "idea")}` : "Hold a card to move it"
+            }
+            actions={
+                <>
+                    {filter.narrows && (
+                        <Chip
+                            small
+                            selected
+                            label="Clear filters"
+                            trailingIcon="close"
+                            onPress={filter.clear}
+                        />
+                    )}
+                    <IconButton
+                        icon={filter.narrows ? "funnel" : "funnel-outline"}
+                        label={showsFilter ? "Hide filters" : "Show filters"}
+                        tone={filter.narrows || showsFilter ? "accent" : "primary"}
+                        onPress={() => setShowsFilter(!showsFilter)}
+                    />
+                </>
+            }
+        >
+            {showsFilter && <FilterBar filter={filter} />}
+            {total > 0 && <BoardColumns board={board} filtered={filter.narrows} onMove={move} />}
+            {total === 0 && board.columns && (
+                <EmptyBoard filtered={filter.narrows || board.isOutdated} onClear={filter.clear} />
+            )}
+            {offerDialog}
+        </TabScreen>
+    );
+}

@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { IconButton } from "../shared/IconButton.js";
+import { useDrag } from "./dragStore.js";
+import { useDragGesture } from "./useDragGesture.js";
+
+/** The classes of a card inside a Draggable, which leave room for the menu's button. */
+export const DRAGGABLE_CARD = "flex-row pr-6";
+
+/**
+ * A card that can be carried to a DropTarget, whose id `onDrop` then gets. `lifted` is its look on
+ * the way, which with `small` rides above the finger, clear of small targets. `menu`
+ * ({ label, onPress }) is the button that does the same without a drag.
+ */
+export function Draggable({ id, lifted, small, onDrop, menu, children }) {
+    const source = useRef(null);
+    const travel = useDrag((drag) => drag.travel);
+    const lift = useDrag((drag) => drag.lift);
+    const end = useDrag((drag) => drag.end);
+    const away = useDrag((drag) => drag.lifted?.id === id);
+
+    const latest = useRef(null);
+    useLayoutEffect(() => {
+        latest.current = { id, content: lifted, small, onDrop };
+    });
+    const onLift = useCallback(
+        (grip) => {
+            const box = source.current?.getBoundingClientRect();
+            if (box) lift({ ...latest.current, source, box, grip });
+        },
+        [lift],
+    );
+    const onEnd = useCallback((released) => end(source, released), [end]);
+    const gesture = useDragGesture({ id, travel, onLift, onEnd });
+
+    // A sync may take the card away in mid-drag, and its gesture with it.
+    useEffect(() => () => onEnd(false), [onEnd]);
+
+    return (
+        <GestureDetector gesture={gesture} touchAction="manipulation">
+            <View ref={source} collapsable={false}>
+                <View collapsable={false} className={away ? "opacity-0" : "opacity-100"}>
+                    {children}
+                    <View className="absolute right-0 top-0.5">
+                        <IconButton icon="ellipsis-vertical" size={18} tone="muted" {...menu} />
+                    </View>
+                </View>
+                {away && (
+                    <View
+                        testID="placeholder"
+                        pointerEvents="none"
+                        className="absolute inset-0 rounded-2xl border border-dashed border-outline"
+                    />
+                )}
+            </View>
+        </GestureDetector>
+    );
+}

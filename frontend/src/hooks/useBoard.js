@@ -1,0 +1,51 @@
+import { useCallback, useMemo, useState } from "react";
+import { awaitsMove, withMove } from "../../../domain/board.js";
+import { STAGES } from "../../../domain/stages.js";
+import { readBoard } from "../services/board/readBoard.js";
+import { CARD_TABLES } from "../services/ideas/cards.js";
+import { attempt } from "./attempt.js";
+import { useLocalQuery } from "./useLocalQuery.js";
+import { useWorkspace } from "./useSession.js";
+
+const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 12]));
+
+/**
+ * The columns for a filter, each growing by `loadMore(stage)`. `move(idea, stage)` shows at once,
+ * and resolves with whether it was stored.
+ */
+export function useBoard(filter) {
+    const workspace = useWorkspace();
+    const list = JSON.stringify(filter);
+    const [paging, setPaging] = useState({ list, limits: FIRST_PAGES });
+    const limits = paging.list === list ? paging.limits : FIRST_PAGES;
+    const { data: stored, isPlaceholderData: isOutdated } = useLocalQuery(
+        ["board", filter, limits],
+        [...CARD_TABLES, "categories"],
+        () => readBoard(workspace, filter, limits),
+        { keepShowing: true },
+    );
+
+    const [moves, setMoves] = useState([]);
+    const awaited = moves.filter((move) => awaitsMove(stored, move));
+    if (awaited.length < moves.length) setMoves(awaited);
+    const columns = useMemo(() => moves.reduce(withMove, stored), [moves, stored]);
+
+    const move = useCallback(
+        async (idea, stage) => {
+            const pending = { idea, stage };
+            setMoves((current) => [...current, pending]);
+            const saved = await attempt(() => workspace.update("ideas", idea.id, { stage }));
+            if (!saved) setMoves((current) => current.filter((other) => other !== pending));
+            return saved;
+        },
+        [workspace],
+    );
+
+    function loadMore(stage) {
+        const { cards, count } = stored[stage];
+        if (cards.length < count && cards.length === limits[stage])
+            setPaging({ list, limits: { ...limits, [stage]: limits[stage] * 2 } });
+    }
+
+    return { columns, isOutdated, move, loadMore };
+}
