@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { emailSchema } from "./accounts.js";
 import { hasReached } from "./stages.js";
 
 export const ROLE_NAMES = { editor: "Editor", camera: "Camera" };
@@ -32,6 +33,12 @@ export const inviteCodeSchema = z
     .min(1, { error: "Enter your invitation code.", abort: true })
     .regex(CODE, `A code has ${CODE_LENGTH} letters and digits. Check it, or paste the link.`);
 
+/** An invitation needs no address. */
+export const inviteEmailSchema = z.preprocess(
+    (typed) => (typed?.trim?.() === "" ? null : typed),
+    emailSchema.nullish(),
+);
+
 export const roleSchema = z.enum(Object.keys(ROLE_NAMES), "The role must be editor or camera.");
 
 /** Whether an assigned idea still has to be recorded. */
@@ -46,9 +53,10 @@ export const assignmentGaps = (idea, versions) => ({
 
 /**
  * "owner" or "collaborator", or null while a new device cannot tell. `teams` is undefined until the
- * server has been asked.
+ * server has answered. When sync is `stalled`, a guess is better than a wait.
  */
-export function tabSetFor({ teams, hasWorkspace, caughtUp }) {
+export function tabSetFor({ teams, hasWorkspace, caughtUp, stalled }) {
     if (hasWorkspace || teams?.length === 0) return "owner";
-    return teams && caughtUp ? "collaborator" : null;
+    if (!teams) return stalled ? "owner" : null;
+    return caughtUp || stalled ? "collaborator" : null;
 }

@@ -54,6 +54,7 @@ test("a code that cannot be used says why", async (t) => {
 
     assertRefused(await accept(owner, used.inviteCode), 409, "own_invitation");
     assert.equal((await accept(first, used.inviteCode)).status, 200);
+    assertRefused(await accept(first, used.inviteCode), 409, "already_member", /used/);
     assertRefused(await accept(second, used.inviteCode), 410, "invitation_used", /used/);
     assertRefused(await accept(second, revoked.inviteCode), 410, "invitation_revoked", /revoked/);
     assertRefused(await accept(first, spare.inviteCode), 409, "already_member");

@@ -24,6 +24,8 @@ test("only someone with a team and no workspace gets the collaborator's tabs", (
     assert.equal(tabSetFor({ hasWorkspace: true, caughtUp: false }), "owner");
     assert.equal(tabSetFor({ teams, hasWorkspace: false, caughtUp: false }), null);
     assert.equal(tabSetFor({ hasWorkspace: false, caughtUp: true }), null);
+    assert.equal(tabSetFor({ stalled: true }), "owner");
+    assert.equal(tabSetFor({ teams, stalled: true }), "collaborator");
 });
 
 test("an assignment's gaps are a missing script or choice, and an early stage", () => {

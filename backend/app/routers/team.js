@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { emailSchema } from "../../../domain/accounts.js";
-import { inviteCodeSchema, roleSchema } from "../../../domain/team.js";
+import { inviteCodeSchema, inviteEmailSchema, roleSchema } from "../../../domain/team.js";
 import { networkOf } from "../services/limiter.js";
 import { idParams, jsonBody, noContent, requireId, teamSchema } from "./schemas.js";
 
@@ -26,7 +25,7 @@ export async function teamRouter(app, { team, limiter }) {
     app.post("/team/invite", {
         schema: {
             summary: "Invite a collaborator",
-            body: jsonBody({ role: roleSchema, email: emailSchema.nullish() }),
+            body: jsonBody({ role: roleSchema, email: inviteEmailSchema.optional() }),
             response: {
                 201: z.object({
                     id: z.string(),

@@ -23,8 +23,12 @@ async function requireInvitation(db, code) {
 }
 
 /** Why this user cannot take the invitation, if there is a reason. */
-function refusal({ ownerId, ownerName, state, expiresAt }, userId, teams, now) {
+function refusal({ ownerId, ownerName, memberId, state, expiresAt }, userId, teams, now) {
     if (state === "revoked") return gone("invitation_revoked", "was revoked");
+    if (memberId === userId) {
+        const message = `You have already used this invitation, and are on ${ownerName}’s team.`;
+        return new ApiError(409, "already_member", message);
+    }
     if (state === "active") return gone("invitation_used", "has already been used");
     if (expiresAt <= now) return gone("invitation_expired", "has expired");
     if (ownerId === userId) {

@@ -1,14 +1,23 @@
 import { Stack } from "expo-router";
 import { LabelsProvider } from "../../src/components/shell/LabelsProvider.js";
+import { StandingProvider } from "../../src/components/team/StandingProvider.js";
 import { useTodayTicker } from "../../src/context/useToday.js";
 
 export const unstable_settings = { anchor: "(owner)" };
+
+// One set of tabs replaces the other without sliding in.
+const screenOptions = ({ route }) => ({
+    headerShown: false,
+    ...(route.name.startsWith("(") && { animation: "none" }),
+});
 
 export default function SignedInLayout() {
     useTodayTicker();
     return (
         <LabelsProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <StandingProvider>
+                <Stack screenOptions={screenOptions} />
+            </StandingProvider>
         </LabelsProvider>
     );
 }

@@ -23,7 +23,11 @@ async function endSession({ erase }) {
     useAuth.setState({ phase: "signedOut", expiredUser: erase ? null : session.user });
 }
 
+let deleting = false;
+
 function onSyncState(state) {
+    // A sync that meets the deleted account must not end the session with its data kept.
+    if (deleting) return;
     if (state.problem?.status === 401) endSession({ erase: false });
     else useSyncState.setState(state);
 }
@@ -51,4 +55,15 @@ export async function completeSignIn(signIn) {
 export async function signOut() {
     useAuth.getState().session.revokeToken();
     await endSession({ erase: true });
+}
+
+/** Deletes the account on the server, and then its data on this device. */
+export async function deleteAccount() {
+    deleting = true;
+    try {
+        await useAuth.getState().session.api.delete("/account");
+        await endSession({ erase: true });
+    } finally {
+        deleting = false;
+    }
 }

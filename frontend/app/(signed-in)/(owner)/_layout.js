@@ -1,4 +1,4 @@
-import { AppTabs } from "../../../src/components/shared/AppTabs.js";
+import { TabSet } from "../../../src/components/team/TabSet.js";
 
 const TABS = [
     { name: "index", title: "Ideas", icon: "bulb" },
@@ -9,5 +9,5 @@ const TABS = [
 ];
 
 export default function OwnerLayout() {
-    return <AppTabs tabs={TABS} />;
+    return <TabSet name="owner" tabs={TABS} />;
 }

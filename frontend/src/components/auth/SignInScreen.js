@@ -7,6 +7,7 @@ import { Button } from "../shared/Button.js";
 import { Icon } from "../shared/Icon.js";
 import { Notice } from "../shared/Notice.js";
 import { Text } from "../shared/Text.js";
+import { InvitationNotice } from "../team/InvitationNotice.js";
 import { EmailForm } from "./EmailForm.js";
 
 const ROOM_FOR_BUTTON = 96;
@@ -32,6 +33,7 @@ export function SignInScreen() {
                     </Text>
                     <Text variant="supporting">From first idea to published video</Text>
                 </View>
+                <InvitationNotice />
                 {expired && (
                     <Notice message="You were signed out. Sign in again, and the work saved on this device will sync." />
                 )}

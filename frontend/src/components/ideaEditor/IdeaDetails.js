@@ -6,6 +6,7 @@ import { PublishDialog } from "../ideas/PublishDialog.js";
 import { DayRow } from "../shared/DayRow.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
+import { AssigneeRow } from "../team/AssigneeRow.js";
 
 function EditorDayRow({ editor, field, ...props }) {
     return (
@@ -17,13 +18,14 @@ function EditorDayRow({ editor, field, ...props }) {
     );
 }
 
-export function IdeaDetails({ editor }) {
+export function IdeaDetails({ editor, ensureStored }) {
     const link = useEditorValue(editor, "publishUrl");
     const [editsLink, setEditsLink] = useState(false);
     return (
         <>
             <RowGroup>
                 <EditorDayRow editor={editor} field="recordDate" label="Recording date" />
+                <AssigneeRow editor={editor} ensureStored={ensureStored} />
                 <EditorDayRow
                     editor={editor}
                     field="publishDate"

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { FAB_CLEARANCE, GUTTER } from "../../constants/tokens.js";
@@ -14,6 +15,11 @@ const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: FAB_C
 const DRAFT_ROUTES = { ideas: "/idea", versions: "/version" };
 // Otherwise a new idea would arrive above the top of the list, out of sight.
 const NO_ANCHORING = { disabled: true };
+const JOIN_A_TEAM = {
+    variant: "text",
+    label: "Invited? Join a team",
+    onPress: () => router.push("/join-team"),
+};
 
 function NoIdeas({ filter }) {
     const caughtUp = useCaughtUp();
@@ -26,7 +32,13 @@ function NoIdeas({ filter }) {
         return <EmptyState icon="cloud-offline" message={message} />;
     }
     if (!filter.narrows)
-        return <EmptyState icon="bulb" message="No ideas yet. Tap + to capture one." />;
+        return (
+            <EmptyState
+                icon="bulb"
+                message="No ideas yet. Tap + to capture one."
+                action={JOIN_A_TEAM}
+            />
+        );
     return (
         <EmptyState
             icon="search"

@@ -6,6 +6,7 @@ import { useWorkspace } from "../../hooks/useSession.js";
 import { setOnIdeas } from "../../services/ideas/bulkEdit.js";
 import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";
+import { AssignSelected } from "../team/AssignSelected.js";
 import { BulkStatusDialog } from "./BulkStatusDialog.js";
 import { PlanShootDialog } from "./PlanShootDialog.js";
 
@@ -39,6 +40,7 @@ export function SelectionBar({ ids, onDone }) {
                     disabled={disabled}
                     onPress={() => setDialog("shoot")}
                 />
+                <AssignSelected ids={ids} ideas={ideas} onApply={apply} />
             </ChipRow>
             {dialog === "status" && <BulkStatusDialog {...dialogProps} />}
             {dialog === "shoot" && <PlanShootDialog {...dialogProps} />}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { ScrollView } from "react-native";
 import { formatCount } from "../../../../domain/text.js";
 import { useConflicts } from "../../hooks/useConflicts.js";
+import { useStanding } from "../../hooks/useTeam.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Icon } from "../shared/Icon.js";
@@ -17,15 +18,23 @@ function LinkRow({ href, ...props }) {
 
 export function MoreScreen() {
     const conflictCount = useConflicts()?.length;
+    const onTeam = useStanding().teams.length > 0;
     return (
         <TabScreen title="More">
             <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
+                {onTeam && (
+                    <RowGroup>
+                        <LinkRow icon="videocam-outline" label="Assigned" href="/for-others" />
+                    </RowGroup>
+                )}
                 <RowGroup>
                     <LinkRow
                         icon="pricetags-outline"
                         label="Categories and Statuses"
                         href="/labels"
                     />
+                    <LinkRow icon="people-outline" label="Team" href="/members" />
+                    <LinkRow icon="enter-outline" label="Join a team" href="/join-team" />
                 </RowGroup>
                 <RowGroup>
                     {conflictCount > 0 && (

@@ -8,6 +8,7 @@ import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Section } from "../shared/Section.js";
 import { SegmentedControl } from "../shared/SegmentedControl.js";
+import { DeleteAccountRow } from "./DeleteAccountRow.js";
 
 const APPEARANCES = [
     { value: "light", label: "Light", icon: "sunny" },
@@ -53,6 +54,7 @@ export function SettingsScreen() {
                         label="Sign out"
                         onPress={() => attempt(() => askToSignOut(session))}
                     />
+                    <DeleteAccountRow name={email ?? displayName} />
                 </RowGroup>
             </Section>
         </InnerScreen>

@@ -13,19 +13,24 @@ function pickScript(idea, versions, versionId) {
     return versions.find(({ id }) => id === versionId) ?? versionToRecord(idea, versions);
 }
 
-/** The whole display as a prompter for the version that was opened, or else the one to record. */
-export function PrompterScreen() {
-    const { ideaId, versionId } = useLocalSearchParams();
+/** The whole display as a prompter; blank while `script` is undefined. */
+export function FullScreenPrompter({ script }) {
     const { top, bottom } = useSafeAreaInsets();
-    const idea = useRecord("ideas", ideaId);
-    const versions = useVersions(ideaId);
     useFocusEffect(claimFullScreen);
-
     return (
         <View className="flex-1 bg-canvas" style={{ paddingTop: top, paddingBottom: bottom }}>
-            {idea !== undefined && versions && (
-                <Prompter script={pickScript(idea, versions, versionId)} onClose={goBack} />
-            )}
+            {script !== undefined && <Prompter script={script} onClose={goBack} />}
         </View>
+    );
+}
+
+/** Prompts the version that was opened, or else the one to record. */
+export function PrompterScreen() {
+    const { ideaId, versionId } = useLocalSearchParams();
+    const idea = useRecord("ideas", ideaId);
+    const versions = useVersions(ideaId);
+    const loaded = idea !== undefined && versions;
+    return (
+        <FullScreenPrompter script={loaded ? pickScript(idea, versions, versionId) : undefined} />
     );
 }

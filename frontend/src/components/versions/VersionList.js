@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { titleFrom } from "../../../../domain/ideas.js";
@@ -10,6 +9,7 @@ import { Icon } from "../shared/Icon.js";
 import { Section } from "../shared/Section.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
+import { addVersion } from "./addVersion.js";
 import { versionNames } from "./versionNames.js";
 import { VersionTime } from "./VersionTime.js";
 
@@ -54,11 +54,6 @@ export function VersionList({ editor, ensureStored }) {
     const chosenId = useEditorValue(editor, "chosenVersionId");
     const names = versionNames(versions ?? []);
 
-    async function add() {
-        if (!(await ensureStored())) return;
-        router.push({ pathname: `/version/${randomUUID()}`, params: { ideaId: editor.id } });
-    }
-
     return (
         <Section
             title="Versions"
@@ -76,7 +71,7 @@ export function VersionList({ editor, ensureStored }) {
                         icon="add"
                         label="Add version"
                         className="-mr-2"
-                        onPress={add}
+                        onPress={() => addVersion(editor, ensureStored)}
                     />
                 </>
             }

@@ -110,11 +110,12 @@ export async function forgetAcknowledgements(db) {
     db.touch("changes");
 }
 
-/** How many records have changes that the server has not acknowledged. */
+/** How many records have changes, or a collaborator's mark, that the server has not acknowledged. */
 export async function countPending(db) {
     const { count } = await db.get(
-        `SELECT count(*) AS count FROM (SELECT DISTINCT kind, recordId FROM changes
-        WHERE account = ${db.account} AND state != 'acknowledged')`,
+        `SELECT count(*) AS count FROM (SELECT kind, recordId FROM changes
+        WHERE account = ${db.account} AND state != 'acknowledged'
+        UNION SELECT 'mark', id FROM recordedMarks WHERE account = ${db.account})`,
     );
     return count;
 }

@@ -3,13 +3,17 @@ import { withPayload } from "../../../../domain/records.js";
 import { findRecords } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
-/** Sets the same fields on several ideas, and resolves with a function that puts them back. */
+/**
+ * Sets fields on several ideas, and resolves with a function that puts them back. `payload` is the
+ * same for all, or a function of the idea.
+ */
 export async function setOnIdeas(workspace, ids, payload) {
+    const payloadFor = typeof payload === "function" ? payload : () => payload;
     const undoEdits = await workspace.transact(async (db) => {
         const ideas = [...(await findRecords(db, "ideas", ids)).values()];
         const pairs = ideas
             .filter((idea) => !idea.deletedAt)
-            .map((idea) => [idea, withPayload("ideas", idea, payload)]);
+            .map((idea) => [idea, withPayload("ideas", idea, payloadFor(idea))]);
         const editsBetween = (list) =>
             list
                 .map(([from, to]) => ({

@@ -1,4 +1,5 @@
 import { startSearchIndexing } from "../database/searchIndex.js";
+import { startTeam } from "../team/startTeam.js";
 
 /**
  * What runs in the background while someone is signed in. Each entry is called with
@@ -12,4 +13,5 @@ import { startSearchIndexing } from "../database/searchIndex.js";
  */
 export const FEATURES = {
     search: startSearchIndexing,
+    team: startTeam,
 };

@@ -1,6 +1,7 @@
 import { queue } from "./queue.js";
 import { records } from "./records.js";
+import { team } from "./team.js";
 import { writing } from "./writing.js";
 
 /** SQL scripts, applied in order. A released one never changes: add another at the end. */
-export const migrations = [records, queue, writing];
+export const migrations = [records, queue, writing, team];

@@ -1,0 +1,1 @@
+export { AssignedTab as default } from "../../../src/components/assigned/AssignedScreens.js";

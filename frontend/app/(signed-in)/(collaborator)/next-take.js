@@ -1,0 +1,1 @@
+export { NextTakeTab as default } from "../../../src/components/assigned/AssignedPrompters.js";

@@ -1,0 +1,1 @@
+export { AssignmentScreen as default } from "../../../src/components/assigned/AssignmentScreen.js";

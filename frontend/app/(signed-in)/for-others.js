@@ -1,0 +1,1 @@
+export { AssignedScreen as default } from "../../src/components/assigned/AssignedScreens.js";

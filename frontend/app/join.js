@@ -1,0 +1,1 @@
+export { InvitationLink as default } from "../src/components/team/InvitationLink.js";

@@ -1,0 +1,103 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { cutText, formatCount, isBlank } from "../../../../domain/text.js";
+import { GUTTER } from "../../constants/tokens.js";
+import { useAssignedQuery } from "../../hooks/useAssigned.js";
+import { usePagedQuery } from "../../hooks/usePagedQuery.js";
+import { useStanding } from "../../hooks/useTeam.js";
+import { countAssigned, listAssigned } from "../../services/team/assignedIdeas.js";
+import { Card } from "../shared/Card.js";
+import { ChoiceChips } from "../shared/ChoiceChips.js";
+import { EmptyState } from "../shared/EmptyState.js";
+import { Text } from "../shared/Text.js";
+import { Touchable } from "../shared/Touchable.js";
+import { AssignmentActions, AssignmentFacts } from "./AssignmentParts.js";
+
+const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
+// Otherwise an earlier shoot would arrive above the top of the list, out of sight.
+const NO_ANCHORING = { disabled: true };
+const EXCERPT_LENGTH = 400;
+
+function Excerpt({ text = "", ...props }) {
+    if (isBlank(text)) return null;
+    return (
+        <Text variant="supporting" {...props}>
+            {cutText(text.trim(), EXCERPT_LENGTH).replace(/\s+/g, " ")}
+        </Text>
+    );
+}
+
+function AssignedCard({ idea }) {
+    return (
+        <Card className="mb-3">
+            <Touchable
+                className="gap-1 p-4 pb-3"
+                onPress={() => router.push(`/assignment/${idea.id}`)}
+            >
+                <Text variant="cardTitle">{idea.title}</Text>
+                <AssignmentFacts idea={idea} />
+                <Excerpt
+                    text={idea.version?.hook}
+                    tone="primary"
+                    weight="medium"
+                    numberOfLines={2}
+                    className="mt-1"
+                />
+                <Excerpt text={idea.version?.body} numberOfLines={3} />
+            </Touchable>
+            <View className="px-4 pb-4">
+                <AssignmentActions idea={idea} />
+            </View>
+        </Card>
+    );
+}
+
+function NothingAssigned() {
+    const owners = useStanding().teams.map(({ ownerName }) => ownerName);
+    const message = `Nothing to record yet. Ideas that ${owners.join(" or ") || "a team"} assigns to you will appear here.`;
+    return <EmptyState icon="videocam" message={message} />;
+}
+
+/** The ideas that others have assigned to this account, by recording date. */
+export function AssignedList() {
+    const { total, awaited } = useAssignedQuery(["counts"], countAssigned) ?? {};
+    const [wantsAwaited, setWantsAwaited] = useState(false);
+    const mixed = awaited > 0 && awaited < total;
+    const onlyAwaited = mixed && wantsAwaited;
+    const { items, loadMore } = usePagedQuery(
+        ["assigned", "list", onlyAwaited],
+        ["assignedIdeas"],
+        (workspace, limit) => workspace.read((db) => listAssigned(db, { onlyAwaited, limit })),
+    );
+
+    return (
+        <>
+            {mixed && (
+                <View className="px-4 pb-2">
+                    <ChoiceChips
+                        wrap
+                        label="Show"
+                        options={[
+                            [false, "All"],
+                            [true, `To record (${formatCount(awaited)})`],
+                        ]}
+                        value={onlyAwaited}
+                        onChange={setWantsAwaited}
+                    />
+                </View>
+            )}
+            <FlashList
+                data={items}
+                keyExtractor={(idea) => idea.id}
+                renderItem={({ item }) => <AssignedCard idea={item} />}
+                ListEmptyComponent={items && <NothingAssigned />}
+                contentContainerStyle={PADDING}
+                maintainVisibleContentPosition={NO_ANCHORING}
+                onEndReached={loadMore}
+                onEndReachedThreshold={1}
+            />
+        </>
+    );
+}

@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { Share } from "react-native";
+import { assign, invite, join } from "../../../../../e2e/support/team.js";
+import {
+    newAccount,
+    renderApp,
+    restartApp,
+    server,
+    syncNow,
+} from "../../../../testing/renderApp.js";
+import { useAuth } from "../../../context/useAuth.js";
+import { deviceDatabase } from "../../../services/database/deviceDatabase.js";
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+async function newTeam() {
+    const [owner, member] = [await newAccount(), await newAccount()];
+    const membershipId = await join(owner, member);
+    return { owner, member, membershipId, ideaId: await assign(owner, member, { title: "Lamp" }) };
+}
+
+/** The device's tables that hold rows of the account with this number. */
+const tablesHolding = async (account) =>
+    (await deviceDatabase()).read(async (db) => {
+        const tables = await db.all(
+            "SELECT t.name FROM sqlite_master t, pragma_table_info(t.name) c WHERE c.name = 'account'",
+        );
+        const holding = [];
+        for (const { name } of tables) {
+            if (await db.get(`SELECT 1 FROM ${name} WHERE account = ${account}`))
+                holding.push(name);
+        }
+        return holding;
+    });
+
+const accountNumber = () => useAuth.getState().session.workspace.read((db) => db.account);
+
+test("a collaborator lands on Assigned, and a mark made offline is sent later", async () => {
+    const { owner, member, ideaId } = await newTeam();
+    await renderApp({ account: member });
+    await screen.findByText("Lamp hook");
+    expect(screen.queryByLabelText("Ideas")).toBeNull();
+
+    await server.setOffline(true);
+    await press("Mark recorded");
+    await screen.findByText("Recorded");
+    await restartApp();
+    await screen.findByText("1 pending change");
+    await screen.findByText("Recorded");
+
+    await server.setOffline(false);
+    await syncNow();
+    await waitFor(async () => expect((await owner.record("ideas", ideaId)).stage).toBe("recorded"));
+});
+
+test("the Teleprompter tab shows the next script, and revoking takes it off the device", async () => {
+    const { owner, member, membershipId } = await newTeam();
+    await renderApp({ account: member, url: "/next-take" });
+    await screen.findByRole("button", { name: "Play" });
+    expect(screen.getByRole("heading", { name: "Lamp" })).toBeOnTheScreen();
+    expect(await tablesHolding(await accountNumber())).toContain("assignedIdeas");
+
+    await owner.request("DELETE", `/team/${membershipId}`);
+    await syncNow();
+    await screen.findByText("No ideas yet. Tap + to capture one.");
+    expect(await tablesHolding(await accountNumber())).not.toContain("assignedIdeas");
+});
+
+test("a link in the app's scheme is followed after signing in", async () => {
+    const [owner, member] = [await newAccount(), await newAccount()];
+    const { inviteCode } = await invite(owner);
+    await renderApp({ url: `videoscriptplanner://join?code=${inviteCode}` });
+    await screen.findByText(/You are invited to a team/);
+    fireEvent.changeText(screen.getByLabelText("Email"), member.email);
+    fireEvent.changeText(screen.getByLabelText("Password"), member.password);
+    await press("Sign in");
+    await screen.findByText(/Nothing to record yet/);
+});
+
+test("a link that arrives while the app is open is followed", async () => {
+    const [owner, member] = [await newAccount(), await newAccount()];
+    const { inviteCode } = await invite(owner);
+    await renderApp({ account: member, url: "/settings" });
+    await screen.findByText("Sign out");
+    await act(async () => router.navigate(`/join?code=${inviteCode}`));
+    await screen.findByText(/Nothing to record yet/);
+    expect(router.canGoBack()).toBe(false);
+});
+
+test("an invitation's link goes to the share sheet", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({});
+    await renderApp({ account: await newAccount(), url: "/members" });
+    await press("Invite");
+    await press("Share");
+    expect(share.mock.calls[0][0].message).toContain(`${server.url}/join#`);
+});
+
+test("deleting the account empties the device, though a sync meets the deletion", async () => {
+    const { member } = await newTeam();
+    await renderApp({ account: member });
+    await screen.findByText("Lamp hook");
+    const account = await accountNumber();
+    const { api, sync } = useAuth.getState().session;
+    api.interceptors.response.use(async (body) => {
+        const gone = await member.request("GET", "/team").then(
+            () => false,
+            () => true,
+        );
+        if (gone) await Promise.race([sync(), new Promise((resolve) => setTimeout(resolve, 500))]);
+        return body;
+    });
+
+    await press("Settings");
+    await press("Delete account");
+    await screen.findByText("Delete your account?");
+    fireEvent.press(screen.getAllByRole("button", { name: "Delete account" })[0]);
+    await screen.findByText("Your account has been deleted.");
+    expect(screen.queryByText(/You were signed out/)).toBeNull();
+    expect(await tablesHolding(account)).toEqual([]);
+});

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { deleteAccount } from "../../context/useAuth.js";
+import { confirm } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
+import { Row } from "../shared/Row.js";
+
+const NEEDS_NETWORK = "Deleting your account needs a connection. Connect and try again.";
+
+export function DeleteAccountRow({ name }) {
+    const [deleting, setDeleting] = useState(false);
+
+    async function ask() {
+        const confirmed = await confirm({
+            title: "Delete your account?",
+            message: `Every idea, script, note, file and team membership of ${name} will be removed from the server and this device, and all your devices will be signed out. This cannot be undone.`,
+            icon: "trash",
+            tone: "error",
+            confirmLabel: "Delete account",
+        });
+        if (!confirmed) return;
+        setDeleting(true);
+        try {
+            await deleteAccount();
+            showToast({ message: "Your account has been deleted." });
+        } catch (error) {
+            showToast({ tone: "error", message: error.offline ? NEEDS_NETWORK : error.message });
+            setDeleting(false);
+        }
+    }
+
+    return (
+        <Row
+            danger
+            icon="trash-outline"
+            label="Delete account"
+            value={deleting && "Deleting…"}
+            disabled={deleting}
+            onPress={ask}
+        />
+    );
+}
