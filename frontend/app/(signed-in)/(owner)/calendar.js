@@ -1,10 +1,1 @@
-import { EmptyState } from "../../../src/components/shared/EmptyState.js";
-import { TabScreen } from "../../../src/components/shared/TabScreen.js";
-
-export default function Calendar() {
-    return (
-        <TabScreen title="Calendar">
-            <EmptyState icon="hourglass" message="Nothing here yet." />
-        </TabScreen>
-    );
-}
+export { CalendarScreen as default } from "../../../src/components/calendar/CalendarScreen.js";
