@@ -32,7 +32,7 @@ export function createAccountDeletion(services) {
             const subjects = [id, email, ...(await signInSubjectsOf(db, id))].filter(Boolean);
             for (const ownerId of await ownersAssigningTo(db, id)) await unassign(ownerId, id);
             for (const subject of subjects) await limiter.forget(subject);
-            await mail.removeFor({ id, email });
+            if (email) await mail.removeFor(email);
             await db.transaction().execute(async (trx) => {
                 if (email) await forgetInvitedAddress(trx, email);
                 await deleteUser(trx, id);

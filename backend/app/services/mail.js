@@ -7,16 +7,15 @@ import { unlessMissing } from "./storage.js";
 const SMTP_PATIENCE = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
 // File names hold no address, as one can be too long for a name or contain a slash.
-const tagOf = (person) => createHash("sha256").update(person).digest("hex").slice(0, 24);
+const tagOf = (email) => createHash("sha256").update(email).digest("hex").slice(0, 24);
 
 /** Sends mail through SMTP_URL or, with none, leaves it in DATA_DIR/mail for the operator. */
 export function createMail({ settings, now }) {
     const folder = join(settings.dataDir, "mail");
     const smtp = settings.smtpUrl && createTransport({ url: settings.smtpUrl, ...SMTP_PATIENCE });
 
-    async function keep({ to, subject, text, senderId }) {
-        const tags = [to, senderId].filter(Boolean).map(tagOf);
-        const name = [now(), ...tags, randomUUID(), "txt"].join(".");
+    async function keep({ to, subject, text }) {
+        const name = [now(), tagOf(to), randomUUID(), "txt"].join(".");
         const content = `To: ${to}\nSubject: ${subject.replace(/\s+/g, " ")}\n\n${text}\n`;
         await mkdir(folder, { recursive: true, mode: 0o700 });
         await writeFile(join(folder, name), content, { mode: 0o600 });
@@ -34,17 +33,11 @@ export function createMail({ settings, now }) {
     return {
         sends: Boolean(smtp),
 
-        /**
-         * Takes { to, subject, text }, and the `senderId` of the user who asked for it to be sent to
-         * someone else. Throws when the mail server refuses it or does not answer.
-         */
+        /** Takes { to, subject, text }. Throws when the mail server refuses it or does not answer. */
         send: smtp ? deliver : keep,
 
-        /** Removes the kept mail that is addressed to this user or was sent for them. */
-        removeFor({ id, email }) {
-            const tags = [id, email].filter(Boolean).map(tagOf);
-            return removeWhere((parts) => tags.some((tag) => parts.includes(tag)));
-        },
+        /** Removes the kept mail to this address. */
+        removeFor: (email) => removeWhere(([, tag]) => tag === tagOf(email)),
 
         removeBefore: (time) => removeWhere(([writtenAt]) => Number(writtenAt) < time),
     };

@@ -34,6 +34,7 @@ export function clientOf(url, token) {
         const response = await fetch(url + path, {
             method,
             duplex: "half",
+            redirect: "manual",
             headers: {
                 ...authorization,
                 ...(isJson && { "content-type": "application/json" }),
