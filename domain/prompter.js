@@ -14,7 +14,7 @@ const DRAWN_AHEAD = 5000;
 const DRAWN_BEHIND = 1500;
 
 const SPEED_PERIOD_MS = 10_000;
-const SMOOTH_STEP_MS = 40;
+const SMOOTH_STEP_MS = 50;
 const LONGEST_STALL_MS = 500;
 
 export const NO_SCRIPT = "Add a script first";

@@ -3,7 +3,7 @@ const path = require("node:path");
 // Leaves Node's fetch in place, since Expo's own needs a phone.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
-const ES_MODULES = ["color"];
+const ES_MODULES = ["color", "uuid"];
 
 function project(platform) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

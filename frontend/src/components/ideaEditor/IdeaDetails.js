@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Linking } from "react-native";
 import { attempt } from "../../hooks/attempt.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
+import { CampaignsRow } from "../campaigns/CampaignsRow.js";
 import { PublishDialog } from "../ideas/PublishDialog.js";
 import { DayRow } from "../shared/DayRow.js";
 import { Row } from "../shared/Row.js";
@@ -26,6 +27,7 @@ export function IdeaDetails({ editor, ensureStored }) {
             <RowGroup>
                 <EditorDayRow editor={editor} field="recordDate" label="Recording date" />
                 <AssigneeRow editor={editor} ensureStored={ensureStored} />
+                <CampaignsRow ideaId={editor.id} ensureStored={ensureStored} />
                 <EditorDayRow
                     editor={editor}
                     field="publishDate"

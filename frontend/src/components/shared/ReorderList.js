@@ -58,12 +58,15 @@ function movesFrom(index, last) {
     ];
     const down = [
         { value: index + 1, label: "Move down", icon: "arrow-down" },
-        { value: last, label: "Move to bottom", icon: "chevron-down-circle-outline" },
+        { value: Infinity, label: "Move to bottom", icon: "chevron-down-circle-outline" },
     ];
     return [...(index > 0 ? up : []), ...(index < last ? down : [])];
 }
 
-/** A list ordered by dragging, or by the handle's menu. `renderItem` gets { item, index, handle }. */
+/**
+ * A list ordered by dragging, or by the handle's menu. `renderItem` gets { item, index, handle }.
+ * `onReorder` gets the items, and `lastToEnd` when the last belongs behind unloaded pages too.
+ */
 export function ReorderList({
     data,
     renderItem,
@@ -85,7 +88,7 @@ export function ReorderList({
         tapFeedback();
         setPending({ items: moved, replaces: order });
         try {
-            await onReorder(moved);
+            await onReorder(moved, { lastToEnd: to === Infinity });
         } catch (error) {
             setPending(null);
             showToast({ tone: "error", message: `The order was not saved. ${error.message}` });

@@ -36,7 +36,10 @@ export async function listCards(db, { where = "1", params = [], orderBy, limit =
     return rows.map((row) => JSON.parse(row.card));
 }
 
-function conditionFor(db, { categoryId, statusIds = [], withoutStatusIds = [], stage, publishBy }) {
+function conditionFor(
+    db,
+    { categoryId, statusIds = [], withoutStatusIds = [], stage, publishBy, outsideCampaignId },
+) {
     const conditions = [
         ...statusIds.map((id) => ["instr(statusIds, ?)", id]),
         ...withoutStatusIds.map((id) => ["NOT instr(statusIds, ?)", id]),
@@ -50,6 +53,13 @@ function conditionFor(db, { categoryId, statusIds = [], withoutStatusIds = [], s
     if (stage === "unpublished" || publishBy) conditions.push(["stage != 'published'"]);
     else if (stage) conditions.push(["stage = ?", stage]);
     if (publishBy) conditions.push(["publishDate <= ?", publishBy]);
+    if (outsideCampaignId) {
+        conditions.push([
+            `id NOT IN (SELECT ideaId FROM campaignItems
+                WHERE account = ${db.account} AND campaignId = ? AND deletedAt IS NULL)`,
+            outsideCampaignId,
+        ]);
+    }
     return {
         where: ["1", ...conditions.map(([sql]) => sql)].join(" AND "),
         params: conditions.flatMap(([, ...values]) => values),
@@ -93,7 +103,7 @@ async function readFiltered(workspace, { search = "", ...filter }, task) {
 
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
- * stage, publishBy, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
+ * stage, publishBy, outsideCampaignId, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
  */
 export const findCards = (workspace, filter, limit) =>
     readFiltered(workspace, filter, async (db, condition, words) => {

@@ -93,7 +93,7 @@ describe("moving a row by its menu", () => {
     test("shows the new order at once", async () => {
         const onReorder = jest.fn();
         await moveLastToTop(onReorder);
-        expect(onReorder).toHaveBeenCalledWith([rows[2], rows[0], rows[1]]);
+        expect(onReorder).toHaveBeenCalledWith([rows[2], rows[0], rows[1]], { lastToEnd: false });
         expect(shownOrder()).toEqual(["C", "A", "B"]);
     });
 

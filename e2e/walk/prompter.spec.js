@@ -1,0 +1,17 @@
+import { button, expect, expectAccessible, test } from "../support/index.js";
+import { openIdeaWith, openPrompterOn } from "../support/production.js";
+
+test("the teleprompter, upright and sideways", async ({ app, account }) => {
+    await openPrompterOn(app, account, { hook: "One lamp", body: "Look one.\n\nمرحبا بكم" });
+    await expectAccessible(app);
+    await app.getByRole("switch", { name: "Mirror" }).click();
+    await app.setViewportSize({ width: 844, height: 390 });
+    await expectAccessible(app);
+});
+
+test("the teleprompter without a script", async ({ app, account }) => {
+    await openIdeaWith(app, account, []);
+    await button(app, "Teleprompter").click();
+    await expect(app.getByText("Add a script first")).toBeVisible();
+    await expectAccessible(app);
+});

@@ -1,0 +1,1 @@
+export { AddIdeasScreen as default } from "../../../../src/components/campaigns/AddIdeasScreen.js";

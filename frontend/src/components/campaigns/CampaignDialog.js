@@ -1,0 +1,100 @@
+import { useForm } from "@tanstack/react-form";
+import { useState } from "react";
+import { unusedColor } from "../../../../domain/colors.js";
+import { TABLES } from "../../../../domain/tables.js";
+import { confirm } from "../../context/usePrompts.js";
+import { useCampaigns } from "../../hooks/useCampaigns.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { Button } from "../shared/Button.js";
+import { ColorField } from "../shared/ColorField.js";
+import { DayRow } from "../shared/DayRow.js";
+import { Dialog } from "../shared/Dialog.js";
+import { FormField } from "../shared/FormField.js";
+import { Notice } from "../shared/Notice.js";
+import { RowGroup } from "../shared/RowGroup.js";
+
+const DISCARD = { title: "Discard changes?", confirmLabel: "Discard", cancelLabel: "Keep editing" };
+
+function CampaignForm({ campaign, onCreated, onClose }) {
+    const workspace = useWorkspace();
+    const { id, name, color, deadline } = campaign;
+    const [initial] = useState({ name, color, deadline });
+    const [failure, setFailure] = useState(null);
+
+    // Only what the user changed is sent, so that another device's edit of the rest survives.
+    const changesIn = (values) =>
+        Object.entries(values).filter(([field, value]) => value !== initial[field]);
+
+    async function store(values) {
+        if (!id) {
+            const createdId = await workspace.create("campaigns", values);
+            return onCreated?.(createdId);
+        }
+        const changes = changesIn(values);
+        if (changes.length > 0)
+            await workspace.update("campaigns", id, Object.fromEntries(changes));
+    }
+    const form = useForm({
+        defaultValues: initial,
+        async onSubmit({ value, formApi }) {
+            setFailure(null);
+            try {
+                await store({ ...value, name: value.name.trim() });
+                onClose();
+            } catch ({ field, message }) {
+                if (field === "name")
+                    formApi.setErrorMap({ onSubmit: { fields: { name: message } } });
+                else setFailure(message);
+            }
+        },
+    });
+    const save = () => form.state.isSubmitting || form.handleSubmit();
+    async function dismiss() {
+        if (changesIn(form.state.values).length === 0 || (await confirm(DISCARD))) onClose();
+    }
+
+    return (
+        <Dialog
+            visible
+            title={id ? "Edit campaign" : "New campaign"}
+            onClose={dismiss}
+            actions={
+                <>
+                    <Button variant="outlined" label="Cancel" onPress={onClose} />
+                    <Button label="Save" onPress={save} />
+                </>
+            }
+        >
+            {failure && <Notice tone="error" message={failure} />}
+            <FormField
+                form={form}
+                name="name"
+                schema={TABLES.campaigns.fields.name.schema}
+                label="Name"
+                autoFocus={!id}
+                enterKeyHint="done"
+                onSubmitEditing={save}
+            />
+            <form.Field name="deadline">
+                {({ state, handleChange }) => (
+                    <RowGroup>
+                        <DayRow label="Deadline" value={state.value} onChange={handleChange} />
+                    </RowGroup>
+                )}
+            </form.Field>
+            <form.Field name="color">
+                {({ state, handleChange }) => (
+                    <ColorField value={state.value} onChange={handleChange} />
+                )}
+            </form.Field>
+        </Dialog>
+    );
+}
+
+/** Edits `campaign`, or without one creates a campaign and hands its id to `onCreated`. */
+export function CampaignDialog({ campaign, ...props }) {
+    const others = useCampaigns();
+    if (!others) return null;
+    const color = unusedColor(others.map((other) => other.color));
+    return <CampaignForm campaign={campaign ?? { name: "", color, deadline: null }} {...props} />;
+}

@@ -1,0 +1,89 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { confirm } from "../../context/usePrompts.js";
+import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { useRecord } from "../../hooks/useLocalQuery.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { restoreRecord } from "../../services/ideas/deleted.js";
+import { MissingRecord } from "../editing/MissingRecord.js";
+import { Button } from "../shared/Button.js";
+import { ColorDot } from "../shared/ColorDot.js";
+import { IconButton } from "../shared/IconButton.js";
+import { goBack, InnerScreen } from "../shared/InnerScreen.js";
+import { Text } from "../shared/Text.js";
+import { CampaignDialog } from "./CampaignDialog.js";
+import { CampaignIdeas } from "./CampaignIdeas.js";
+import { describeDeadline } from "./describeDeadline.js";
+
+async function askToDelete(workspace, { id, name }) {
+    const sure = await confirm({
+        title: "Delete this campaign?",
+        message: `“${name}” will be deleted. Its ideas stay in Ideas.`,
+        icon: "trash",
+        tone: "error",
+        confirmLabel: "Delete",
+    });
+    if (!sure) return;
+    goBack();
+    if (await attempt(() => workspace.remove("campaigns", id))) {
+        offerUndo("Campaign deleted", () => restoreRecord(workspace, "campaigns", id));
+    }
+}
+
+function Heading({ campaign }) {
+    return (
+        <View className="gap-1 pb-4">
+            <Text heading={2} variant="title">
+                {campaign.name}
+            </Text>
+            <View className="flex-row items-center gap-2">
+                <ColorDot color={campaign.color} size={12} />
+                <Text variant="supporting" className="shrink">
+                    {describeDeadline(campaign)}
+                </Text>
+            </View>
+        </View>
+    );
+}
+
+export function CampaignScreen() {
+    const { id } = useLocalSearchParams();
+    const workspace = useWorkspace();
+    const campaign = useRecord("campaigns", id);
+    const [editing, setEditing] = useState(false);
+    if (campaign === undefined) return <InnerScreen title="Campaign" />;
+    if (!campaign || campaign.deletedAt) return <MissingRecord title="Campaign" />;
+
+    return (
+        <InnerScreen
+            title="Campaign"
+            headerRight={
+                <>
+                    <IconButton
+                        icon="create-outline"
+                        label="Edit"
+                        size={22}
+                        onPress={() => setEditing(true)}
+                    />
+                    <IconButton
+                        icon="trash-outline"
+                        label="Delete"
+                        size={22}
+                        onPress={() => askToDelete(workspace, campaign)}
+                    />
+                </>
+            }
+            footer={
+                <Button
+                    icon="add"
+                    label="Add ideas"
+                    onPress={() => router.navigate(`/campaign/${id}/add`)}
+                />
+            }
+        >
+            <CampaignIdeas key={id} campaignId={id} header={<Heading campaign={campaign} />} />
+            {editing && <CampaignDialog campaign={campaign} onClose={() => setEditing(false)} />}
+        </InnerScreen>
+    );
+}
