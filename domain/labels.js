@@ -1,9 +1,11 @@
 import { unusedColor } from "./colors.js";
+import { STARTER_STATUSES } from "./starters.js";
 
 /** What a new category or status starts with: a colour of its own, and the last place. */
 export const newLabel = (labels) => ({
     color: unusedColor(labels.map(({ color }) => color)),
-    sortOrder: Math.max(-1, ...labels.map(({ sortOrder }) => sortOrder)) + 1,
+    // Before the first sync, the built-ins have their places but are not on the device.
+    sortOrder: Math.max(STARTER_STATUSES.length, ...labels.map(({ sortOrder }) => sortOrder + 1)),
 });
 
 /**

@@ -3,8 +3,10 @@ import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
 import { Button } from "../shared/Button.js";
 import { Dialog } from "../shared/Dialog.js";
 import { Row } from "../shared/Row.js";
+import { Text } from "../shared/Text.js";
 
 export function BulkStatusDialog({ ideas, onApply, onClose }) {
+    const statuses = withoutHidden(useStatuses());
     return (
         <Dialog
             visible
@@ -12,8 +14,13 @@ export function BulkStatusDialog({ ideas, onApply, onClose }) {
             onClose={onClose}
             actions={<Button variant="outlined" label="Cancel" onPress={onClose} />}
         >
+            {statuses.length === 0 && (
+                <Text tone="secondary" className="text-center">
+                    All your statuses are hidden. Show one under More, in Categories and Statuses.
+                </Text>
+            )}
             <View className="-mx-4">
-                {withoutHidden(useStatuses()).map(({ id, name, color }) => (
+                {statuses.map(({ id, name, color }) => (
                     <Row key={id} color={color} label={name}>
                         <Button
                             variant="text"

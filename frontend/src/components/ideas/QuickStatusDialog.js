@@ -1,18 +1,15 @@
 import { attempt } from "../../hooks/attempt.js";
-import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { Button } from "../shared/Button.js";
-import { ChipRow } from "../shared/ChipRow.js";
 import { Dialog } from "../shared/Dialog.js";
-import { StatusChip } from "./StatusChip.js";
+import { StatusPicker } from "./StatusPicker.js";
 
 /** What holding a card opens: its statuses, and the way into selecting several. */
 export function QuickStatusDialog({ card, onSelect, onClose }) {
     const workspace = useWorkspace();
     const { statusIds = [] } = useRecord("ideas", card.id) ?? card;
-    const toggle = (id, on) =>
-        attempt(() => workspace.update("ideas", card.id, { statusIds: { [id]: on } }));
+    const save = (payload) => attempt(() => workspace.update("ideas", card.id, payload));
     return (
         <Dialog
             visible
@@ -25,16 +22,7 @@ export function QuickStatusDialog({ card, onSelect, onClose }) {
                 </>
             }
         >
-            <ChipRow wrap label="Statuses">
-                {withoutHidden(useStatuses()).map((status) => (
-                    <StatusChip
-                        key={status.id}
-                        status={status}
-                        on={statusIds.includes(status.id)}
-                        onToggle={toggle}
-                    />
-                ))}
-            </ChipRow>
+            <StatusPicker statusIds={statusIds} onChange={save} />
         </Dialog>
     );
 }

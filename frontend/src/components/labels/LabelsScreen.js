@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { countsByLabel, sortOrderChanges } from "../../../../domain/labels.js";
 import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { useCaughtUp } from "../../hooks/useSyncSummary.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
@@ -15,6 +16,16 @@ import { NewLabelDialog } from "./NewLabelDialog.js";
 
 const KINDS = { categories: CATEGORIES, statuses: STATUSES };
 const SEGMENTS = Object.entries(KINDS).map(([value, { title }]) => ({ value, label: title }));
+
+function NoLabels({ kind }) {
+    const plural = kind.title.toLowerCase();
+    const caughtUp = useCaughtUp();
+    if (caughtUp === undefined) return null;
+    const message = caughtUp
+        ? `No ${plural} yet. Add one to sort your ideas.`
+        : `Your ${plural} will arrive with the first sync. You can add one now.`;
+    return <EmptyState icon="pricetags" message={message} />;
+}
 
 function LabelList({ kind, ...props }) {
     const workspace = useWorkspace();
@@ -43,12 +54,7 @@ function LabelList({ kind, ...props }) {
                     <LabelRow kind={kind} label={item} count={counts && (counts[item.id] ?? 0)} />
                 </Card>
             )}
-            ListEmptyComponent={
-                <EmptyState
-                    icon="pricetags"
-                    message={`No ${kind.title.toLowerCase()} yet. Add one to sort your ideas.`}
-                />
-            }
+            ListEmptyComponent={<NoLabels kind={kind} />}
             {...props}
         />
     );

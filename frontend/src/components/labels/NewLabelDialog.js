@@ -17,17 +17,14 @@ export function NewLabelDialog({ kind, onCreated, onClose }) {
     const workspace = useWorkspace();
     const labels = useLabelsOf(kind);
     const nameInput = useRef(null);
-    const [label, setLabel] = useState(() => ({
-        ...newLabel(labels),
-        id: workspace.newId(),
-        name: "",
-    }));
+    const [chosen, setChosen] = useState(() => ({ id: workspace.newId(), name: "" }));
+    const label = { ...newLabel(labels.filter(({ id }) => id !== chosen.id)), ...chosen };
     const [invalidColor, setInvalidColor] = useState(false);
     const [failure, setFailure] = useState();
     const problem = nameError(kind, labels, label);
 
     function change(fields) {
-        setLabel((current) => ({ ...current, ...fields }));
+        setChosen((current) => ({ ...current, ...fields }));
         if ("name" in fields) setFailure(undefined);
     }
     function refuse(message) {

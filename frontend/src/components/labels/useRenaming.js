@@ -1,7 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { confirm } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
 import { useLabelsOf } from "./kinds.js";
 import { nameError } from "./nameError.js";
@@ -19,6 +20,7 @@ export function useRenaming(kind, editor) {
     const abandoned = useRef(false);
     const errorFor = (name) => nameError(kind, labels, { id: editor.id, name });
     const error = typing ? errorFor(typing.text) : undefined;
+    const keptName = () => (errorFor(typing.before) ? stored : typing.before);
 
     // A sync can take a name just before its write, which would then hold up every later one.
     const dropRefusedName = () => editor.getState().error?.field === "name" && editor.discard();
@@ -36,14 +38,22 @@ export function useRenaming(kind, editor) {
             abandoned.current ||
             (await confirm({
                 title: "Keep the old name?",
-                message: `${error} If you leave now, it stays “${editor.getState().record.name}”.`,
+                message: `${error} If you leave now, it stays “${keptName()}”.`,
                 cancelLabel: "Keep editing",
                 confirmLabel: "Leave",
             }));
         if (!leaves) return;
-        dropRefusedName();
+        abandoned.current = true;
         navigation.dispatch(data.action);
     });
+
+    // A browser's own Back button cannot be held up, so then the message comes afterwards.
+    const onLeft = useEffectEvent(() => {
+        dropRefusedName();
+        if (!error || abandoned.current) return;
+        showToast({ tone: "error", message: `${error} It stays “${keptName()}”.` });
+    });
+    useEffect(() => () => onLeft(), []);
 
     return {
         field: {

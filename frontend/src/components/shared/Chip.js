@@ -24,7 +24,10 @@ export function Chip({
 
     const selectedInk = color ? labelColorOn(color) : colors.onBrand;
     const ink = selected ? selectedInk : colors.secondary;
-    const tintsIcon = color && !selected && !vanishesOn(color, colors.canvas);
+    const tintsIcon =
+        color &&
+        !selected &&
+        ![colors.canvas, colors.raised].some((surface) => vanishesOn(color, surface));
     const idle = small ? "border-divider" : "border-divider bg-raised";
     const size = small ? "min-h-8 gap-1.5 px-3" : "min-h-9 gap-2 px-4";
 

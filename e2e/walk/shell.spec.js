@@ -1,0 +1,49 @@
+import {
+    button,
+    dialog,
+    expect,
+    expectAccessible,
+    field,
+    openFromMore,
+    tab,
+    test,
+} from "../support/index.js";
+
+test("sign-in and sign-up, with their messages", async ({ page }) => {
+    await page.goto("/");
+    await expect(field(page, "Email")).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "Create account").click();
+    await field(page, "Email").fill("not an address");
+    await button(page, "Create account").click();
+    await expect(page.getByRole("alert").first()).toBeVisible();
+    await expectAccessible(page);
+});
+
+test("Settings and its question", async ({ app }) => {
+    await openFromMore(app, "Settings");
+    await expectAccessible(app);
+    await button(app, "Sign out").click();
+    await expect(dialog(app)).toContainText("Sign out?");
+    await expectAccessible(app);
+});
+
+test("the error screen, and the way back from it", async ({ app }) => {
+    await field(app, "Search").focus();
+    // Every count on a screen goes through this call, so breaking it breaks the drawing.
+    const mend = await app.evaluateHandle(() => {
+        const { toLocaleString } = Number.prototype;
+        const put = (method) => void Object.assign(Number.prototype, { toLocaleString: method });
+        put(() => {
+            throw new Error("Numbers are out of order");
+        });
+        return () => put(toLocaleString);
+    });
+    await app.keyboard.press("l");
+    await expect(app.getByText("Something went wrong")).toBeVisible();
+    await mend.evaluate((run) => run());
+    await expectAccessible(app);
+
+    await button(app, "Try again").click();
+    await expect(tab(app, "Ideas")).toBeVisible();
+});
