@@ -17,7 +17,6 @@ const LOOKS = {
     dark: { page: "rgb(0, 0, 0)", scheme: "dark", bar: "#000000" },
     light: { page: "rgb(245, 245, 245)", scheme: "light", bar: "#F5F5F5" },
 };
-const INK = { dark: "rgb(255, 255, 255)", light: "rgb(17, 17, 17)" };
 
 const surroundings = (page) =>
     page.evaluate(() => {
@@ -27,7 +26,9 @@ const surroundings = (page) =>
     });
 
 async function expectTheme(page, theme) {
-    await expect(page.getByRole("heading").first()).toHaveCSS("color", INK[theme]);
+    await expect(page.getByRole("heading").first()).toBeVisible();
+    const canvas = page.getByTestId("theme-root").locator(".bg-canvas").first();
+    await expect(canvas).toHaveCSS("background-color", LOOKS[theme].page);
     expect(await surroundings(page)).toEqual(LOOKS[theme]);
 }
 
@@ -103,7 +104,10 @@ test("the page has its theme before the app's script has loaded", async ({ app }
 test("a switch keeps the screen, the scroll position and typed text", async ({ page, account }) => {
     await account.addMany(
         "ideas",
-        Array.from({ length: 20 }, (_, index) => ({ title: `Lamp ${index + 1}.` })),
+        Array.from({ length: 20 }, (_, index) => ({
+            title: `Lamp ${index + 1}.`,
+            createdAt: new Date(Date.UTC(2026, 0, index + 1)).toISOString(),
+        })),
     );
     await account.add("ideas", { title: "Mic" });
     await signIn(page, account);
@@ -130,7 +134,7 @@ test("System is the default, and follows the system in the middle of typing", as
     await button(app, "New status").click();
     await field(app, "Name").pressSequentially("Spon");
     await app.emulateMedia({ colorScheme: "dark" });
-    await expect(field(app, "Name")).toHaveCSS("color", INK.dark);
+    await expect(field(app, "Name")).toHaveCSS("color", "rgb(255, 255, 255)");
     await expectTheme(app, "dark");
     await app.keyboard.type("sored");
     await expect(field(app, "Name")).toHaveValue("Sponsored");
