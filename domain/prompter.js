@@ -29,7 +29,9 @@ function firstPiece(text) {
     if (text.length <= LONGEST_PASSAGE) return text;
     const head = text.slice(0, LONGEST_PASSAGE + 1);
     const tidy = UP_TO_A_BREAK.map((pattern) => head.match(pattern)?.[0]).find(Boolean);
-    return tidy ?? (cutText(head, [...head].length - 2) || [...head][0]);
+    // The head may end in half a code point.
+    const whole = [...head].slice(0, -2);
+    return tidy ?? (cutText(head, whole.length) || whole.join(""));
 }
 
 function splitParagraph(paragraph, isHook) {

@@ -37,6 +37,10 @@ test("a long paragraph is cut after a sentence, and never inside a character", (
     }
 });
 
+test("one endless character is still cut into full passages", () => {
+    assert.equal(textsOf("", `a${"\u0301".repeat(2000)}`).length, 9);
+});
+
 test("no text is lost or reordered, and no passage is long", () => {
     const piece = fc.oneof(fc.string({ unit: "binary" }), fc.constantFrom(". ", "\n", "שלום "));
     const text = fc.array(piece, { maxLength: 150, size: "max" }).map((parts) => parts.join(""));
