@@ -30,6 +30,10 @@ function EmptyBoard({ filtered, onClear }) {
             </View>
         );
     }
+    if (!caughtUp) {
+        const message = "Your ideas will arrive when the server can be reached.";
+        return <EmptyState icon="cloud-offline" message={message} />;
+    }
     if (filtered) {
         const action = { label: "Show all ideas", onPress: onClear };
         return <EmptyState icon="search" message="No ideas match." action={action} />;

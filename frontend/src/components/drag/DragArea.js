@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { createDragStore, DragContext, useDrag } from "./dragStore.js";
 import { useBrowserDrag } from "./useBrowserDrag";
 
@@ -15,7 +15,7 @@ function startingPlace({ box, grip, small }, bounds) {
 }
 
 function LiftedItem({ lifted, area, onDragFrame }) {
-    const travel = useDrag((drag) => drag.travel);
+    const { travel } = lifted;
     const aim = useDrag((drag) => drag.aim);
     const [bounds] = useState(() => area.current.getBoundingClientRect());
     const following = useAnimatedStyle(() => {
@@ -43,7 +43,7 @@ function LiftedItem({ lifted, area, onDragFrame }) {
             pointerEvents="none"
             style={[{ position: "absolute", ...startingPlace(lifted, bounds) }, following]}
         >
-            <View className="rounded-2xl bg-raised opacity-90 shadow-lg">{lifted.content}</View>
+            <View className="rounded-2xl bg-raised shadow-lg">{lifted.content}</View>
         </Animated.View>
     );
 }
@@ -56,8 +56,7 @@ function Overlay(props) {
 /** Fills its parent, and lets each Draggable in it be carried to any DropTarget in it. */
 export function DragArea({ onDragFrame, children }) {
     const area = useRef(null);
-    const travel = useSharedValue({ x: 0, y: 0 });
-    const [store] = useState(() => createDragStore(travel));
+    const [store] = useState(createDragStore);
     useBrowserDrag(area, store);
 
     return (

@@ -6,7 +6,7 @@ import { useDrag } from "./dragStore.js";
 import { useDragGesture } from "./useDragGesture.js";
 
 /** The classes of a card inside a Draggable, which leave room for the menu's button. */
-export const DRAGGABLE_CARD = "flex-row pr-6";
+export const DRAGGABLE_CARD = "flex-row pr-4";
 
 /**
  * A card that can be carried to a DropTarget, whose id `onDrop` then gets. `lifted` is its look on
@@ -15,7 +15,6 @@ export const DRAGGABLE_CARD = "flex-row pr-6";
  */
 export function Draggable({ id, lifted, small, onDrop, menu, children }) {
     const source = useRef(null);
-    const travel = useDrag((drag) => drag.travel);
     const lift = useDrag((drag) => drag.lift);
     const end = useDrag((drag) => drag.end);
     const away = useDrag((drag) => drag.lifted?.id === id);
@@ -25,14 +24,14 @@ export function Draggable({ id, lifted, small, onDrop, menu, children }) {
         latest.current = { id, content: lifted, small, onDrop };
     });
     const onLift = useCallback(
-        (grip) => {
+        (grip, travel) => {
             const box = source.current?.getBoundingClientRect();
-            if (box) lift({ ...latest.current, source, box, grip });
+            if (box) lift({ ...latest.current, source, box, grip, travel });
         },
         [lift],
     );
     const onEnd = useCallback((released) => end(source, released), [end]);
-    const gesture = useDragGesture({ id, travel, onLift, onEnd });
+    const gesture = useDragGesture({ id, onLift, onEnd });
 
     // A sync may take the card away in mid-drag, and its gesture with it.
     useEffect(() => () => onEnd(false), [onEnd]);

@@ -11,11 +11,8 @@ const holds = (view, { x, y }) => {
     return x >= box.left && x < box.right && y >= box.top && y < box.bottom;
 };
 
-/**
- * One screen's drag: what is `lifted`, and the `target` beneath it. `travel` is the shared value
- * of how far the pointer has come since it went down.
- */
-export function createDragStore(travel) {
+/** One screen's drag: what is `lifted`, and the `target` beneath it. */
+export function createDragStore() {
     const targets = new Map();
     const targetAt = (point) =>
         [...targets].find(([, views]) => views.every((view) => holds(view.current, point)))?.[0] ??
@@ -23,13 +20,12 @@ export function createDragStore(travel) {
 
     return createStore((set, get) => ({
         ...IDLE,
-        travel,
         /** A target is hit where all of its views overlap. Returns the function that removes it. */
         addTarget(id, views) {
             targets.set(id, views);
             return () => targets.delete(id);
         },
-        /** Takes a Draggable's item, with its `source` view, that view's `box` and the `grip` in it. */
+        /** Takes a Draggable's item, with its `source` view, that view's `box`, `grip` and `travel`. */
         lift(lifted) {
             if (get().lifted) return;
             tapFeedback();
@@ -38,7 +34,7 @@ export function createDragStore(travel) {
         /** Finds the target beneath the pointer, and returns where the pointer is, if anywhere. */
         aim() {
             if (!get().lifted) return null;
-            const { box, grip } = get().lifted;
+            const { box, grip, travel } = get().lifted;
             const { x, y } = travel.get();
             const point = { x: box.left + grip.x + x, y: box.top + grip.y + y };
             const target = targetAt(point);

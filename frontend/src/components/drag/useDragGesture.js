@@ -7,11 +7,16 @@ const HOLD_MS = 300;
 const MOUSE_SLOP = 6;
 const { MOUSE, STYLUS, TOUCH } = PointerType;
 
-/** A finger lifts by holding still, so that a swipe scrolls; a mouse lifts as soon as it moves. */
-export function useDragGesture({ id, travel, onLift, onEnd }) {
+/**
+ * A finger lifts by holding still, so that a swipe scrolls; a mouse lifts as soon as it moves.
+ * `onLift` gets the point that was pressed, and a shared value of the pointer's travel from there.
+ */
+export function useDragGesture({ id, onLift, onEnd }) {
     const press = useSharedValue(null);
+    const travel = useSharedValue({ x: 0, y: 0 });
 
     return useMemo(() => {
+        const lift = (grip) => onLift(grip, travel);
         const panBy = (...pointerTypes) =>
             Gesture.Pan()
                 .maxPointers(1)
@@ -25,7 +30,7 @@ export function useDragGesture({ id, travel, onLift, onEnd }) {
                     // A browser's held key also counts as a press, and sends no touch.
                     if (!pointerTypes.includes(pointerType)) return;
                     travel.set({ x: 0, y: 0 });
-                    scheduleOnRN(onLift, press.get());
+                    scheduleOnRN(lift, press.get());
                 })
                 .onUpdate(({ absoluteX, absoluteY }) => {
                     const from = press.get();

@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { dragTo } from "../../../../testing/drag.js";
+import { newAccount, renderApp } from "../../../../testing/renderApp.js";
+import { useAuth } from "../../../context/useAuth.js";
+
+jest.mock("expo-haptics", () => ({
+    ...jest.requireActual("expo-haptics"),
+    impactAsync: jest.fn(async () => {}),
+}));
+
+const findColumn = (name) => screen.findByRole("heading", { name });
+
+async function openBoard() {
+    const account = await newAccount();
+    const id = await account.add("ideas", { title: "Desk tour", stage: "ready" });
+    await renderApp({ account, url: "/board" });
+    await screen.findByRole("button", { name: /^Desk tour/ });
+    const expectStored = (fields) =>
+        waitFor(async () => expect(await account.record("ideas", id)).toMatchObject(fields));
+    return { id, expectStored };
+}
+
+test("a held card is carried to Recorded, with a tap on lift and on drop", async () => {
+    const { id, expectStored } = await openBoard();
+    await dragTo(id, "editing", { cancel: true });
+    expect(await findColumn("Ready to record, 1 idea")).toBeOnTheScreen();
+
+    Haptics.impactAsync.mockClear();
+    await dragTo(id, "recorded");
+    expect(Haptics.impactAsync).toHaveBeenCalledTimes(2);
+    expect(await screen.findByText("Set the “Recorded” status?")).toBeOnTheScreen();
+    await expectStored({ stage: "recorded", statusIds: [] });
+    fireEvent.press(screen.getByRole("button", { name: "Set status" }));
+    await expectStored({ statusIds: [expect.any(String)] });
+});
+
+test("the menu moves a card", async () => {
+    const { expectStored } = await openBoard();
+    fireEvent.press(screen.getByRole("button", { name: "Move to another stage: Desk tour" }));
+    fireEvent.press(await screen.findByRole("radio", { name: "Editing" }));
+    expect(await findColumn("Editing, 1 idea")).toBeOnTheScreen();
+    await expectStored({ stage: "editing" });
+});
+
+test("a move shows before it is stored, and goes back with the reason if that fails", async () => {
+    const { id } = await openBoard();
+    let fail;
+    jest.spyOn(useAuth.getState().session.workspace, "update").mockReturnValue(
+        new Promise((_, reject) => (fail = reject)),
+    );
+    await dragTo(id, "editing");
+    expect(await findColumn("Editing, 1 idea")).toBeOnTheScreen();
+
+    fail(new Error("The storage is full."));
+    expect(await screen.findByText("The storage is full.")).toBeOnTheScreen();
+    expect(await findColumn("Ready to record, 1 idea")).toBeOnTheScreen();
+});
