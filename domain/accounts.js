@@ -4,6 +4,7 @@ import { cleanText, fitsLimit, textLength } from "./text.js";
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_PHONE_LENGTH = 100;
 export const MAX_NAME_LENGTH = 80;
 
 // Letters of any script pass; what would end an address in a mail header does not.
@@ -18,6 +19,8 @@ export const emailSchema = z
 
 /** A password at sign-in, where only the stored one decides whether it is right. */
 export const passwordSchema = z.string("Enter your password.").min(1, "Enter your password.");
+
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
 export const newPasswordSchema = z
     .string("Choose a password.")
@@ -37,3 +40,12 @@ export const displayNameSchema = z
         (name) => fitsLimit(name, MAX_NAME_LENGTH),
         `Use at most ${MAX_NAME_LENGTH} characters for your name.`,
     );
+
+/** Only the server knows each country's numbers, so it checks the rest. */
+export const phoneSchema = z
+    .string("Enter your phone number.")
+    .trim()
+    .min(1, "Enter your phone number.")
+    .max(MAX_PHONE_LENGTH, "That phone number is too long.");
+
+export const codeSchema = z.string().trim().min(1, "Enter the code from WhatsApp.");

@@ -30,7 +30,7 @@ test("the web app is built again when anything that goes into it changes", (t) =
     assert.ok(
         rebuildsAfter(t, (root) => renameSync(screen(root, "index.js"), screen(root, "a.js"))),
     );
-    assert.ok(rebuildsAfter(t, () => {}, { EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: "id" }));
+    assert.ok(rebuildsAfter(t, () => {}, { EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: "id" }));
 });
 
 test("the web app is not built again for what it does not contain", (t) => {

@@ -1,15 +1,13 @@
 import formBody from "@fastify/formbody";
 import { z } from "zod";
+import { phoneSchema } from "../../../domain/accounts.js";
 import { networkOf } from "../services/limiter.js";
 import { jsonBody, signedInSchema } from "./schemas.js";
 
 const FAILURES_PER_NETWORK = { name: "oauth-network", attempts: 100, minutes: 15 };
 const APPLE_STARTS_PER_NETWORK = { name: "apple-start", attempts: 100, minutes: 15 };
 
-const text = (name, limit = 8192) =>
-    z.string(`Send ${name} as text.`).max(limit, `${name} is too long.`);
-
-const phoneSchema = text("the phone number", 100);
+const text = (name) => z.string(`Send ${name} as text.`).max(8192, `${name} is too long.`);
 
 async function appleCallback(app, { appleBrowser }) {
     await app.register(formBody);

@@ -1,67 +1,77 @@
-import { useForm } from "@tanstack/react-form";
-import { useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { emailSchema, newPasswordSchema, passwordSchema } from "../../../../domain/accounts.js";
-import { completeSignIn, useAuth } from "../../context/useAuth.js";
+import {
+    displayNameSchema,
+    NEW_PASSWORD_HINT,
+    newPasswordSchema,
+    passwordSchema,
+} from "../../../../domain/accounts.js";
+import { completeSignIn } from "../../context/useAuth.js";
 import { signInWithEmail, signUpWithEmail } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
-import { Notice } from "../shared/Notice.js";
+import { EmailField } from "./EmailField.js";
+import { SubmitButton } from "./SubmitButton.js";
+import { useRequestForm } from "./useRequestForm.js";
 
 /** Signs in with an email and password, or with `creating` makes the account. */
-export function EmailForm({ creating }) {
-    const expiredUser = useAuth((state) => state.expiredUser);
-    const [refusal, setRefusal] = useState(null);
-    const password = useRef(null);
-    const form = useForm({
-        defaultValues: { email: expiredUser?.email ?? "", password: "" },
-        async onSubmit({ value }) {
-            setRefusal(null);
-            try {
-                await completeSignIn(await (creating ? signUpWithEmail : signInWithEmail)(value));
-            } catch (error) {
-                setRefusal({ creating, message: error.message });
-            }
-        },
-    });
-    const submit = () => form.handleSubmit();
+export function EmailForm({ creating, email, onForgot }) {
+    const emailInput = useRef(null);
+    const passwordInput = useRef(null);
+    const request = useRequestForm({ displayName: "", email, password: "" }, async (values) =>
+        completeSignIn(await (creating ? signUpWithEmail : signInWithEmail)(values)),
+    );
+    const { form, submit, setRefusal } = request;
+
+    // What was typed serves both forms, but neither's errors hold for the other.
+    useEffect(() => {
+        setRefusal(null);
+        form.setErrorMap({ onSubmit: { fields: {} } });
+    }, [creating, form, setRefusal]);
 
     return (
-        <View className="gap-4">
-            <FormField
+        <View className="gap-3">
+            {creating && (
+                <FormField
+                    form={form}
+                    name="displayName"
+                    schema={displayNameSchema}
+                    label="Your name (optional)"
+                    autoComplete="name"
+                    autoCapitalize="words"
+                    enterKeyHint="next"
+                    onSubmitEditing={() => emailInput.current.focus()}
+                />
+            )}
+            <EmailField
+                ref={emailInput}
                 form={form}
-                name="email"
-                schema={emailSchema}
-                label="Email"
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 enterKeyHint="next"
-                onSubmitEditing={() => password.current.focus()}
+                onSubmitEditing={() => passwordInput.current.focus()}
             />
             <FormField
-                ref={password}
+                ref={passwordInput}
                 form={form}
                 name="password"
                 schema={creating ? newPasswordSchema : passwordSchema}
                 label="Password"
                 password
-                hint={creating ? "At least 8 characters." : undefined}
+                hint={creating ? NEW_PASSWORD_HINT : undefined}
                 autoComplete={creating ? "new-password" : "current-password"}
                 enterKeyHint="go"
                 onSubmitEditing={submit}
             />
-            {refusal?.creating === creating && <Notice tone="error" message={refusal.message} />}
-            <form.Subscribe selector={(state) => state.isSubmitting}>
-                {(busy) => (
-                    <Button
-                        label={creating ? "Create account" : "Sign in"}
-                        busy={busy}
-                        onPress={submit}
-                    />
-                )}
-            </form.Subscribe>
+            <View className="mt-2 gap-3">
+                <SubmitButton request={request} label={creating ? "Create account" : "Sign in"} />
+            </View>
+            <Button
+                variant="text"
+                label="Forgot password?"
+                // Named by its text, so that the label "Password" finds only the field.
+                aria-label={undefined}
+                className="-my-2 self-center"
+                onPress={() => onForgot(form.state.values.email)}
+            />
         </View>
     );
 }

@@ -1,11 +1,16 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
+import { Stack, usePathname } from "expo-router";
 import { useMemo } from "react";
 import { useAuth } from "../../context/useAuth.js";
 import { createLocalQueryClient } from "../../hooks/useLocalQuery.js";
 import { TopBar } from "../shared/TopBar.js";
 import { SyncBanner } from "../sync/SyncBanner.js";
 import { BlockedScreen } from "./BlockedScreen.js";
+
+// A mailed link opens in a new tab, often while another one holds the database.
+function WhileBlocked({ error, children }) {
+    return usePathname() === "/reset-password" ? children : <BlockedScreen error={error} />;
+}
 
 /** Shows the signed-in or the signed-out routes. Each session has a query cache of its own. */
 export function RootNavigator() {
@@ -14,8 +19,7 @@ export function RootNavigator() {
     const signedIn = phase === "signedIn";
 
     if (phase === "opening") return null;
-    if (phase === "blocked") return <BlockedScreen error={error} />;
-    return (
+    const routes = (
         <QueryClientProvider client={queryClient}>
             <TopBar>{signedIn && <SyncBanner />}</TopBar>
             <Stack screenOptions={{ headerShown: false, animation: "none" }}>
@@ -28,4 +32,5 @@ export function RootNavigator() {
             </Stack>
         </QueryClientProvider>
     );
+    return phase === "blocked" ? <WhileBlocked error={error}>{routes}</WhileBlocked> : routes;
 }

@@ -4,6 +4,7 @@ const NAME = "planner-database";
 const WAIT_MS = 1500;
 
 let claimed = false;
+let channel = null;
 
 const holdLock = (options) =>
     new Promise((resolve, reject) => {
@@ -40,10 +41,11 @@ export function takeOverStorage() {
 
 /** When another tab asks, runs `save` and reloads, which is what frees the database's files. */
 export function onStorageWanted(save) {
-    const channel = new BroadcastChannel(NAME);
+    channel ??= new BroadcastChannel(NAME);
     channel.onmessage = async () => {
         await save();
         window.location.reload();
     };
-    return () => channel.close();
+    // The database stays open after its session has ended.
+    return () => (channel.onmessage = () => window.location.reload());
 }

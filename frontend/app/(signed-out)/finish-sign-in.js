@@ -1,0 +1,1 @@
+export { FinishSignInScreen as default } from "../../src/components/auth/FinishSignInScreen.js";

@@ -1,0 +1,1 @@
+export { WhatsappScreen as default } from "../../src/components/auth/WhatsappScreen.js";

@@ -1,0 +1,17 @@
+import { emailSchema } from "../../../../domain/accounts.js";
+import { FormField } from "../shared/FormField.js";
+
+export function EmailField(props) {
+    return (
+        <FormField
+            name="email"
+            schema={emailSchema}
+            label="Email"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { Fragment } from "react";
+import { View } from "react-native";
+import { completeSignIn } from "../../context/useAuth.js";
+import { signInWithApple } from "../../services/auth/apple.js";
+import { signInWithGoogle } from "../../services/auth/google";
+import { requireProvider } from "../../services/auth/providers.js";
+import { Button } from "../shared/Button.js";
+import { Notice } from "../shared/Notice.js";
+
+async function openWhatsapp() {
+    await requireProvider("whatsapp");
+    router.navigate("/whatsapp");
+}
+
+const OPTIONS = [
+    { label: "Continue with Google", icon: "logo-google", begin: signInWithGoogle },
+    { label: "Continue with Apple", icon: "logo-apple", begin: signInWithApple },
+    { label: "Continue with WhatsApp", icon: "logo-whatsapp", begin: openWhatsapp },
+];
+
+async function signInThrough({ begin }) {
+    const signIn = await begin();
+    if (signIn) await completeSignIn(signIn);
+}
+
+/** Google, Apple and WhatsApp. One that cannot be used says why when it is pressed. */
+export function ProviderButtons() {
+    const attempt = useMutation({ mutationFn: signInThrough, networkMode: "always" });
+    const { variables: chosen, isPending, error } = attempt;
+
+    return (
+        <View className="gap-2.5">
+            {OPTIONS.map((option) => (
+                <Fragment key={option.label}>
+                    {error && option === chosen && <Notice tone="error" message={error.message} />}
+                    <Button
+                        variant="outlined"
+                        label={option.label}
+                        icon={option.icon}
+                        busy={isPending && option === chosen}
+                        disabled={isPending && option !== chosen}
+                        onPress={() => attempt.mutate(option)}
+                    />
+                </Fragment>
+            ))}
+        </View>
+    );
+}

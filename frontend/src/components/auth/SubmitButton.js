@@ -1,0 +1,14 @@
+import { Button } from "../shared/Button.js";
+import { Notice } from "../shared/Notice.js";
+
+/** Sends the `request` from useRequestForm, and shows its refusal above. */
+export function SubmitButton({ request: { form, submit, refusal }, label }) {
+    return (
+        <>
+            {refusal && <Notice tone="error" message={refusal.message} />}
+            <form.Subscribe selector={(state) => state.isSubmitting}>
+                {(busy) => <Button label={label} busy={busy} onPress={submit} />}
+            </form.Subscribe>
+        </>
+    );
+}
