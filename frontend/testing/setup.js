@@ -14,6 +14,25 @@ jest.mock(
     "expo-secure-store/build/ExpoSecureStore",
     () => require("./native/secureStore.js").secureStore,
 );
+jest.mock(
+    "../node_modules/expo-file-system/src/ExpoFileSystem",
+    () => require("./native/fileSystem.js").fileSystem,
+);
+jest.mock(
+    "expo-notifications/build/NotificationScheduler",
+    () => require("./native/notifications.js").scheduler,
+);
+jest.mock(
+    "expo-notifications/build/NotificationPermissionsModule",
+    () => require("./native/notifications.js").permissions,
+);
+jest.mock(
+    "expo-notifications/build/NotificationChannelManager",
+    () => require("./native/notifications.js").channelManager,
+);
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+// It registers for remote push, which the app does not use, and warns of that in every test.
+jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

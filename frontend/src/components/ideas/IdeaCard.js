@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Text as Span, View } from "react-native";
+import { View } from "react-native";
 import { shownStatuses } from "../../../../domain/ideas.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
@@ -7,6 +7,7 @@ import { useToday } from "../../context/useToday.js";
 import { useCategories, useStatuses } from "../../hooks/useLabels.js";
 import { Card } from "../shared/Card.js";
 import { ColorDot } from "../shared/ColorDot.js";
+import { Excerpt } from "../shared/Excerpt.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
 import { categoryName, describeNextDate } from "./describeIdea.js";
@@ -14,22 +15,6 @@ import { StageProgress } from "./StageProgress.js";
 import { StatusStripes } from "./StatusStripes.js";
 
 const CONFLICT = "Changed on two devices";
-
-function Excerpt({ parts }) {
-    return (
-        <Text variant="supporting" numberOfLines={2}>
-            {parts.map(({ text, hit }, index) =>
-                hit ? (
-                    <Span key={index} testID="hit" className="bg-brand/30 font-bold text-primary">
-                        {text}
-                    </Span>
-                ) : (
-                    text
-                ),
-            )}
-        </Text>
-    );
-}
 
 /**
  * An idea wherever it is listed; `idea` comes from listCards. `onPress` and `onLongPress` get the

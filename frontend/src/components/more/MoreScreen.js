@@ -22,11 +22,14 @@ export function MoreScreen() {
     return (
         <TabScreen title="More">
             <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
-                {onTeam && (
-                    <RowGroup>
+                <RowGroup>
+                    {onTeam && (
                         <LinkRow icon="videocam-outline" label="Assigned" href="/for-others" />
-                    </RowGroup>
-                )}
+                    )}
+                    <LinkRow icon="reader-outline" label="Notes" href="/notes" />
+                    <LinkRow icon="checkbox-outline" label="To-dos" href="/todos" />
+                    <LinkRow icon="folder-outline" label="Files" href="/stored-files" />
+                </RowGroup>
                 <RowGroup>
                     <LinkRow
                         icon="pricetags-outline"

@@ -1,4 +1,7 @@
 import { startSearchIndexing } from "../database/searchIndex.js";
+import { startFiles } from "../files/files.js";
+import { notifier } from "../reminders/notifier";
+import { startReminders } from "../reminders/reminders.js";
 import { startTeam } from "../team/startTeam.js";
 
 /**
@@ -14,4 +17,6 @@ import { startTeam } from "../team/startTeam.js";
 export const FEATURES = {
     search: startSearchIndexing,
     team: startTeam,
+    reminders: ({ workspace }) => startReminders({ workspace, notifier }),
+    files: startFiles,
 };

@@ -43,8 +43,13 @@ export const records = `
 
     ${recordTable("todos", "dueAt TEXT, remindAt TEXT, done INTEGER,")}
     CREATE INDEX todos_by_due_time ON todos (account, deletedAt, done, dueAt);
+    CREATE INDEX todos_soonest
+        ON todos (account, deletedAt, done, dueAt IS NULL, dueAt, createdAt DESC);
+    CREATE INDEX todos_last_changed ON todos (account, deletedAt, done, updatedAt);
+    CREATE INDEX todos_by_reminder ON todos (account, deletedAt, done, remindAt);
 
     ${recordTable("files", "ideaId TEXT,")}
+    CREATE INDEX files_newest ON files (account, deletedAt, createdAt, id);
 
     ${recordTable("conflicts", "recordId TEXT,")}
     CREATE INDEX conflicts_by_record ON conflicts (account, deletedAt, recordId)

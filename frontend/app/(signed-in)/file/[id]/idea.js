@@ -1,0 +1,1 @@
+export { LinkIdeaScreen as default } from "../../../../src/components/files/LinkIdeaScreen.js";

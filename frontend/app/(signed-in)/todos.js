@@ -1,0 +1,1 @@
+export { TodosScreen as default } from "../../src/components/todos/TodosScreen.js";

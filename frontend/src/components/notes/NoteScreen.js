@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { titleFrom } from "../../../../domain/ideas.js";
+import { isBlank } from "../../../../domain/text.js";
+import { showToast } from "../../context/useToast.js";
+import { attempt } from "../../hooks/attempt.js";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
+import { useEditorForm } from "../../hooks/useEditorForm.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { createIdeaFromNote } from "../../services/notes/notes.js";
+import { EditorField } from "../editing/EditorField.js";
+import { EditorScreen } from "../editing/EditorScreen.js";
+import { RecordRoute } from "../editing/RecordRoute.js";
+import { openIdea } from "../ideas/openIdea.js";
+import { Button } from "../shared/Button.js";
+import { goBack } from "../shared/InnerScreen.js";
+
+function NoteForm({ editor }) {
+    const workspace = useWorkspace();
+    const form = useEditorForm(editor);
+    const askToDelete = useDeleteWithUndo(editor, goBack);
+    const [startsUnsaved] = useState(editor.getState().record === null);
+    const [converting, setConverting] = useState(false);
+
+    async function convert() {
+        const { text } = editor.getState().values;
+        if (isBlank(text)) return form.validateField("text", "change");
+        setConverting(true);
+        await attempt(async () => {
+            await editor.flush();
+            openIdea({ id: await createIdeaFromNote(workspace, text) });
+            showToast({ tone: "success", message: "Idea created. The note is kept." });
+        });
+        setConverting(false);
+    }
+    const remove = () =>
+        askToDelete({
+            title: "Delete this note?",
+            message: `“${titleFrom(editor.getState().record?.text ?? "")}” will leave all your devices.`,
+            done: "Note deleted",
+        });
+
+    return (
+        <EditorScreen
+            title="Note"
+            editor={editor}
+            onDelete={remove}
+            footer={
+                <Button
+                    variant="outlined"
+                    icon="bulb-outline"
+                    label="Convert to idea"
+                    busy={converting}
+                    onPress={convert}
+                />
+            }
+        >
+            <EditorField
+                editor={editor}
+                form={form}
+                name="text"
+                label="Note"
+                placeholder="A loose idea, a line, a link"
+                minHeight={240}
+                autoFocus={startsUnsaved}
+            />
+        </EditorScreen>
+    );
+}
+
+export function NoteScreen() {
+    return <RecordRoute table="notes" title="Note" Form={NoteForm} />;
+}

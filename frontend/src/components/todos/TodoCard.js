@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { useToday } from "../../context/useToday.js";
+import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { useWorkspace } from "../../hooks/useSession.js";
+import { formatInstant, toDay } from "../../services/days.js";
+import { tapFeedback } from "../../services/haptics.js";
+import { Card } from "../shared/Card.js";
+import { Icon } from "../shared/Icon.js";
+import { IconButton } from "../shared/IconButton.js";
+import { Text } from "../shared/Text.js";
+import { Touchable } from "../shared/Touchable.js";
+
+/** A to-do that a tap completes or reopens, beside the button that opens its editor. */
+export function TodoCard({ todo: { id, title, dueAt, remindAt, done } }) {
+    const workspace = useWorkspace();
+    const today = useToday();
+    const overdue = !done && dueAt && toDay(dueAt) < today;
+    const due = dueAt && `${overdue ? "Overdue since" : "Due"} ${formatInstant(dueAt)}`;
+    const reminder = !done && remindAt && `Reminder ${formatInstant(remindAt)}`;
+
+    async function toggle() {
+        tapFeedback();
+        await workspace.update("todos", id, { done: !done });
+        if (!done) offerUndo("To-do completed", () => workspace.update("todos", id, { done }));
+    }
+
+    return (
+        <Card className="flex-row items-center pr-1.5">
+            <Touchable
+                role="checkbox"
+                aria-checked={done}
+                aria-label={[title, due, reminder].filter(Boolean).join(", ")}
+                className="min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4"
+                onPress={() => attempt(toggle)}
+            >
+                <Icon
+                    name={done ? "checkmark-circle" : "ellipse-outline"}
+                    size={24}
+                    tone={done ? "success" : "muted"}
+                />
+                <View className="flex-1 gap-0.5">
+                    <Text tone={done ? "muted" : "primary"} className={done ? "line-through" : ""}>
+                        {title}
+                    </Text>
+                    {due && (
+                        <Text variant="meta" tone={overdue ? "error" : "secondary"}>
+                            {due}
+                        </Text>
+                    )}
+                    {reminder && <Text variant="meta">{reminder}</Text>}
+                </View>
+            </Touchable>
+            <IconButton
+                icon="create-outline"
+                label={`Edit ${title}`}
+                tone="secondary"
+                size={22}
+                onPress={() => router.navigate(`/todo/${id}`)}
+            />
+        </Card>
+    );
+}

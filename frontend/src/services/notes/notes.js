@@ -1,0 +1,20 @@
+import { titleFrom } from "../../../../domain/ideas.js";
+import { findExcerpt, searchWords } from "../../../../domain/search.js";
+import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
+
+/** The newest notes that hold every word of `search`, each with the `excerpt` that shows a hit. */
+export async function findNotes(workspace, search, limit) {
+    const words = searchWords(search);
+    if (words.length > 0) await updateSearchIndex(workspace);
+    const notes = await workspace.list("notes", {
+        ...holdsWords("notes", words),
+        orderBy: "createdAt DESC, id DESC",
+        limit,
+    });
+    if (words.length === 0) return notes;
+    return notes.map((note) => ({ ...note, excerpt: findExcerpt(note.text, words) }));
+}
+
+/** Creates an idea that holds a note's whole text, and gives its id. */
+export const createIdeaFromNote = (workspace, text) =>
+    workspace.create("ideas", { title: titleFrom(text), description: text });
