@@ -10,7 +10,7 @@ import {
     test,
 } from "./support/index.js";
 
-const LONG_SCRIPT = "A line of the script that takes up some room on the disk.\n".repeat(3000);
+const LONG_SCRIPT = "A line of the script that takes up some room on the disk. ".repeat(3000);
 
 async function openScript(page, account) {
     const ideaId = await account.add("ideas", { title: "Lamp" });

@@ -44,6 +44,11 @@
                 outline: 2px solid rgb(var(--accent));
                 outline-offset: -2px;
             }
+            /* The router takes a covered screen out of the layout, and its lists lose their place. */
+            [aria-hidden="true"][style*="display: none"] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>

@@ -1,0 +1,83 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+    newAccount,
+    renderApp,
+    restartApp,
+    server,
+    setAppState,
+} from "../../../../testing/renderApp.js";
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const eventually = (check) => waitFor(check, { timeout: 30_000 });
+
+async function addVersion(format, hook) {
+    await press("button", "Add version");
+    await press("radio", format);
+    await type("Hook", hook);
+    await press("button", "Back");
+}
+
+test("an idea is captured, scripted twice, chosen and published, offline", async () => {
+    const account = await newAccount();
+    await renderApp({ account });
+    await screen.findByText("No ideas yet. Tap + to capture one.");
+    await server.setOffline(true);
+
+    await press("button", "New idea");
+    await type("Title", "Lamp\nThree looks from one light");
+    await press("checkbox", "Favourite");
+    await addVersion("Ad", "Buy the lamp");
+    await addVersion("Story", "Stop scrolling now");
+    await press("radio", "Chosen: Story");
+    await press("radio", "Published");
+    await press("button", "Not now");
+    await screen.findByText("3 pending changes");
+
+    await server.setOffline(false);
+    await restartApp();
+    await screen.findByRole("button", {
+        name: /^Lamp, Favourite, Published, Uncategorised, 2 versions/,
+    });
+    await eventually(async () => {
+        const [idea] = await account.records("ideas");
+        expect(idea).toMatchObject({
+            description: "Three looks from one light",
+            stage: "published",
+        });
+        expect((await account.record("versions", idea.chosenVersionId)).hook).toBe(
+            "Stop scrolling now",
+        );
+    });
+});
+
+test("going to the background saves the last keystroke at once", async () => {
+    const account = await newAccount();
+    await renderApp({ account });
+    await press("button", "New idea");
+    const title = await screen.findByLabelText("Title");
+
+    // With timers held, the pause after typing never ends, so only the background can save.
+    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+    fireEvent.changeText(title, "Stop scrolling now");
+    await setAppState("background");
+    jest.useRealTimers();
+    expect(await screen.findByText("Saved")).toBeOnTheScreen();
+});
+
+test("the editor's scroll view keeps the caret above the keyboard and the read time", async () => {
+    const account = await newAccount();
+    const ideaId = await account.add("ideas", { title: "Lamp" });
+    await account.add("versions", { ideaId, format: "youtube", body: "Line\n".repeat(80) });
+    await renderApp({ account });
+    await press("button", /^Lamp/);
+    await press("button", /^YouTube/);
+
+    const footer = await screen.findByLabelText("Read time");
+    fireEvent(footer, "layout", { nativeEvent: { layout: { height: 70 } } });
+    for (const label of ["Script", "Why it works"]) {
+        let view = screen.getByLabelText(label);
+        while (view.props.bottomOffset === undefined) view = view.parent;
+        expect(view.props.bottomOffset).toBeGreaterThan(70);
+    }
+});
