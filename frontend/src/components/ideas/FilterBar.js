@@ -2,14 +2,14 @@ import { useState } from "react";
 import { View } from "react-native";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
-import { useCategories, useStatuses, withoutHidden } from "../../hooks/useLabels.js";
+import { useCategories, withoutHidden } from "../../hooks/useLabels.js";
 import { UNCATEGORISED } from "../../services/ideas/cards.js";
 import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";
 import { IconButton } from "../shared/IconButton.js";
 import { SearchField } from "../shared/SearchField.js";
 import { SortAndStageDialog } from "./SortAndStageDialog.js";
-import { StatusChip } from "./StatusChip.js";
+import { StatusSwitches } from "./StatusSwitches.js";
 
 function CategoryChips({ filter: { choices, update } }) {
     const categories = useCategories();
@@ -64,14 +64,7 @@ function StatusChips({ filter: { choices, update } }) {
                 selected={toPublish}
                 onPress={() => update({ toPublish: !toPublish })}
             />
-            {withoutHidden(useStatuses()).map((status) => (
-                <StatusChip
-                    key={status.id}
-                    status={status}
-                    on={statusIds.includes(status.id)}
-                    onToggle={toggle}
-                />
-            ))}
+            <StatusSwitches statusIds={statusIds} onToggle={toggle} />
             <Chip
                 small
                 role="checkbox"

@@ -1,10 +1,9 @@
 import { useState } from "react";
-import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
 import { STATUSES } from "../labels/kinds.js";
 import { NewLabelDialog } from "../labels/NewLabelDialog.js";
 import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";
-import { StatusChip } from "./StatusChip.js";
+import { StatusSwitches } from "./StatusSwitches.js";
 
 /** An idea's statuses as switches, and a way to add one. `onChange` gets the idea's payload. */
 export function StatusPicker({ statusIds, onChange }) {
@@ -13,14 +12,7 @@ export function StatusPicker({ statusIds, onChange }) {
     return (
         <>
             <ChipRow wrap label="Statuses">
-                {withoutHidden(useStatuses()).map((status) => (
-                    <StatusChip
-                        key={status.id}
-                        status={status}
-                        on={statusIds.includes(status.id)}
-                        onToggle={toggle}
-                    />
-                ))}
+                <StatusSwitches statusIds={statusIds} onToggle={toggle} />
                 <Chip
                     small
                     icon="add"
