@@ -118,6 +118,7 @@ test("on set with no network, a mark is queued and outlasts a restart", async ({
     await tab(page, "Teleprompter").click();
     await expect(shown(page, "Sooner hook")).toBeVisible();
     await button(page, "Mark recorded").click();
+    await button(dialog(page), "Mark recorded").click();
     await expect(shown(page, "Later hook")).toBeVisible();
 
     await page.goto("/");
@@ -271,4 +272,31 @@ test("deleting the account needs the network, and signs out every device", async
     await expect(shown(app, "You were signed out.")).toBeHidden();
     await syncNow(other);
     await expect(button(other, "Sign in")).toBeVisible();
+});
+
+test("a link opened offline is kept, and joins once the server is back", async ({
+    app,
+    server,
+    newAccount,
+}) => {
+    const { link } = await invite(await newAccount());
+    server.setOffline(true);
+    await app.goto(link);
+    await expect(shown(app, "Can't reach the server.")).toBeVisible();
+    await goBack(app);
+    await expect(tab(app, "Ideas")).toBeVisible();
+
+    server.setOffline(false);
+    await app.reload();
+    await expect(tab(app, "Assigned")).toBeVisible();
+});
+
+test("a link opened beside a running tab is followed after taking over", async ({
+    app,
+    newAccount,
+}) => {
+    const second = await app.context().newPage();
+    await second.goto((await invite(await newAccount())).link);
+    await button(second, "Use here").click();
+    await expect(tab(second, "Assigned")).toBeVisible();
 });

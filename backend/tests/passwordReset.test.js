@@ -1,10 +1,7 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
-import { text } from "node:stream/consumers";
 import { test } from "node:test";
-import { SMTPServer } from "smtp-server";
 import { assertRefused, logIn, newEmail, PASSWORD } from "./support/client.js";
-import { keptMail, linkIn } from "./support/mail.js";
+import { keptMail, linkIn, smtpFor } from "./support/mail.js";
 import { MINUTE, serverWithProviders } from "./support/signIn.js";
 
 const NEW_PASSWORD = "a brand new password";
@@ -28,32 +25,6 @@ async function setUp(t, overrides) {
             return tokenIn((await keptMail(services, email)).at(-1));
         },
     };
-}
-
-/** A real SMTP server that wants a password. It holds each message until `accept` resolves. */
-async function smtpFor(t, accept = async () => {}) {
-    const received = [];
-    const smtp = new SMTPServer({
-        disabledCommands: ["STARTTLS"],
-        allowInsecureAuth: true,
-        disableReverseLookup: true,
-        onAuth: ({ username, password }, session, done) =>
-            password === "p@ss"
-                ? done(null, { user: username })
-                : done(new Error("Wrong password")),
-        async onData(stream, { envelope }, done) {
-            const decoded = (await text(stream))
-                .replaceAll("=\r\n", "")
-                .replaceAll("=3D", "=")
-                .replaceAll("\r\n", "\n");
-            received.push({ to: envelope.rcptTo.map(({ address }) => address), text: decoded });
-            accept().then(() => done(), done);
-        },
-    });
-    await once(smtp.listen(0, "127.0.0.1"), "listening");
-    t.after(() => new Promise((closed) => smtp.close(closed)));
-    const smtpUrl = `smtp://planner:p%40ss@127.0.0.1:${smtp.server.address().port}`;
-    return { received, settings: { smtpUrl, mailFrom: "Planner <planner@example.com>" } };
 }
 
 test("a link through SMTP sets a new password, ends every session and is followed by a notice", async (t) => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startNewEpoch } from "../app/epoch.js";
 import { assertRefused, logIn, signUp } from "./support/client.js";
+import { linkIn, smtpFor } from "./support/mail.js";
 import { accept, assign, assignedTo, invite, newMember } from "./support/team.js";
 import { POSTGRES_URL, serverFor } from "./support/testServer.js";
 
@@ -35,6 +36,20 @@ test("an invitation is listed, accepted and revoked", async (t) => {
     assert.equal((await owner.send("DELETE", `/team/${id}`)).status, 204);
     assert.deepEqual(await membersOf(owner), [{ ...listed, ...named, state: "revoked" }]);
     assert.deepEqual((await member.get("/assigned")).body.teams, []);
+});
+
+test("an invitation is mailed, and the owner gets its link even if mailing fails", async (t) => {
+    let mailboxFull = false;
+    const { received, settings } = await smtpFor(t, async () => assert.ok(!mailboxFull));
+    const { url, owner } = await serverFor(t, settings);
+    const sent = await invite(owner, { email: "camera@example.com" });
+    const [{ to, text }] = received;
+    assert.deepEqual([sent.mailed, to, linkIn(text)], [true, ["camera@example.com"], sent.link]);
+
+    mailboxFull = true;
+    const refused = await invite(owner, { email: "editor@example.com" });
+    assert.equal(refused.mailed, false);
+    assert.equal((await accept(await signUp(url), refused.link)).status, 200);
 });
 
 test("a member with no name goes by their phone number", async (t) => {

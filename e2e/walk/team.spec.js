@@ -33,6 +33,7 @@ test("Team and joining one", async ({ app, account, newAccount }) => {
     await field(app, "Email").fill("editor@example.com");
     await button(app, "Invite").click();
     await check(app, button(app, "Copy link"));
+    await expect(field(app, "Email")).toHaveValue("");
     await checkDialog(app, button(app, "Revoke editor@example.com"));
     await goBack(app);
     await card(app, "Join a team").click();

@@ -29,7 +29,7 @@ function Excerpt({ text = "", ...props }) {
     );
 }
 
-function AssignedCard({ idea }) {
+function AssignedCard({ idea, asks }) {
     return (
         <Card className="mb-3">
             <Touchable
@@ -48,7 +48,7 @@ function AssignedCard({ idea }) {
                 <Excerpt text={idea.version?.body} numberOfLines={3} />
             </Touchable>
             <View className="px-4 pb-4">
-                <AssignmentActions idea={idea} />
+                <AssignmentActions idea={idea} asks={asks} />
             </View>
         </Card>
     );
@@ -91,7 +91,7 @@ export function AssignedList() {
             <FlashList
                 data={items}
                 keyExtractor={(idea) => idea.id}
-                renderItem={({ item }) => <AssignedCard idea={item} />}
+                renderItem={({ item }) => <AssignedCard idea={item} asks={onlyAwaited} />}
                 ListEmptyComponent={items && <NothingAssigned />}
                 contentContainerStyle={PADDING}
                 maintainVisibleContentPosition={NO_ANCHORING}

@@ -41,7 +41,7 @@ export function NextTakeTab() {
                 <Text heading={1} variant="cardTitle" numberOfLines={1} className="flex-1">
                     {idea.title}
                 </Text>
-                <MarkRecorded idea={idea} variant="text" />
+                <MarkRecorded asks idea={idea} variant="text" />
             </Column>
             <Prompter key={idea.id} script={idea.version} />
         </>

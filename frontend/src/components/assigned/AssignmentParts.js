@@ -3,9 +3,10 @@ import { View } from "react-native";
 import { FORMATS } from "../../../../domain/formats.js";
 import { hasScript } from "../../../../domain/prompter.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
+import { confirm } from "../../context/usePrompts.js";
+import { showToast } from "../../context/useToast.js";
 import { attempt } from "../../hooks/attempt.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { showToast } from "../../context/useToast.js";
 import { formatDay } from "../../services/days.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { queueMark } from "../../services/team/assignedIdeas.js";
@@ -41,19 +42,29 @@ export function AssignmentFacts({ idea }) {
     );
 }
 
-export function MarkRecorded({ idea, ...props }) {
+/**
+ * A collaborator cannot undo a mark. It `asks` first where the next idea takes this one's place, as
+ * a double tap would mark both.
+ */
+export function MarkRecorded({ idea: { id, title }, asks, ...props }) {
     const workspace = useWorkspace();
-    const mark = () =>
-        attempt(async () => {
-            tapFeedback();
-            await workspace.transact((db) => queueMark(db, idea.id));
-            showToast({ message: `“${idea.title}” marked recorded` });
-        });
-    return <Button label="Mark recorded" onPress={mark} {...props} />;
+    async function mark() {
+        const question = {
+            title: `Is “${title}” recorded?`,
+            icon: "videocam",
+            tone: "success",
+            confirmLabel: "Mark recorded",
+        };
+        if (asks && !(await confirm(question))) return;
+        await workspace.transact((db) => queueMark(db, id));
+        tapFeedback();
+        showToast({ message: `“${title}” marked recorded` });
+    }
+    return <Button label="Mark recorded" onPress={() => attempt(mark)} {...props} />;
 }
 
 /** The two things that a collaborator can do with an idea. */
-export function AssignmentActions({ idea }) {
+export function AssignmentActions({ idea, asks }) {
     return (
         <View className="flex-row flex-wrap gap-3">
             {hasScript(idea.version) && (
@@ -72,7 +83,7 @@ export function AssignmentActions({ idea }) {
                     </Text>
                 </View>
             ) : (
-                <MarkRecorded idea={idea} className="grow" />
+                <MarkRecorded idea={idea} asks={asks} className="grow" />
             )}
         </View>
     );

@@ -12,7 +12,7 @@ export function useRequestForm(defaultValues, send, fieldOf = {}) {
         async onSubmit({ value, formApi }) {
             setRefusal(null);
             try {
-                await send(value);
+                await send(value, formApi);
             } catch (error) {
                 const field = fieldOf[error.code];
                 if (field)

@@ -1,13 +1,13 @@
-import { useForm } from "@tanstack/react-form";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { inviteCodeSchema } from "../../../../domain/team.js";
 import { useInvitation, useUntriedCode } from "../../context/useInvitation.js";
 import { showToast } from "../../context/useToast.js";
 import { useStanding, useTeamActions } from "../../hooks/useTeam.js";
+import { SubmitButton } from "../auth/SubmitButton.js";
+import { useRequestForm } from "../auth/useRequestForm.js";
 import { FormField } from "../shared/FormField.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
-import { SubmitButton } from "../shared/SubmitButton.js";
 import { Text } from "../shared/Text.js";
 
 function goHome(message) {
@@ -40,24 +40,23 @@ export function JoinScreen() {
     const [joined, setJoined] = useState(null);
     useLeaveOnceJoined(joined);
 
-    const form = useForm({
-        defaultValues: { code: "" },
-        onSubmitInvalid: () => settleLink(),
-        async onSubmit({ value, formApi }) {
-            try {
-                setJoined(await team.join(value.code));
-                settleLink();
-            } catch (error) {
-                if (error.code === "already_member") goHome(error.message);
-                else formApi.setErrorMap({ onSubmit: { fields: { code: error.message } } });
-                settleLink(error);
-            }
-        },
-    });
+    async function join({ code }) {
+        try {
+            setJoined(await team.join(code));
+            settleLink();
+        } catch (error) {
+            settleLink(error);
+            if (error.code !== "already_member") throw error;
+            goHome(error.message);
+        }
+    }
+    const request = useRequestForm({ code: "" }, join, { not_found: "code" });
+    const { form } = request;
 
     useEffect(() => {
         if (!linkCode) return;
         useInvitation.setState({ tried: true });
+        if (!inviteCodeSchema.safeParse(linkCode).success) settleLink();
         form.setFieldValue("code", linkCode);
         form.handleSubmit();
     }, [form, linkCode]);
@@ -77,9 +76,9 @@ export function JoinScreen() {
                 autoComplete="off"
                 autoCorrect={false}
                 enterKeyHint="go"
-                onSubmitEditing={() => form.handleSubmit()}
+                onSubmitEditing={request.submit}
             />
-            <SubmitButton form={form} label="Join" />
+            <SubmitButton request={request} label="Join" />
         </InnerScreen>
     );
 }

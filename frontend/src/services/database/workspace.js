@@ -92,6 +92,8 @@ export async function openWorkspace({ database, userId, now, newId }) {
         async erase() {
             await transact(eraseAccount);
             erased = true;
+            // A phone's write-ahead log would go on holding the erased text.
+            await database.read((db) => db.all("PRAGMA wal_checkpoint(TRUNCATE)"));
         },
     };
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Share } from "react-native";
+import { Linking, Share } from "react-native";
 import { assign, invite, join } from "../../../../../e2e/support/team.js";
 import {
     newAccount,
@@ -67,10 +67,10 @@ test("the Teleprompter tab shows the next script, and revoking takes it off the 
     expect(await tablesHolding(await accountNumber())).not.toContain("assignedIdeas");
 });
 
-test("a link in the app's scheme is followed after signing in", async () => {
+test("a link that starts the app is followed after signing in", async () => {
     const [owner, member] = [await newAccount(), await newAccount()];
     const { inviteCode } = await invite(owner);
-    await renderApp({ url: `videoscriptplanner://join?code=${inviteCode}` });
+    await renderApp({ url: `/join?code=${inviteCode}` });
     await screen.findByText(/You are invited to a team/);
     fireEvent.changeText(screen.getByLabelText("Email"), member.email);
     fireEvent.changeText(screen.getByLabelText("Password"), member.password);
@@ -78,12 +78,13 @@ test("a link in the app's scheme is followed after signing in", async () => {
     await screen.findByText(/Nothing to record yet/);
 });
 
-test("a link that arrives while the app is open is followed", async () => {
+test("a link in the app's scheme is followed while the app is open", async () => {
     const [owner, member] = [await newAccount(), await newAccount()];
     const { inviteCode } = await invite(owner);
     await renderApp({ account: member, url: "/settings" });
     await screen.findByText("Sign out");
-    await act(async () => router.navigate(`/join?code=${inviteCode}`));
+    const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === "url");
+    await act(() => onLink({ url: `videoscriptplanner://join?code=${inviteCode}` }));
     await screen.findByText(/Nothing to record yet/);
     expect(router.canGoBack()).toBe(false);
 });
