@@ -96,3 +96,11 @@ test("WhatsApp signs in after a wrong number, an outage and a wrong code", async
     await page.keyboard.press("Enter");
     await expect(tab(page, "Ideas")).toBeVisible();
 });
+
+test("an invitation waits while the browser is away at the provider", async ({ page, account }) => {
+    const { link } = await account.request("POST", "/team/invite", { role: "camera" });
+    await page.goto(link);
+    await press(page, "Continue with Google");
+    await press(page, "Allow");
+    await expect(tab(page, "Assigned")).toBeVisible();
+});

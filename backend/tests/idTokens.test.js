@@ -60,23 +60,25 @@ for (const [provider, proofOf] of Object.entries({ google: googleProof, apple: a
             }
         });
 
-        for (const [fault, claims] of Object.entries({
-            "for another audience": { aud: "someone.else" },
-            "with no audience": { aud: undefined },
-            "from another issuer": { iss: "https://accounts.example.com" },
-            "with a wrong signature": { forged: true },
-            "signed with an unknown key": { header: { kid: "unknown" } },
-            "that has expired": { exp: secondsFromNow(-120) },
-            "that never expires": { exp: undefined },
-            "with no subject": { sub: undefined },
-            "with another nonce": { nonce: newNonce().challenge },
-            "that lacks the nonce": { nonce: undefined },
-        })) {
-            test(`a token ${fault} is refused`, async (t) => {
-                const { signIn } = await setUp(t);
-                assertRefused(await signIn(claims), 401, "invalid_token");
-            });
-        }
+        test("a token is refused", async (t) => {
+            const { signIn } = await setUp(t);
+            for (const [fault, claims] of Object.entries({
+                "for another audience": { aud: "someone.else" },
+                "with no audience": { aud: undefined },
+                "from another issuer": { iss: "https://accounts.example.com" },
+                "with a wrong signature": { forged: true },
+                "signed with an unknown key": { header: { kid: "unknown" } },
+                "that has expired": { exp: secondsFromNow(-120) },
+                "that never expires": { exp: undefined },
+                "with no subject": { sub: undefined },
+                "with another nonce": { nonce: newNonce().challenge },
+                "that lacks the nonce": { nonce: undefined },
+            })) {
+                await t.test(fault, async () =>
+                    assertRefused(await signIn(claims), 401, "invalid_token"),
+                );
+            }
+        });
 
         test("an unsigned or malformed token is refused", async (t) => {
             const { proof, send } = await setUp(t);

@@ -1,6 +1,7 @@
 import { keptMail, linkIn } from "../../backend/tests/support/mail.js";
 import { startProviders } from "../../backend/tests/support/providers/index.js";
 import { test as base } from "./fixtures.js";
+import { button } from "./screens.js";
 
 /** Tests whose server is set up for the stand-in `providers`. */
 export const test = base.extend({
@@ -22,7 +23,7 @@ export const test = base.extend({
     },
 });
 
-export const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
+export const press = (page, name) => button(page, name).click();
 
 export const type = (page, label, text) => page.getByLabel(label, { exact: true }).fill(text);
 
