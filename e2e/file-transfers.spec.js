@@ -69,7 +69,7 @@ test("408 and 429 use up no try, and a refusal ends the tries at once", async ({
         route.fulfill({ status: count <= 7 ? [408, 429][count % 2] : 413 }),
     );
     await hurryUntil(page, async () => expect(await retryButton(page).isVisible()).toBe(true));
-    await expect(retryButton(page)).toContainText("413");
+    await expect(retryButton(page)).toContainText("does not accept a file this large");
     expect(uploads.count).toBe(8);
 });
 

@@ -6,12 +6,13 @@ import {
     expectSaved,
     field,
     goBack,
+    namesFromTop,
     openFromMore,
     signIn,
     test,
 } from "./support/index.js";
 
-const noteCards = (page) => page.getByRole("button", { name: /\d\d:\d\d$/ });
+const notesOf = (page) => namesFromTop(button(page, /\d\d:\d\d$/));
 
 test("notes are written offline, listed newest first and reach another device", async ({
     app,
@@ -28,17 +29,17 @@ test("notes are written offline, listed newest first and reach another device", 
         await goBack(app);
     }
     await card(app, "First").click();
-    await field(app, "Note").fill("First, edited");
+    await field(app, "Note").fill("First edited");
     await expectSaved(app);
     await goBack(app);
-    await expect(noteCards(app)).toHaveText([/^Second/, /^First, edited/]);
+    await expect.poll(() => notesOf(app)).toEqual(["Second", "First edited"]);
 
     server.setOffline(false);
     await app.reload();
     await expect.poll(() => account.records("notes")).toHaveLength(2);
     const other = await newDevice(account);
     await openFromMore(other, "Notes");
-    await expect(noteCards(other)).toHaveText([/^Second/, /^First, edited/]);
+    await expect.poll(() => notesOf(other)).toEqual(["Second", "First edited"]);
 });
 
 test("search ignores case and accents, marks the hit, and reaches past the first page", async ({

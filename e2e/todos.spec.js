@@ -7,6 +7,7 @@ import {
     expectSaved,
     field,
     goBack,
+    namesFromTop,
     openFromMore,
     signIn,
     syncNow,
@@ -103,7 +104,9 @@ test("a past reminder is refused when it is set, and never holds up another edit
     const id = await account.add("todos", { title: "Old", remindAt });
     await openTodos(page, account);
     await button(page, "Edit Old").click();
-    await setInstant(page, "Reminder", TODAY, "9:59");
+    await card(page, "Reminder time").click();
+    await field(page, "Hours and minutes").fill("9:59");
+    await button(dialog(page), "Done").click();
     await expect(page.getByText("That time has passed.")).toBeVisible();
 
     await field(page, "Title").fill("Renamed");
@@ -124,7 +127,10 @@ test("to-dos go by due time, completed ones fold away, and a delete can be undon
         { title: "Late", dueAt: "2020-01-01T09:00:00.000Z" },
     ]);
     await openTodos(page, account);
-    await expect(page.getByRole("checkbox")).toHaveText([/Late.*Overdue/, /Later/, /Someday/]);
+    await expect
+        .poll(() => namesFromTop(page.getByRole("checkbox")))
+        .toEqual(["Late", "Later", "Someday"]);
+    await expect(checkbox(page, /^Late, Overdue/)).toBeVisible();
 
     await account.update("todos", later, { done: true });
     await syncNow(page);

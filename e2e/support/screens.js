@@ -34,14 +34,16 @@ export async function openFromMore(page, name) {
 export const expectSaved = (page) =>
     expect(page.getByText("Saved", { exact: true }).filter({ visible: true })).toBeVisible();
 
-/** The titles of the idea cards on screen, from the top. A recycling list's DOM order differs. */
-export const cardTitles = (scope) =>
-    button(scope, /\d versions?/).evaluateAll((cards) =>
-        cards
+/** The names of a list's items on screen, from the top. A recycling list's DOM order differs. */
+export const namesFromTop = (items) =>
+    items.evaluateAll((elements) =>
+        elements
             .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
             .filter((element) => element.getBoundingClientRect().top > 0)
-            .map((element) => element.getAttribute("aria-label").split(", ")[0]),
+            .map((element) => (element.ariaLabel ?? element.innerText).split(/, |\n/)[0]),
     );
+
+export const cardTitles = (scope) => namesFromTop(button(scope, /\d versions?/));
 
 export const expectCards = (scope, titles) => expect.poll(() => cardTitles(scope)).toEqual(titles);
 

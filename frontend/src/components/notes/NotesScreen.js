@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { titleFrom } from "../../../../domain/ideas.js";
 import { cutText } from "../../../../domain/text.js";
 import { usePagedQuery } from "../../hooks/usePagedQuery.js";
 import { formatInstant } from "../../services/days.js";
@@ -18,11 +19,14 @@ const DRAFT_ROUTES = { notes: "/note" };
 const OPENING_LENGTH = 300;
 
 function NoteCard({ note: { id, text, excerpt, createdAt } }) {
-    const opening = cutText(text.trim(), OPENING_LENGTH);
-    const showsAll = excerpt?.map((part) => part.text).join("") === opening;
+    const opening = excerpt ? titleFrom(text) : cutText(text.trim(), OPENING_LENGTH);
+    const excerptOpens = excerpt
+        ?.map((part) => part.text)
+        .join("")
+        .startsWith(opening);
     return (
         <Card className="gap-1 px-4 py-3" onPress={() => router.navigate(`/note/${id}`)}>
-            {!showsAll && <Text numberOfLines={excerpt ? 1 : 4}>{opening}</Text>}
+            {!excerptOpens && <Text numberOfLines={excerpt ? 1 : 4}>{opening}</Text>}
             {excerpt && <Excerpt parts={excerpt} />}
             <Text variant="meta" tone="muted">
                 {formatInstant(createdAt)}

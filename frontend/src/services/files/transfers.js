@@ -2,6 +2,10 @@ import axios from "axios";
 import { errorFor, unexpectedReply } from "../api/client.js";
 
 const STALLED_AFTER_MS = 120_000;
+// The app sends nothing over the server's own limit, so a bare 413 comes from a proxy.
+const PROXY_LIMIT = {
+    error: { code: "too_large", message: "The server's proxy does not accept a file this large." },
+};
 
 function parsed(text) {
     try {
@@ -42,7 +46,7 @@ export function createTransfers({ baseUrl, token, store }) {
             const { status, body } = await watched(id, (watch) =>
                 store.upload(id, { url: `${baseUrl}/files`, headers, ...watch }),
             );
-            const data = parsed(body);
+            const data = parsed(body) ?? (status === 413 ? PROXY_LIMIT : null);
             if (status >= 400) throw errorFor({ status, data });
             if (!data?.remoteStorageId) throw unexpectedReply(status);
         },
