@@ -122,6 +122,8 @@ test("ideas sort and filter by stage and date", async ({ page, account }) => {
     await button(page, "Stage: Ready to record").click();
     await checkbox(page, "To publish").click();
     await expectCards(page, ["Overdue", "Today"]);
+    await sortOrFilter(page, "Editing");
+    await expectCards(page, ["Overdue"]);
 });
 
 test("coming back from an idea keeps the place and the filters", async ({ page, account }) => {

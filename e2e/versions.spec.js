@@ -40,6 +40,8 @@ test("read time follows the text and the format", async ({ page }) => {
     await expect(readTime).toContainText("Cut about 120 characters");
     await goBack(page);
     await expect(card(page, "Ad ")).toContainText("1:00 / 0:30");
+    await card(page, "Ad ").click();
+    await expect(radio(page, "Ad")).toBeInViewport();
 });
 
 test("a version is duplicated, compared and chosen", async ({ page, account }) => {

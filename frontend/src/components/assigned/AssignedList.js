@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -11,13 +10,12 @@ import { countAssigned, listAssigned } from "../../services/team/assignedIdeas.j
 import { Card } from "../shared/Card.js";
 import { ChoiceChips } from "../shared/ChoiceChips.js";
 import { EmptyState } from "../shared/EmptyState.js";
+import { List } from "../shared/List.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
 import { AssignmentActions, AssignmentFacts } from "./AssignmentParts.js";
 
 const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
-// Otherwise an earlier shoot would arrive above the top of the list, out of sight.
-const NO_ANCHORING = { disabled: true };
 const EXCERPT_LENGTH = 400;
 
 function Excerpt({ text = "", ...props }) {
@@ -88,15 +86,12 @@ export function AssignedList() {
                     />
                 </View>
             )}
-            <FlashList
+            <List
                 data={items}
-                keyExtractor={(idea) => idea.id}
                 renderItem={({ item }) => <AssignedCard idea={item} asks={onlyAwaited} />}
                 ListEmptyComponent={items && <NothingAssigned />}
                 contentContainerStyle={PADDING}
-                maintainVisibleContentPosition={NO_ANCHORING}
                 onEndReached={loadMore}
-                onEndReachedThreshold={1}
             />
         </>
     );

@@ -1,13 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { DropTarget } from "../drag/DropTarget.js";
+import { List } from "../shared/List.js";
 import { Text } from "../shared/Text.js";
 
 const PADDING = { paddingHorizontal: 8 };
-// Otherwise a card that arrives at the top would land out of sight.
-const NO_ANCHORING = { disabled: true };
 
 /** One stage's cards under its name and count, outlined while a drag is over it. */
 export function BoardColumn({ stage, cards, count, width, emptyText, renderCard, onEndReached }) {
@@ -30,9 +28,8 @@ export function BoardColumn({ stage, cards, count, width, emptyText, renderCard,
                     </Text>
                 </View>
             </View>
-            <FlashList
+            <List
                 data={cards}
-                keyExtractor={(idea) => idea.id}
                 renderItem={renderCard}
                 ListEmptyComponent={
                     <Text variant="supporting" tone="muted" className="px-4 py-8 text-center">
@@ -40,8 +37,6 @@ export function BoardColumn({ stage, cards, count, width, emptyText, renderCard,
                     </Text>
                 }
                 contentContainerStyle={PADDING}
-                maintainVisibleContentPosition={NO_ANCHORING}
-                keyboardShouldPersistTaps="handled"
                 onEndReached={onEndReached}
                 onEndReachedThreshold={0.5}
             />

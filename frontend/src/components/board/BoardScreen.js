@@ -3,47 +3,34 @@ import { useState } from "react";
 import { View } from "react-native";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
-import { useSyncState } from "../../context/useSyncState.js";
 import { attempt, offerUndo } from "../../hooks/attempt.js";
 import { useBoard } from "../../hooks/useBoard.js";
 import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { useCaughtUp } from "../../hooks/useSyncSummary.js";
 import { FilterBar } from "../ideas/FilterBar.js";
+import { NoIdeas } from "../ideas/NoIdeas.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
 import { useStageOffers } from "../ideas/useStageOffers.js";
 import { Chip } from "../shared/Chip.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { IconButton } from "../shared/IconButton.js";
-import { Skeleton } from "../shared/Skeleton.js";
 import { TabScreen } from "../shared/TabScreen.js";
 import { BoardColumns } from "./BoardColumns.js";
 
 function EmptyBoard({ filtered, onClear }) {
-    const caughtUp = useCaughtUp();
-    const stalled = useSyncState((state) => state.problem !== null);
-    if (caughtUp === undefined) return null;
-    if (!caughtUp && !stalled) {
-        return (
-            <View className="px-4">
-                <Skeleton />
-            </View>
-        );
-    }
-    if (!caughtUp) {
-        const message = "Your ideas will arrive when the server can be reached.";
-        return <EmptyState icon="cloud-offline" message={message} />;
-    }
-    if (filtered) {
-        const action = { label: "Show all ideas", onPress: onClear };
-        return <EmptyState icon="search" message="No ideas match." action={action} />;
-    }
     return (
-        <EmptyState
-            icon="albums"
-            message="Capture an idea, then move it here from Idea to Published."
-            action={{ label: "Capture an idea", onPress: () => router.push(newIdeaHref()) }}
-        />
+        <View className="flex-1 px-4">
+            <NoIdeas
+                filtered={filtered}
+                clearAction={{ label: "Show all ideas", onPress: onClear }}
+            >
+                <EmptyState
+                    icon="albums"
+                    message="Capture an idea, then move it here from Idea to Published."
+                    action={{ label: "Capture an idea", onPress: () => router.push(newIdeaHref()) }}
+                />
+            </NoIdeas>
+        </View>
     );
 }
 

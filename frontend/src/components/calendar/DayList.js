@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/tokens.js";
@@ -9,13 +8,13 @@ import { moveEntry } from "../../services/calendar/entries.js";
 import { dayTitle } from "../../services/calendar/periods.js";
 import { formatDay } from "../../services/days.js";
 import { DayPicker } from "../shared/DayPicker.js";
+import { List } from "../shared/List.js";
 import { Text } from "../shared/Text.js";
 import { EntryCard } from "./EntryCard.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 import { EntryMark } from "./EntryMark.js";
 
 const PADDING = { paddingHorizontal: GUTTER, paddingBottom: 8 };
-const NO_ANCHORING = { disabled: true };
 
 /** What is on one day, by kind, and the moving of it to another. */
 export function DayList({ day }) {
@@ -54,9 +53,8 @@ export function DayList({ day }) {
             <Text heading={2} variant="cardTitle" className="px-4 pb-2 pt-2.5">
                 {dayTitle(day)}
             </Text>
-            <FlashList
+            <List
                 data={entries}
-                keyExtractor={(entry) => entry.id}
                 renderItem={renderEntry}
                 ListEmptyComponent={
                     entries && (
@@ -67,9 +65,7 @@ export function DayList({ day }) {
                     )
                 }
                 contentContainerStyle={PADDING}
-                maintainVisibleContentPosition={NO_ANCHORING}
                 onEndReached={loadMore}
-                onEndReachedThreshold={1}
             />
             <DayPicker
                 visible={menu.open}

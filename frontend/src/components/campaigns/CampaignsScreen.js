@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -11,6 +10,7 @@ import { ColorDot } from "../shared/ColorDot.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { Fab } from "../shared/Fab.js";
 import { Icon } from "../shared/Icon.js";
+import { List } from "../shared/List.js";
 import { TabScreen } from "../shared/TabScreen.js";
 import { Text } from "../shared/Text.js";
 import { CampaignDialog } from "./CampaignDialog.js";
@@ -46,9 +46,8 @@ export function CampaignsScreen() {
     const [creating, setCreating] = useState(false);
     return (
         <TabScreen title="Campaigns" subtitle="The ideas for each ad or launch, by priority">
-            <FlashList
+            <List
                 data={items}
-                keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <CampaignCard campaign={item} />}
                 ListEmptyComponent={
                     items && (
@@ -59,7 +58,6 @@ export function CampaignsScreen() {
                     )
                 }
                 contentContainerStyle={PADDING}
-                maintainVisibleContentPosition={{ disabled: true }}
                 onEndReached={loadMore}
             />
             <Fab label="New campaign" onPress={() => setCreating(true)} />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
@@ -14,6 +13,7 @@ import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
+import { List } from "../shared/List.js";
 import { Text } from "../shared/Text.js";
 
 const RULE = `Deleted ideas and versions stay here for ${DAYS_UNTIL_PURGE} days.`;
@@ -74,9 +74,8 @@ export function DeletedScreen() {
     );
     return (
         <InnerScreen title="Recently deleted">
-            <FlashList
+            <List
                 data={items}
-                keyExtractor={(item) => item.id}
                 renderItem={({ item }) => <DeletedItem item={item} />}
                 ListHeaderComponent={
                     items?.length > 0 && (

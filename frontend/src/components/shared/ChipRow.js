@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 /** Chips that scroll sideways out to the screen's edges, or `wrap`. Its parent has the gutter. */
-export function ChipRow({ label, role = "group", wrap, children }) {
+export function ChipRow({ label, role = "group", wrap, scrollRef, children }) {
     const chips = (
         <View
             role={role}
@@ -16,6 +16,7 @@ export function ChipRow({ label, role = "group", wrap, children }) {
     return (
         <View className="-mx-4">
             <ScrollView
+                ref={scrollRef}
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js";
+import { STAGES } from "../../../../domain/stages.js";
 import { typedFields } from "../../../../domain/tables.js";
 import { IN_LIST } from "../database/database.js";
 import { listRecords } from "../database/records.js";
@@ -51,7 +52,7 @@ function conditionFor(
         ]);
     } else if (categoryId) conditions.push(["categoryId = ?", categoryId]);
     if (stage === "unpublished" || publishBy) conditions.push(["stage != 'published'"]);
-    else if (stage) conditions.push(["stage = ?", stage]);
+    if (STAGES.includes(stage)) conditions.push(["stage = ?", stage]);
     if (publishBy) conditions.push(["publishDate <= ?", publishBy]);
     if (outsideCampaignId) {
         conditions.push([
