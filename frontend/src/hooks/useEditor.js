@@ -21,7 +21,10 @@ export function useEditor(table, id, initial) {
     );
     return useSyncExternalStore(subscribe, () => {
         const editor = editors.find(table, id);
-        return editor?.getState().values ? editor : null;
+        const { values, error } = editor?.getState() ?? {};
+        // A blank form would invite typing over the text that could not be read.
+        if (error && !values) throw error;
+        return values ? editor : null;
     });
 }
 

@@ -19,10 +19,13 @@ const isEmpty = (object) => Object.keys(object).length === 0;
  * fields, once it has valid text. Text that breaks a rule is kept as a draft.
  *
  * The state is { values, record, status, error }. `status` is "loading", "new", "saving", "saved",
- * "draft" or "failed"; `record` is null until it is stored.
+ * "draft" or "failed"; `record` is null until it is stored, and `values` until it has been read.
  */
 export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const fields = typedFields(table);
+    const required = Object.keys(TABLES[table].fields).filter(
+        (field) => !("initial" in TABLES[table].fields[field]),
+    );
     const enqueue = createQueue();
     const listeners = new Set();
     const texts = {};
@@ -43,15 +46,24 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const changedFields = () => fields.filter((field) => texts[field] !== was[field]);
     const isValid = (field) => !fieldError(table, field, texts[field]);
 
+    function announce(next) {
+        state = next;
+        listeners.forEach((listener) => listener());
+    }
+
     function publish(error = null) {
+        if (record && !record.purged) {
+            // The record may yet be refused or purged, and its text then needs these to be saved.
+            const untyped = required.filter((field) => !fields.includes(field));
+            initial = { ...initial, ...pick(record, untyped) };
+        }
         const start = record && !record.purged ? record : { ...blankRecord(table, id), ...initial };
         const tapped = taps.reduce((values, tap) => withPayload(table, values, tap), start);
         let status = record ? "saved" : "new";
         if (changedFields().length > 0 && (record || hasDraft)) status = "draft";
         if (unsavedSince !== null) status = "saving";
         if (error) status = "failed";
-        state = { values: { ...tapped, ...texts }, record, status, error };
-        listeners.forEach((listener) => listener());
+        announce({ values: { ...tapped, ...texts }, record, status, error });
     }
 
     function takeStoredTexts() {
@@ -72,6 +84,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
 
     const refresh = () =>
         enqueue(async () => {
+            if (!state.values) return;
             record = await workspace.find(table, id);
             takeStoredTexts();
             publish(state.error);
@@ -95,9 +108,9 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         const tapping = taps.map((tap) => ({ table, id, payload: tap }));
         if (record) return valid.length > 0 ? [typing, ...tapping] : tapping;
 
-        const required = fields.filter((field) => !("initial" in TABLES[table].fields[field]));
         const canCreate =
-            required.every(isValid) && changed.some((field) => !isBlank(texts[field]));
+            fields.every((field) => !required.includes(field) || isValid(field)) &&
+            changed.some((field) => !isBlank(texts[field]));
         return canCreate ? [{ ...typing, payload: { ...initial, ...payload } }, ...tapping] : [];
     }
 
@@ -161,7 +174,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         if (rescued) unsavedSince = workspace.now();
         if (rescued ?? draft) resume(rescued ?? draft);
         publish();
-    }).catch(publish);
+    }).catch((error) => announce({ ...state, status: "failed", error }));
     const unsubscribe = workspace.subscribe((tables) => tables.has(table) && refresh());
 
     function stop() {

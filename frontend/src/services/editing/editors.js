@@ -41,9 +41,13 @@ export function createEditors(workspace) {
         /** Saves what `unsavedWork` returned before the app last closed. */
         rescue: (work) =>
             Promise.all(
-                work.map((rescued) =>
-                    acquire({ table: rescued.table, id: rescued.id, rescued }).close(),
-                ),
+                work.map(async (rescued) => {
+                    const { table, id } = rescued;
+                    const { editor, close } = acquire({ table, id, rescued });
+                    await close();
+                    const { values, error } = editor.getState();
+                    if (!values) throw error;
+                }),
             ),
         stop: () => editors().forEach((editor) => editor.stop()),
     };
