@@ -1,5 +1,5 @@
 import { blankRecord, canRevive, tombstone, withPayload } from "./records.js";
-import { TABLES } from "./tables.js";
+import { TABLES, typedFields } from "./tables.js";
 
 const later = (a, b) => (a > b ? a : b);
 
@@ -54,6 +54,11 @@ export function changesToResend(table, ours, theirs) {
     const removal = ours.deletedAt ? [change("delete")] : [];
     if (TABLES[table].deleteOnly) return theirs && !theirs.deletedAt ? removal : [];
     if (ours.purged) return [...removal, change("purge")];
-    if (theirs?.updatedAt >= ours.updatedAt) return [];
+    if (theirs?.updatedAt >= ours.updatedAt) {
+        // A later edit of the restored record need not have seen our text, so the merge decides.
+        const unseen = typedFields(table).filter((name) => !theirs[name].includes(ours[name]));
+        const texts = Object.fromEntries(unseen.map((name) => [name, ours[name]]));
+        return unseen.length > 0 ? [change("upsert", texts)] : [];
+    }
     return [change("upsert", difference(table, ours, theirs)), ...removal];
 }

@@ -67,3 +67,57 @@ test("devices that were ahead of a restored backup send back what it lacks", asy
         assert.deepEqual(await device.read(rejections.list), []);
     }
 });
+
+/** Two synced devices, a backup of that moment, and `restore`, which signs both in again after it. */
+async function backedUpDevices(t) {
+    const installation = await installationFor(t, { embedded: true });
+    const backup = join(installation.folder, "backup");
+    let serving = await installation.serve();
+    const { signIn, devices, ...ids } = await startDevices(serving.url, 2);
+    assert.equal((await installation.run(["backup", backup])).code, 0);
+
+    async function restore() {
+        await serving.stop();
+        assert.equal((await installation.run(["restore", backup])).code, 0);
+        serving = await installation.serve();
+        const { url } = serving;
+        const login = { email: signIn.user.email, password: PASSWORD };
+        const again = await createApi({ baseUrl: url }).post("/auth/login", login);
+        for (const device of devices) await device.restart({ url, signIn: again });
+    }
+    return { devices, restore, ...ids };
+}
+
+test("text that a backup lacks survives another device's later edit of its record", async (t) => {
+    const { devices, restore, versionId } = await backedUpDevices(t);
+    const [ahead, behind] = devices;
+    await ahead.update("versions", versionId, { body: "a day's work", hook: "first hook" });
+    await ahead.sync();
+    await restore();
+    await behind.update("versions", versionId, { hook: "second hook" });
+    await syncInTurn(behind, ahead);
+
+    const { hook, body } = await behind.find("versions", versionId);
+    assert.deepEqual([hook, body], ["second hook", "a day's work"]);
+    const copies = await behind.list("conflicts");
+    assert.ok(copies.some(({ text }) => text === "first hook"));
+});
+
+test("a second restore in the middle of a recovery starts it again", async (t) => {
+    const { devices, restore } = await backedUpDevices(t);
+    const [device, other] = devices;
+    const note = () => ({ table: "notes", id: device.newId(), payload: { text: "note" } });
+    await device.write(Array.from({ length: 600 }, note));
+    await syncInTurn(device, other);
+    await restore();
+    await other.sync();
+    // The first of two pages arrives.
+    device.beforeReply = () => (device.offline = true);
+    await device.trySync();
+    assert.ok(device.getSyncState().recovering && device.getSyncState().cursor);
+
+    await restore();
+    Object.assign(device, { beforeReply: null, offline: false });
+    await syncInTurn(device, other);
+    assert.equal((await device.list("notes")).length, 600);
+});

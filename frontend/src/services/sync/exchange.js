@@ -60,15 +60,13 @@ async function pull(workspace, api, onProgress) {
 
 /** One round of sync: push in order, then pull. */
 export async function exchangeChanges(workspace, api, onProgress) {
-    if (!workspace.getSyncState().recovering) {
-        try {
-            await push(workspace, api);
-            return await pull(workspace, api, onProgress);
-        } catch (error) {
-            if (error.code !== "stale_cursor") throw error;
-            await workspace.transact(beginRecovery);
-        }
+    try {
+        if (workspace.getSyncState().recovering) await pull(workspace, api, onProgress);
+        await push(workspace, api);
+        await pull(workspace, api, onProgress);
+    } catch (error) {
+        if (error.code !== "stale_cursor") throw error;
+        await workspace.transact(beginRecovery);
+        await exchangeChanges(workspace, api, onProgress);
     }
-    await pull(workspace, api, onProgress);
-    await exchangeChanges(workspace, api, onProgress);
 }
