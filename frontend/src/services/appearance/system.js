@@ -11,5 +11,6 @@ export function applyThemeChoice(choice) {
 export function paintSurroundings({ colors, dark }) {
     SystemUI.setBackgroundColorAsync(colors.canvas);
     StatusBar.setBarStyle(dark ? "light-content" : "dark-content");
-    if (Platform.OS === "android") NavigationBar.setStyle(dark ? "dark" : "light");
+    // The style is the colour of the buttons, not of the bar.
+    if (Platform.OS === "android") NavigationBar.setStyle(dark ? "light" : "dark");
 }

@@ -63,7 +63,7 @@ test("a dark start on a light system never paints the surroundings light", async
     expect(Appearance.setColorScheme.mock.calls).toEqual([["dark"]]);
     expect(SystemUI.setBackgroundColorAsync.mock.calls).toEqual([[PALETTES.dark.canvas]]);
     expect(StatusBar.setBarStyle.mock.calls).toEqual([["light-content"]]);
-    expect(NavigationBar.setStyle.mock.calls).toEqual(Platform.OS === "android" ? [["dark"]] : []);
+    expect(NavigationBar.setStyle.mock.calls).toEqual(Platform.OS === "android" ? [["light"]] : []);
 });
 
 test("with no choice it follows the system, live", async () => {
