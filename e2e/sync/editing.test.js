@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { rejections } from "../../frontend/src/services/database/keyedRows.js";
+import { settleConflict } from "../../frontend/src/services/sync/conflicts.js";
+import { saveRejectionAsIdea } from "../../frontend/src/services/sync/rejections.js";
 import { startDevices, syncInTurn } from "./device.js";
 import { serverForTests } from "./server.js";
 
@@ -71,4 +73,32 @@ test("the draft of a version that was deleted forever still opens as that versio
 
     const reopened = await b.edit("versions", versionId);
     assert.deepEqual(["ideaId", "format", "hook"].map(reopened.text), [ideaId, "s60", hook]);
+});
+
+test("keeping two descriptions that do not fit in one makes a second idea", async () => {
+    const { devices, ideaId } = await startDevices(server.url, 2);
+    const texts = ["a", "b"].map((letter) => letter.repeat(15_000));
+    for (const [index, device] of devices.entries())
+        await device.update("ideas", ideaId, { description: texts[index] });
+    await syncInTurn(...devices);
+
+    const [device] = devices;
+    await settleConflict(device.workspace, (await device.list("conflicts"))[0], "both");
+    const ideas = await device.list("ideas");
+    assert.deepEqual(ideas.map(({ description }) => description).sort(), texts);
+    assert.deepEqual(await device.list("conflicts"), []);
+});
+
+test("a rejected idea is saved anew with the last title that was typed", async () => {
+    const { devices, ideaId } = await startDevices(server.url, 2);
+    const [a, b] = devices;
+    await purge(a, ideaId);
+    await a.sync();
+    for (const title of ["Lamp looks", "Lamp looks for under 20"]) {
+        await b.update("ideas", ideaId, { title });
+        await b.sync();
+    }
+
+    const id = await saveRejectionAsIdea(b.workspace, (await b.read(rejections.list))[0]);
+    assert.equal((await b.find("ideas", id)).title, "Lamp looks for under 20");
 });

@@ -15,7 +15,7 @@ import { SideBySide } from "../shared/SideBySide.js";
 import { Text } from "../shared/Text.js";
 
 const BOTH_MEANS = {
-    ideas: "adds the other text to the description",
+    ideas: "adds the other text to the description, or to a new idea if it does not fit",
     files: "puts both in the title",
     versions: "makes a second version",
     notes: "makes a second note",

@@ -1,3 +1,4 @@
+import { fieldError } from "../../../../domain/records.js";
 import { findRecord, listRecords } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
@@ -25,14 +26,19 @@ export async function listConflicts(db, id) {
     return conflicts;
 }
 
-/** An idea or file cannot be doubled, so its other text is added to what it has. */
+/** An idea or file is more than its text, so the other text is added to what it has. */
 function keepBoth(db, { table, field, text }, record) {
     const joined = (name, separator) => ({
         table,
         id: record.id,
         payload: { [name]: [record[name], text].filter(Boolean).join(separator) },
     });
-    if (table === "ideas") return joined("description", "\n\n");
+    if (table === "ideas") {
+        const edit = joined("description", "\n\n");
+        if (!fieldError(table, "description", edit.payload.description)) return edit;
+        const { title, categoryId } = record;
+        return { table, id: db.newId(), payload: { title, categoryId, [field]: text } };
+    }
     if (table === "files") return joined(field, " / ");
     return { table, id: db.newId(), payload: { ...record, [field]: text } };
 }

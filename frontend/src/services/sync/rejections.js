@@ -20,7 +20,7 @@ export const saveRejectionAsIdea = (workspace, rejection) =>
         const { table, id, payload, format } = rejection;
         const text = rejectedText(rejection);
         const ideaId = db.newId();
-        const title = titleFrom(rejection.title ?? text) || "Recovered text";
+        const title = titleFrom(payload.title ?? rejection.title ?? text) || "Recovered text";
         const isScript = table === "versions" || table === "conflicts";
         const description = table === "ideas" ? (payload.description ?? "") : text;
         const script = { ideaId, format: format ?? DEFAULT_FORMAT };
