@@ -2,7 +2,7 @@ import { DAYS_UNTIL_PURGE } from "../limits.js";
 import { tombstone } from "../records.js";
 import { raiseUpdatedAt, toInstant, toTime } from "./entries.js";
 
-const PURGE_DELAY = DAYS_UNTIL_PURGE * 24 * 60 * 60 * 1000;
+export const PURGE_DELAY = DAYS_UNTIL_PURGE * 24 * 60 * 60 * 1000;
 
 /** Adding an idea to a campaign again reuses the item's id, so a removed item must stay usable. */
 export const isPurgedAlone = (table) => table !== "campaignItems";

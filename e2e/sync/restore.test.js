@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
 import { test } from "node:test";
+import Database from "better-sqlite3";
+import { databaseFile } from "../../backend/app/database/connection.js";
 import { installationFor } from "../../backend/tests/support/installation.js";
 import { createApi } from "../../frontend/src/services/api/client.js";
 import { rejections } from "../../frontend/src/services/database/keyedRows.js";
@@ -69,11 +71,12 @@ test("devices that were ahead of a restored backup send back what it lacks", asy
 });
 
 /** Two synced devices, a backup of that moment, and `restore`, which signs both in again after it. */
-async function backedUpDevices(t) {
+async function backedUpDevices(t, beforeBackup) {
     const installation = await installationFor(t, { embedded: true });
     const backup = join(installation.folder, "backup");
     let serving = await installation.serve();
     const { signIn, devices, ...ids } = await startDevices(serving.url, 2);
+    await beforeBackup?.(devices[0], ids);
     assert.equal((await installation.run(["backup", backup])).code, 0);
 
     async function restore() {
@@ -85,7 +88,7 @@ async function backedUpDevices(t) {
         const again = await createApi({ baseUrl: url }).post("/auth/login", login);
         for (const device of devices) await device.restart({ url, signIn: again });
     }
-    return { devices, restore, ...ids };
+    return { devices, backup, restore, ...ids };
 }
 
 test("text that a backup lacks survives another device's later edit of its record", async (t) => {
@@ -120,4 +123,21 @@ test("a second restore in the middle of a recovery starts it again", async (t) =
     Object.assign(device, { beforeReply: null, offline: false });
     await syncInTurn(device, other);
     assert.equal((await device.list("notes")).length, 600);
+});
+
+test("an old backup does not purge an idea that has since been brought back", async (t) => {
+    const { devices, backup, restore, ideaId, versionId } = await backedUpDevices(
+        t,
+        (device, ids) => device.remove("ideas", ids.ideaId).then(device.sync),
+    );
+    const [device] = devices;
+    await device.update("ideas", ideaId, {});
+    await device.sync();
+    const copy = new Database(databaseFile(backup));
+    copy.exec("update records set purge_at = 1 where purge_at is not null").close();
+
+    await restore();
+    await device.sync();
+    assert.equal((await device.find("ideas", ideaId)).deletedAt, null);
+    assert.equal((await device.find("versions", versionId)).body, "start");
 });

@@ -113,6 +113,9 @@ export const findDueForPurge = (db, now, limit) =>
         .limit(limit)
         .execute();
 
+export const postponePurges = (db, until) =>
+    db.updateTable("records").set({ purge_at: until }).where("purge_at", "is not", null).execute();
+
 export async function ownersAssigningTo(db, userId) {
     const rows = await db
         .selectFrom("records")
