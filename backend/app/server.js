@@ -1,4 +1,5 @@
 import { isIPv6 } from "node:net";
+import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
@@ -15,6 +16,7 @@ import { DEFAULT_SETTINGS } from "./settings.js";
 
 const SLOWEST_UPLOAD = 15 * 60 * 1000;
 const CLOSING_GRACE = 3000;
+const ZLIB_CHUNK = 128 * 1024;
 
 async function buildApp(db, settings) {
     const app = Fastify({
@@ -35,8 +37,10 @@ async function buildApp(db, settings) {
         maxAge: 7200,
     });
     await app.register(compress, {
-        encodings: ["gzip"],
-        zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+        encodings: ["br", "gzip"],
+        // The lowest levels are several times quicker than the defaults, and nearly as small.
+        brotliOptions: { chunkSize: ZLIB_CHUNK, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+        zlibOptions: { chunkSize: ZLIB_CHUNK, level: 1 },
         globalDecompression: false,
     });
     await app.register(api, services);

@@ -62,8 +62,9 @@ export async function openDatabase(connection) {
             }
         });
 
+    // A write-ahead log is no quicker here, the web has none, and it would keep purged text.
     await execute(`
-        PRAGMA journal_mode = WAL;
+        PRAGMA journal_mode = TRUNCATE;
         PRAGMA synchronous = FULL;
         PRAGMA secure_delete = ON;
         PRAGMA temp_store = MEMORY;
