@@ -1,4 +1,5 @@
-const LONE_SURROGATE = /\p{Surrogate}/gu;
+// Without the u flag, which makes the scan of a long script several times slower.
+const LONE_SURROGATE = /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|[\uDC00-\uDFFF](?<![\uD800-\uDBFF].)/g;
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
 // A base with its marks, skin tones and joined emoji, or a flag. Hermes has no Intl.Segmenter.

@@ -107,7 +107,7 @@ test("a run of offline autosaves is one change, and a move sends only the stage"
     for (const body of ["a", "ab", "abc"]) await typeOn(device, versionId, { body });
     await device.update("ideas", ideaId, { stage: "ready" });
 
-    const rows = await device.read((db) => db.all("SELECT change FROM changes"));
+    const rows = await device.read((db) => db.all("SELECT change FROM changeBodies"));
     assert.deepEqual(
         rows.map((row) => JSON.parse(row.change)).map(({ payload, was }) => ({ payload, was })),
         [

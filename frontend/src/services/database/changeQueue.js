@@ -2,6 +2,7 @@ import { MAX_PUSH_BYTES } from "../../../../domain/limits.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
 
+const ENTRIES = "SELECT position, state, change FROM changes JOIN changeBodies USING (position)";
 const QUEUE_ORDER = "ORDER BY priority, position";
 // A UTF-16 unit takes at most three bytes; the rest is room for the envelope.
 const MAX_BATCH_SIZE = Math.floor(MAX_PUSH_BYTES / 3) - 4096;
@@ -10,18 +11,22 @@ const parseEntries = (rows) => rows.map((row) => ({ ...row, change: JSON.parse(r
 
 /** Adds changes at the end, or with `first` before all ordinary ones, parents leading. */
 export async function enqueueChanges(db, changes, { first = false } = {}) {
-    const rows = changes.map((change) => {
-        const json = JSON.stringify(change);
-        return {
-            account: db.account,
-            kind: change.table,
-            recordId: change.recordId,
-            priority: first ? TABLE_NAMES.indexOf(change.table) - TABLE_NAMES.length : 0,
-            size: json.length,
-            change: json,
-        };
-    });
+    if (changes.length === 0) return;
+    const { last } = await db.get("SELECT coalesce(max(position), 0) AS last FROM changes");
+    const bodies = changes.map((change, index) => ({
+        position: last + index + 1,
+        change: JSON.stringify(change),
+    }));
+    const rows = changes.map(({ table, recordId }, index) => ({
+        position: bodies[index].position,
+        account: db.account,
+        kind: table,
+        recordId,
+        priority: first ? TABLE_NAMES.indexOf(table) - TABLE_NAMES.length : 0,
+        size: bodies[index].change.length,
+    }));
     await db.put("changes", rows);
+    await db.put("changeBodies", bodies);
     db.touch("changes");
 }
 
@@ -29,7 +34,7 @@ export async function enqueueChanges(db, changes, { first = false } = {}) {
 export const entriesFor = async (db, table, ids) =>
     parseEntries(
         await db.all(
-            `SELECT position, state, change FROM changes
+            `${ENTRIES}
             WHERE account = ${db.account} AND kind = ? AND recordId ${IN_LIST} ${QUEUE_ORDER}`,
             [table, JSON.stringify(ids)],
         ),
@@ -37,7 +42,7 @@ export const entriesFor = async (db, table, ids) =>
 
 export async function lastEntryFor(db, table, id) {
     const rows = await db.all(
-        `SELECT position, state, change FROM changes
+        `${ENTRIES}
         WHERE account = ${db.account} AND kind = ? AND recordId = ? AND priority = 0
         ORDER BY position DESC LIMIT 1`,
         [table, id],
@@ -54,11 +59,8 @@ export async function removeEntries(db, entries) {
 
 export async function replaceEntry(db, { position }, change) {
     const json = JSON.stringify(change);
-    await db.run("UPDATE changes SET change = ?, size = ? WHERE position = ?", [
-        json,
-        json.length,
-        position,
-    ]);
+    await db.put("changeBodies", [{ position, change: json }]);
+    await db.run("UPDATE changes SET size = ? WHERE position = ?", [json.length, position]);
     db.touch("changes");
 }
 
@@ -80,10 +82,7 @@ export async function takeBatch(db, limit) {
         params,
     );
     return parseEntries(
-        await db.all(
-            `SELECT position, change FROM changes WHERE position ${IN_LIST} ${QUEUE_ORDER}`,
-            params,
-        ),
+        await db.all(`${ENTRIES} WHERE position ${IN_LIST} ${QUEUE_ORDER}`, params),
     );
 }
 
