@@ -35,6 +35,7 @@ test("search finds text as people type it, and symbols as text", async ({ page, 
         "b-roll",
         'Don’t "wing" it',
         "Take 🎬",
+        "Why? [5*]",
     ];
     await account.addMany(
         "ideas",
@@ -52,6 +53,7 @@ test("search finds text as people type it, and symbols as text", async ({ page, 
         [["b_r"], ["b_roll"]],
         [['"', "don't"], [titles[7]]],
         [["🎬"], ["Take 🎬"]],
+        [["?", "*", "[5", "]"], ["Why? [5*]"]],
     ]) {
         for (const query of queries) {
             await field(page, "Search").fill("no such text");

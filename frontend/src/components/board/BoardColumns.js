@@ -1,5 +1,5 @@
-import { useCallback, useLayoutEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { useCallback, useDeferredValue, useLayoutEffect, useRef } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { STAGES } from "../../../../domain/stages.js";
 import { DragArea } from "../drag/DragArea.js";
 import { BoardCard } from "./BoardCard.js";
@@ -9,6 +9,9 @@ import { useBoardScroll } from "./useBoardScroll.js";
 /** The six columns of a board from useBoard, side by side. */
 export function BoardColumns({ board, filtered, onMove }) {
     const { columnWidth, scrollProps, onDragFrame, reveal } = useBoardScroll();
+    // The columns in view are drawn first, and the others straight after.
+    const inView = Math.ceil(useWindowDimensions().width / columnWidth);
+    const drawn = useDeferredValue(STAGES.length, inView);
 
     // Behind a ref, so that a move draws only the cards that it changed.
     const latest = useRef(null);
@@ -31,7 +34,7 @@ export function BoardColumns({ board, filtered, onMove }) {
     return (
         <DragArea onDragFrame={onDragFrame}>
             <ScrollView {...scrollProps}>
-                {STAGES.map((stage) => (
+                {STAGES.slice(0, drawn).map((stage) => (
                     <BoardColumn
                         key={stage}
                         stage={stage}

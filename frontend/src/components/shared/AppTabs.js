@@ -1,16 +1,9 @@
-import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TAB_BAR_HEIGHT } from "../../constants/tokens.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { TabScene } from "../shell/TabScene.js";
 import { Icon } from "./Icon.js";
-
-// On the web a tab that was left stays in the page, where the Tab key would still reach it.
-function TabScene({ children }) {
-    const focused = useIsFocused();
-    return <View className={focused ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
-}
 
 const sceneLayout = ({ children }) => <TabScene>{children}</TabScene>;
 

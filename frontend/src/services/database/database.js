@@ -64,6 +64,7 @@ export async function openDatabase(connection) {
 
     // A write-ahead log is no quicker here, the web has none, and it would keep purged text.
     await execute(`
+        PRAGMA page_size = 16384;
         PRAGMA journal_mode = TRUNCATE;
         PRAGMA synchronous = FULL;
         PRAGMA secure_delete = ON;

@@ -1,5 +1,6 @@
 import { searchWords } from "../../../../domain/search.js";
 import { typedFields } from "../../../../domain/tables.js";
+import { cutText } from "../../../../domain/text.js";
 import { IN_LIST } from "./database.js";
 import { listRecords } from "./records.js";
 
@@ -55,8 +56,12 @@ export async function updateSearchIndex(workspace) {
     }
 }
 
-// SQLite refuses very deep expressions, and a pasted page is found by its first words anyway.
+// SQLite limits expressions and patterns, and a pasted page is found by its start anyway.
 const MAX_WORDS = 64;
+const MAX_WORD_LENGTH = 1000;
+
+// GLOB scans about twice as fast as instr. Brackets make its own symbols plain text.
+const patternFor = (word) => `*${cutText(word, MAX_WORD_LENGTH).replace(/[*?[]/g, "[$&]")}*`;
 
 /** The condition that a row of "ideas" or "notes" holds all the words. Update the index first. */
 export function holdsWords(kind, allWords) {
@@ -65,8 +70,8 @@ export function holdsWords(kind, allWords) {
     return {
         where: `EXISTS (SELECT 1 FROM searchWords AS entry
             WHERE entry.account = ${kind}.account AND entry.kind = '${kind}' AND entry.id = ${kind}.id
-            AND ${words.map(() => "instr(entry.words, ?)").join(" AND ")})`,
-        params: words,
+            AND ${words.map(() => "entry.words GLOB ?").join(" AND ")})`,
+        params: words.map(patternFor),
     };
 }
 
