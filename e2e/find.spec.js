@@ -164,3 +164,15 @@ test("a day set in Auckland is the same day in Los Angeles", async ({ account, n
     const losAngeles = await newDevice(account, { timezoneId: "America/Los_Angeles" });
     await expect(card(losAngeles, "Lamp")).toContainText("Wed 10 Mar");
 });
+
+test("the Tab key and screen readers meet the cards in the order shown", async ({
+    app,
+    account,
+}) => {
+    for (const title of ["First", "Second", "Third"]) {
+        await account.add("ideas", { title });
+        await syncNow(app);
+        await expect(card(app, title)).toBeVisible();
+    }
+    await expect(button(app, /0 versions/)).toHaveText([/Third/, /Second/, /First/]);
+});

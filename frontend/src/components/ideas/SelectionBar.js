@@ -27,7 +27,7 @@ export function SelectionBar({ ids, onDone }) {
 
     return (
         <View className="border-t border-divider bg-low px-4 py-2">
-            <ChipRow wrap label="Change the selected ideas">
+            <ChipRow label="Change the selected ideas">
                 <Chip
                     icon="pricetag-outline"
                     label="Status"

@@ -72,6 +72,7 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
                 <Chip label="Tomorrow" onPress={() => pick(addDays(today(), 1))} />
                 {clearable && Boolean(value) && <Chip label="Clear" onPress={() => pick(null)} />}
             </ChipRow>
+            <Month day={value} onPick={pick} />
             <TextField
                 label="Date"
                 placeholder="YYYY-MM-DD"
@@ -85,7 +86,6 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
                 autoCorrect={false}
                 keyboardType="numbers-and-punctuation"
             />
-            <Month day={value} onPick={pick} />
         </Dialog>
     );
 }

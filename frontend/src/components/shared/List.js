@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { ListCell } from "./ListCell";
 
 // Otherwise a new first item would arrive above the top of the list, out of sight.
 const NO_ANCHORING = { disabled: true };
@@ -9,6 +10,7 @@ const byId = (item) => item.id;
 export function List(props) {
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             keyExtractor={byId}
             maintainVisibleContentPosition={NO_ANCHORING}
             keyboardShouldPersistTaps="handled"
