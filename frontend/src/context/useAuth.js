@@ -1,7 +1,9 @@
 import { create } from "zustand";
 import { forgetSignIn, readSavedSignIn, saveSignIn } from "../services/auth/savedSignIn.js";
 import { startSession } from "../services/session/startSession.js";
+import { cancelPrompts } from "./usePrompts.js";
 import { useSyncState } from "./useSyncState.js";
+import { hideToast } from "./useToast.js";
 
 /**
  * Who is signed in. `phase` is "opening", "signedOut", "signedIn" (with `session`) or "blocked"
@@ -17,10 +19,16 @@ export const useAuth = create(() => ({
 // The ended session stays in the store, for the screens that are still sliding away.
 async function endSession({ erase }) {
     const { session } = useAuth.getState();
+    cancelPrompts();
+    hideToast();
     await session.stop();
-    if (erase) await session.erase();
-    await forgetSignIn();
-    useAuth.setState({ phase: "signedOut", expiredUser: erase ? null : session.user });
+    try {
+        if (erase) await session.erase();
+    } finally {
+        // A stopped session syncs nothing, so its screens must go whatever happens.
+        await forgetSignIn();
+        useAuth.setState({ phase: "signedOut", expiredUser: erase ? null : session.user });
+    }
 }
 
 let deleting = false;
@@ -28,7 +36,10 @@ let deleting = false;
 function onSyncState(state) {
     // A sync that meets the deleted account must not end the session with its data kept.
     if (deleting) return;
-    if (state.problem?.status === 401) endSession({ erase: false });
+    const expired = state.problem?.status === 401;
+    // Text that a full disk refuses lives only in its editor, so a later sync ends the session.
+    if (expired && !useAuth.getState().session.editors.hasFailedSave())
+        endSession({ erase: false });
     else useSyncState.setState(state);
 }
 

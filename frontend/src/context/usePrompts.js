@@ -22,6 +22,9 @@ export const confirm = async (question) => (await ask(question)) === true;
 /** Offers { title, options }; resolves to an option's value, or undefined, once it has closed. */
 export const choose = (question) => ask(question);
 
+/** Answers every waiting question as if it had been cancelled. */
+export const cancelPrompts = () => usePrompts.getState().queue.forEach(({ finish }) => finish());
+
 /** Adds a host above the others, and returns the function that removes it. */
 export function addPromptHost(id) {
     usePrompts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));

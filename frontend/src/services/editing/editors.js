@@ -38,6 +38,8 @@ export function createEditors(workspace) {
         find: (table, id) => open.get(`${table}/${id}`)?.editor,
         flushAll: () => Promise.all(editors().map((editor) => editor.flush())),
         unsavedWork: () => editors().flatMap((editor) => editor.unsavedWork() ?? []),
+        hasFailedSave: () =>
+            editors().some((editor) => editor.getState().error && editor.unsavedWork()),
         /** Saves what `unsavedWork` returned before the app last closed. */
         rescue: (work) =>
             Promise.all(

@@ -20,5 +20,9 @@ export async function protectLastWords(editors, userId) {
     await editors.rescue(JSON.parse(localStorage.getItem(key)) ?? []);
     noteUnsavedWork();
     EVENTS.forEach((event) => window.addEventListener(event, save));
-    return () => EVENTS.forEach((event) => window.removeEventListener(event, save));
+    return () => {
+        EVENTS.forEach((event) => window.removeEventListener(event, save));
+        // A session ends with its text saved or given up, and signing out must leave none behind.
+        localStorage.removeItem(key);
+    };
 }

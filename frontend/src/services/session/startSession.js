@@ -13,8 +13,9 @@ import { createSyncEngine } from "../sync/engine.js";
 import { startSyncTriggers } from "../sync/triggers.js";
 import { FEATURES } from "./features.js";
 
-async function describeUnsyncedRecords(db) {
+async function describeUnsyncedRecords(db, editors) {
     const counts = {
+        "unsaved edit": editors.unsavedWork().length,
         change: await countPending(db),
         draft: (await drafts.list(db)).length,
         "rejected change": (await rejections.list(db)).length,
@@ -69,7 +70,7 @@ export async function startSession({ token, user }, onSyncState) {
         /** What signing out would lose, such as ["2 changes", "1 draft"]. */
         async describeUnsynced() {
             await editors.flushAll();
-            const records = await workspace.read(describeUnsyncedRecords);
+            const records = await workspace.read((db) => describeUnsyncedRecords(db, editors));
             return [...records, ...(await askFeatures("describeUnsynced"))].filter(Boolean);
         },
         // Signing out must work offline too, where the token is simply forgotten.
