@@ -7,12 +7,12 @@ import {
     passwordSchema,
 } from "../../../../domain/accounts.js";
 import { completeSignIn } from "../../context/useAuth.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { signInWithEmail, signUpWithEmail } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
+import { EmailField } from "../shared/EmailField.js";
 import { FormField } from "../shared/FormField.js";
-import { EmailField } from "./EmailField.js";
-import { SubmitButton } from "./SubmitButton.js";
-import { useRequestForm } from "./useRequestForm.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 
 /** Signs in with an email and password, or with `creating` makes the account. */
 export function EmailForm({ creating, email, onForgot }) {

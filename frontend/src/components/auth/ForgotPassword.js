@@ -1,11 +1,11 @@
 import { useState } from "react";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { requestResetLink } from "../../services/auth/emailSignIn.js";
+import { EmailField } from "../shared/EmailField.js";
 import { Notice } from "../shared/Notice.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn } from "./BackToSignIn.js";
-import { EmailField } from "./EmailField.js";
-import { SubmitButton } from "./SubmitButton.js";
-import { useRequestForm } from "./useRequestForm.js";
 
 const SENT = {
     tone: "success",

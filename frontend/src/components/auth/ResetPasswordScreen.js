@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { NEW_PASSWORD_HINT, newPasswordSchema } from "../../../../domain/accounts.js";
 import { useAuth } from "../../context/useAuth.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { resetPassword } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { ForgotPassword } from "./ForgotPassword.js";
-import { SubmitButton } from "./SubmitButton.js";
 import { useLinkValues } from "./useLinkValues.js";
-import { useRequestForm } from "./useRequestForm.js";
 
 const leave = () => router.replace(useAuth.getState().phase === "signedIn" ? "/" : "/sign-in");
 

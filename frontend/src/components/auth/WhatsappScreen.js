@@ -3,14 +3,14 @@ import { useState } from "react";
 import { View } from "react-native";
 import { codeSchema, phoneSchema } from "../../../../domain/accounts.js";
 import { completeSignIn } from "../../context/useAuth.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { sendWhatsappCode, signInWithWhatsapp } from "../../services/auth/whatsapp.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
 import { Notice } from "../shared/Notice.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn } from "./BackToSignIn.js";
-import { SubmitButton } from "./SubmitButton.js";
-import { useRequestForm } from "./useRequestForm.js";
 
 function PhoneStep({ phone, onSent }) {
     const request = useRequestForm(

@@ -1,9 +1,9 @@
-import { useForm } from "@tanstack/react-form";
 import { useState } from "react";
 import { unusedColor } from "../../../../domain/colors.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useCampaigns } from "../../hooks/useCampaigns.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { Button } from "../shared/Button.js";
 import { ColorField } from "../shared/ColorField.js";
@@ -19,7 +19,6 @@ function CampaignForm({ campaign, onCreated, onClose }) {
     const workspace = useWorkspace();
     const { id, name, color, deadline } = campaign;
     const [initial] = useState({ name, color, deadline });
-    const [failure, setFailure] = useState(null);
 
     // Only what the user changed is sent, so that another device's edit of the rest survives.
     const changesIn = (values) =>
@@ -34,21 +33,13 @@ function CampaignForm({ campaign, onCreated, onClose }) {
         if (changes.length > 0)
             await workspace.update("campaigns", id, Object.fromEntries(changes));
     }
-    const form = useForm({
-        defaultValues: initial,
-        async onSubmit({ value, formApi }) {
-            setFailure(null);
-            try {
-                await store({ ...value, name: value.name.trim() });
-                onClose();
-            } catch ({ field, message }) {
-                if (field === "name")
-                    formApi.setErrorMap({ onSubmit: { fields: { name: message } } });
-                else setFailure(message);
-            }
-        },
-    });
-    const save = () => form.state.isSubmitting || form.handleSubmit();
+
+    async function save(values) {
+        await store({ ...values, name: values.name.trim() });
+        onClose();
+    }
+
+    const { form, submit, refusal } = useRequestForm(initial, save, { name_taken: "name" });
     async function dismiss() {
         if (changesIn(form.state.values).length === 0 || (await confirm(DISCARD))) onClose();
     }
@@ -61,11 +52,11 @@ function CampaignForm({ campaign, onCreated, onClose }) {
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={onClose} />
-                    <Button label="Save" onPress={save} />
+                    <Button label="Save" onPress={submit} />
                 </>
             }
         >
-            {failure && <Notice tone="error" message={failure} />}
+            {refusal && <Notice tone="error" message={refusal.message} />}
             <FormField
                 form={form}
                 name="name"
@@ -73,7 +64,7 @@ function CampaignForm({ campaign, onCreated, onClose }) {
                 label="Name"
                 autoFocus={!id}
                 enterKeyHint="done"
-                onSubmitEditing={save}
+                onSubmitEditing={submit}
             />
             <form.Field name="deadline">
                 {({ state, handleChange }) => (

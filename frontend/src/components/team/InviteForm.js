@@ -1,10 +1,10 @@
 import { Keyboard, View } from "react-native";
 import { inviteEmailSchema, ROLE_NAMES } from "../../../../domain/team.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useTeamActions } from "../../hooks/useTeam.js";
-import { EmailField } from "../auth/EmailField.js";
-import { SubmitButton } from "../auth/SubmitButton.js";
-import { useRequestForm } from "../auth/useRequestForm.js";
+import { EmailField } from "../shared/EmailField.js";
 import { SegmentedControl } from "../shared/SegmentedControl.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 
 const ROLES = Object.entries(ROLE_NAMES).map(([value, label]) => ({ value, label }));
 

@@ -3,11 +3,11 @@ import { useEffect, useState } from "react";
 import { inviteCodeSchema } from "../../../../domain/team.js";
 import { useInvitation, useUntriedCode } from "../../context/useInvitation.js";
 import { showToast } from "../../context/useToast.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useStanding, useTeamActions } from "../../hooks/useTeam.js";
-import { SubmitButton } from "../auth/SubmitButton.js";
-import { useRequestForm } from "../auth/useRequestForm.js";
 import { FormField } from "../shared/FormField.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
+import { SubmitButton } from "../shared/SubmitButton.js";
 import { Text } from "../shared/Text.js";
 
 function goHome(message) {

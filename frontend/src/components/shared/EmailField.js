@@ -1,6 +1,7 @@
 import { emailSchema } from "../../../../domain/accounts.js";
-import { FormField } from "../shared/FormField.js";
+import { FormField } from "./FormField.js";
 
+/** The FormField for an email address. */
 export function EmailField(props) {
     return (
         <FormField

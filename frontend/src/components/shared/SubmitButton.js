@@ -1,5 +1,5 @@
-import { Button } from "../shared/Button.js";
-import { Notice } from "../shared/Notice.js";
+import { Button } from "./Button.js";
+import { Notice } from "./Notice.js";
 
 /** Sends the `request` from useRequestForm, and shows its refusal above. */
 export function SubmitButton({ request: { form, submit, refusal }, label }) {

@@ -2,8 +2,8 @@ import { useForm } from "@tanstack/react-form";
 import { useState } from "react";
 
 /**
- * A form whose `send` asks the server. A refusal whose code is in `fieldOf` shows beside that
- * field; any other becomes the `refusal`, for SubmitButton.
+ * A form whose `send` may be refused. A refusal whose code is in `fieldOf` shows beside that field;
+ * any other becomes the `refusal`, for SubmitButton.
  */
 export function useRequestForm(defaultValues, send, fieldOf = {}) {
     const [refusal, setRefusal] = useState(null);
