@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from "react";
 import { awaitsMove, withMove } from "../../../domain/board.js";
 import { STAGES } from "../../../domain/stages.js";
+import { attempt } from "../context/attempt.js";
 import { readBoard } from "../services/board/readBoard.js";
 import { CARD_TABLES } from "../services/ideas/cards.js";
-import { attempt } from "./attempt.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { useWorkspace } from "./useSession.js";
 

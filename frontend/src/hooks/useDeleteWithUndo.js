@@ -1,6 +1,6 @@
+import { attempt, offerUndo } from "../context/attempt.js";
 import { confirm } from "../context/usePrompts.js";
 import { restoreRecord } from "../services/ideas/deleted.js";
-import { attempt, offerUndo } from "./attempt.js";
 import { useWorkspace } from "./useSession.js";
 
 /** Asks, deletes what an editor holds, and offers Undo. `leave` runs once the answer is yes. */

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { attempt } from "../../context/attempt.js";
 import { choose } from "../../context/usePrompts.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useStanding, useTeamActions } from "../../hooks/useTeam.js";
 import { IconButton } from "../shared/IconButton.js";
 import { InnerScreen } from "../shared/InnerScreen.js";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { useBoard } from "../../hooks/useBoard.js";
 import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
 import { useWorkspace } from "../../hooks/useSession.js";

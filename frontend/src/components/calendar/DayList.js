@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/tokens.js";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { useDayEntries } from "../../hooks/useCalendar.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { moveEntry } from "../../services/calendar/entries.js";

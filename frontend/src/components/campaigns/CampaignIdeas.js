@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { useCampaignCards } from "../../hooks/useCampaigns.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { removeFromCampaign, reorderCampaign } from "../../services/campaigns/campaigns.js";

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { restoreRecord } from "../../services/ideas/deleted.js";

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useFile, useFiles } from "../../hooks/useFiles.js";
 import { useWorkspace } from "../../hooks/useSession.js";

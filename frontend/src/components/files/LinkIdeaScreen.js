@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useFile } from "../../hooks/useFiles.js";
 import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { useWorkspace } from "../../hooks/useSession.js";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useFiles } from "../../hooks/useFiles.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";

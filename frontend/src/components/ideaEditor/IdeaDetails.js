@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Linking } from "react-native";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
 import { CampaignsRow } from "../campaigns/CampaignsRow.js";
 import { PublishDialog } from "../ideas/PublishDialog.js";

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { versionToRecord } from "../../../../domain/ideas.js";
-import { shareScript } from "../../hooks/shareScript.js";
 import { useVersionsQuery } from "../../hooks/useVersions.js";
 import { Button } from "../shared/Button.js";
+import { shareScript } from "../versions/shareScript.js";
 
 /** Share and Teleprompter, for the idea's chosen or newest version. */
 export function IdeaFooter({ editor, ensureStored }) {

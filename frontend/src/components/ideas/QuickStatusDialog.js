@@ -1,4 +1,4 @@
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { Button } from "../shared/Button.js";

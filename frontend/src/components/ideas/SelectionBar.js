@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { countOf } from "../../../../domain/text.js";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { setOnIdeas } from "../../services/ideas/bulkEdit.js";
 import { Chip } from "../shared/Chip.js";

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { labelColorOn } from "../../../../domain/colors.js";
 import { countOf } from "../../../../domain/text.js";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useColorFill } from "../../hooks/useColorFill.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { Icon } from "../shared/Icon.js";

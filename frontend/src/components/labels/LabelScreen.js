@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { countOf, isBlank } from "../../../../domain/text.js";
+import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useEditor, useEditorState } from "../../hooks/useEditor.js";
 import { totalOf } from "../../hooks/useIdeaCounts.js";
 import { useWorkspace } from "../../hooks/useSession.js";

@@ -1,7 +1,7 @@
+import { attempt } from "../../context/attempt.js";
 import { signOut } from "../../context/useAuth.js";
 import { usePreferences } from "../../context/usePreferences.js";
 import { confirm } from "../../context/usePrompts.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useSession } from "../../hooks/useSession.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Row } from "../shared/Row.js";

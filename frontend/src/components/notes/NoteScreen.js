@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { titleFrom } from "../../../../domain/ideas.js";
 import { isBlank } from "../../../../domain/text.js";
+import { attempt } from "../../context/attempt.js";
 import { showToast } from "../../context/useToast.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { FORMATS } from "../../../../domain/formats.js";
 import { TABLES } from "../../../../domain/tables.js";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useConflicts } from "../../hooks/useConflicts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { formatInstant } from "../../services/days.js";

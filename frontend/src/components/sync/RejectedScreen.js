@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { TABLES } from "../../../../domain/tables.js";
+import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
-import { attempt } from "../../hooks/attempt.js";
-import { copyText } from "../../hooks/copyText.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { useRejections } from "../../hooks/useSyncSummary.js";
 import {
@@ -13,6 +12,7 @@ import {
 } from "../../services/sync/rejections.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
+import { copyText } from "../shared/copyText.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Text } from "../shared/Text.js";

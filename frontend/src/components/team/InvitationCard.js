@@ -1,9 +1,9 @@
 import { Share, View } from "react-native";
 import { INVITATION_DAYS } from "../../../../domain/team.js";
-import { copyText } from "../../hooks/copyText.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
+import { copyText } from "../shared/copyText.js";
 import { Text } from "../shared/Text.js";
 
 function headline({ email, mailed }) {

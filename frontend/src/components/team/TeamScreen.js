@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
+import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
-import { attempt } from "../../hooks/attempt.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useMembers, useTeamActions } from "../../hooks/useTeam.js";
 import { formatDay } from "../../services/days.js";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useSession } from "../../hooks/useSession.js";
 import { deniedNotice } from "../../services/systemSettings.js";
 import { Notice } from "../shared/Notice.js";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { attempt, offerUndo } from "../../context/attempt.js";
 import { useToday } from "../../context/useToday.js";
-import { attempt, offerUndo } from "../../hooks/attempt.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { formatInstant, toDay } from "../../services/days.js";
 import { tapFeedback } from "../../services/haptics.js";

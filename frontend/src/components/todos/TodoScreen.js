@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Platform } from "react-native";
 import { reminderError } from "../../../../domain/reminders.js";
-import { attempt } from "../../hooks/attempt.js";
+import { attempt } from "../../context/attempt.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";

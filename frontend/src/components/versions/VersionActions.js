@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
+import { attempt } from "../../context/attempt.js";
 import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { attempt } from "../../hooks/attempt.js";
-import { copyText } from "../../hooks/copyText.js";
-import { shareScript } from "../../hooks/shareScript.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { branchIdea } from "../../services/versions/versions.js";
+import { copyText } from "../shared/copyText.js";
 import { IconButton } from "../shared/IconButton.js";
 import { goBack } from "../shared/InnerScreen.js";
+import { shareScript } from "./shareScript.js";
 
 async function duplicate(workspace, version) {
     const format = await choose({

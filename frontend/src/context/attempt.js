@@ -1,4 +1,4 @@
-import { showToast } from "../context/useToast.js";
+import { showToast } from "./useToast.js";
 
 /** Runs an action that writes, shows its error if it fails, and says whether it worked. */
 export async function attempt(action) {

@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
-import { showToast } from "../context/useToast.js";
+import { showToast } from "../../context/useToast.js";
 
+/** Copies the text, and says that `what` was copied or why it was not. */
 export async function copyText(text, what) {
     const copied = await setStringAsync(text);
     showToast(
