@@ -1,4 +1,4 @@
-import { TabSet } from "../../../src/components/team/TabSet.js";
+import { TabSet } from "../../../src/components/shell/TabSet.js";
 
 const TABS = [
     { name: "index", title: "Ideas", icon: "bulb" },

@@ -9,7 +9,8 @@ import { addToCampaign } from "../../services/campaigns/campaigns.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { IdeaPicker } from "../ideas/IdeaPicker.js";
 import { Button } from "../shared/Button.js";
-import { goBack, InnerScreen } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
 
 /** Picks ideas for a campaign, across searches. They join its end in the order picked. */
 export function AddIdeasScreen() {

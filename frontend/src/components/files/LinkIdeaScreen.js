@@ -7,7 +7,8 @@ import { useWorkspace } from "../../hooks/useSession.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { IdeaPicker } from "../ideas/IdeaPicker.js";
 import { Button } from "../shared/Button.js";
-import { goBack, InnerScreen } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
 
 /** Picks the one idea that a file belongs to. */
 export function LinkIdeaScreen() {

@@ -12,7 +12,7 @@ import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { openIdea } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
-import { goBack } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
 
 function NoteForm({ editor }) {
     const workspace = useWorkspace();

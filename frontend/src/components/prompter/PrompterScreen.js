@@ -5,7 +5,7 @@ import { versionToRecord } from "../../../../domain/ideas.js";
 import { claimFullScreen } from "../../context/useFullScreen.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useVersions } from "../../hooks/useVersions.js";
-import { goBack } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
 import { Prompter } from "./Prompter.js";
 
 function pickScript(idea, versions, versionId) {

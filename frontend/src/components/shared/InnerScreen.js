@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import {
@@ -9,14 +9,12 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { claimHeaderSurface } from "../../context/useHeaderSurface.js";
 import { Column } from "./Column.js";
+import { goBack } from "./goBack.js";
 import { IconButton } from "./IconButton.js";
 import { Text } from "./Text.js";
 
 const FILL = { flex: 1 };
 const CARET_MARGIN = 32;
-
-/** Leaves the screen, for the start page when it was opened by a link. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
 function Footer({ wide, children }) {
     const { bottom } = useSafeAreaInsets();

@@ -3,9 +3,9 @@ import { Stack, usePathname } from "expo-router";
 import { useMemo } from "react";
 import { useAuth } from "../../context/useAuth.js";
 import { createLocalQueryClient } from "../../hooks/useLocalQuery.js";
-import { TopBar } from "../shared/TopBar.js";
 import { SyncBanner } from "../sync/SyncBanner.js";
 import { BlockedScreen } from "./BlockedScreen.js";
+import { TopBar } from "./TopBar.js";
 
 // A mailed link opens in a new tab, often while another one holds the database.
 function WhileBlocked({ error, children }) {

@@ -10,7 +10,7 @@ import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { TitleField } from "../editing/TitleField.js";
 import { CheckRow } from "../shared/CheckRow.js";
-import { goBack } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
 import { Notice } from "../shared/Notice.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Text } from "../shared/Text.js";

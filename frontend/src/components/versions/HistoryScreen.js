@@ -13,7 +13,8 @@ import { StoredTexts } from "../editing/StoredTexts.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
-import { goBack, InnerScreen } from "../shared/InnerScreen.js";
+import { goBack } from "../shared/goBack.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
 import { Text } from "../shared/Text.js";
 
 const RULE = `This device keeps a version's last ${TEXTS_PER_VERSION} earlier texts: one every few minutes while you write, and one before each large deletion or restore.`;

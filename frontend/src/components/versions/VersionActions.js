@@ -9,8 +9,8 @@ import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { branchIdea } from "../../services/versions/versions.js";
 import { copyText } from "../shared/copyText.js";
+import { goBack } from "../shared/goBack.js";
 import { IconButton } from "../shared/IconButton.js";
-import { goBack } from "../shared/InnerScreen.js";
 import { shareScript } from "./shareScript.js";
 
 async function duplicate(workspace, version) {

@@ -1,9 +1,9 @@
 import { Redirect } from "expo-router";
 import { useUntriedCode } from "../../context/useInvitation.js";
 import { useStanding } from "../../hooks/useTeam.js";
-import { AppTabs } from "../shared/AppTabs.js";
 import { Column } from "../shared/Column.js";
 import { Skeleton } from "../shared/Skeleton.js";
+import { AppTabs } from "./AppTabs.js";
 
 const HOMES = { owner: "/", collaborator: "/assignments" };
 

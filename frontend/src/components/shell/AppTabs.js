@@ -2,8 +2,8 @@ import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TAB_BAR_HEIGHT } from "../../constants/tokens.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import { TabScene } from "../shell/TabScene.js";
-import { Icon } from "./Icon.js";
+import { Icon } from "../shared/Icon.js";
+import { TabScene } from "./TabScene.js";
 
 const sceneLayout = ({ children }) => <TabScene>{children}</TabScene>;
 
