@@ -49,9 +49,6 @@ export function splitTitle(text, description) {
     return { title: titleFrom(text), description: parts.filter(Boolean).join("\n\n") };
 }
 
-export const bySortOrder = (a, b) =>
-    a.sortOrder - b.sortOrder || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
-
 /** A link as people paste it, without stray spaces and with https:// if it names no scheme. */
 export function tidyLink(typed) {
     const link = typed.trim();

@@ -33,3 +33,8 @@ export function countsByLabel(groups) {
     }
     return counts;
 }
+
+export const bySortOrder = (a, b) =>
+    a.sortOrder - b.sortOrder || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+
+export const withoutHidden = (labels) => labels.filter((label) => !label.hidden);

@@ -1,7 +1,8 @@
 import { useState } from "react";
+import { withoutHidden } from "../../../domain/labels.js";
 import { useToday } from "../context/useToday.js";
 import { UNCATEGORISED } from "../services/ideas/cards.js";
-import { useCategories, useStatuses, withoutHidden } from "./useLabels.js";
+import { useCategories, useStatuses } from "./useLabels.js";
 
 const NO_FILTER = {
     search: "",

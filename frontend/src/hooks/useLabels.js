@@ -8,5 +8,3 @@ export const useStatuses = () => use(StatusesContext);
 
 /** Every live category in the user's order, hidden ones included. */
 export const useCategories = () => use(CategoriesContext);
-
-export const withoutHidden = (labels) => labels.filter((label) => !label.hidden);

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { withoutHidden } from "../../../../domain/labels.js";
 import { choose } from "../../context/usePrompts.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
-import { useCategories, withoutHidden } from "../../hooks/useLabels.js";
+import { useCategories } from "../../hooks/useLabels.js";
 import { categoryName } from "../ideas/describeIdea.js";
 import { CATEGORIES } from "../labels/kinds.js";
 import { NewLabelDialog } from "../labels/NewLabelDialog.js";

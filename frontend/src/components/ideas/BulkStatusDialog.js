@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
+import { withoutHidden } from "../../../../domain/labels.js";
+import { useStatuses } from "../../hooks/useLabels.js";
 import { Button } from "../shared/Button.js";
 import { Dialog } from "../shared/Dialog.js";
 import { Row } from "../shared/Row.js";

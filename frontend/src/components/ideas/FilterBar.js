@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { withoutHidden } from "../../../../domain/labels.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
-import { useCategories, withoutHidden } from "../../hooks/useLabels.js";
+import { useCategories } from "../../hooks/useLabels.js";
 import { UNCATEGORISED } from "../../services/ideas/cards.js";
 import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";

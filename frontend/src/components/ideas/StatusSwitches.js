@@ -1,4 +1,5 @@
-import { useStatuses, withoutHidden } from "../../hooks/useLabels.js";
+import { withoutHidden } from "../../../../domain/labels.js";
+import { useStatuses } from "../../hooks/useLabels.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { Chip } from "../shared/Chip.js";
 import { statusIcon } from "./statusIcon.js";

@@ -1,5 +1,5 @@
+import { withoutHidden } from "../../../../domain/labels.js";
 import { fieldError } from "../../../../domain/records.js";
-import { withoutHidden } from "../../hooks/useLabels.js";
 import { nameTakenError } from "../../services/database/writeEdits.js";
 
 /** Why the label `id` cannot have the name as typed, or undefined if it can. */

@@ -1,4 +1,4 @@
-import { bySortOrder } from "../../../../domain/ideas.js";
+import { bySortOrder } from "../../../../domain/labels.js";
 import { CategoriesContext, StatusesContext } from "../../hooks/useLabels.js";
 import { useLocalQuery } from "../../hooks/useLocalQuery.js";
 
