@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { cutText, formatCount, isBlank } from "../../../../domain/text.js";
-import { GUTTER } from "../../constants/tokens.js";
 import { useAssignedQuery } from "../../hooks/useAssigned.js";
 import { usePagedQuery } from "../../hooks/usePagedQuery.js";
 import { useStanding } from "../../hooks/useTeam.js";
@@ -10,12 +9,11 @@ import { countAssigned, listAssigned } from "../../services/team/assignedIdeas.j
 import { Card } from "../shared/Card.js";
 import { ChoiceChips } from "../shared/ChoiceChips.js";
 import { EmptyState } from "../shared/EmptyState.js";
-import { List } from "../shared/List.js";
+import { PagedList } from "../shared/PagedList.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
 import { AssignmentActions, AssignmentFacts } from "./AssignmentParts.js";
 
-const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
 const EXCERPT_LENGTH = 400;
 
 function Excerpt({ text = "", ...props }) {
@@ -29,7 +27,7 @@ function Excerpt({ text = "", ...props }) {
 
 function AssignedCard({ idea, asks }) {
     return (
-        <Card className="mb-3">
+        <Card>
             <Touchable
                 className="gap-1 p-4 pb-3"
                 onPress={() => router.push(`/assignment/${idea.id}`)}
@@ -86,12 +84,12 @@ export function AssignedList() {
                     />
                 </View>
             )}
-            <List
-                data={items}
-                renderItem={({ item }) => <AssignedCard idea={item} asks={onlyAwaited} />}
-                ListEmptyComponent={items && <NothingAssigned />}
-                contentContainerStyle={PADDING}
-                onEndReached={loadMore}
+            <PagedList
+                items={items}
+                loadMore={loadMore}
+                top={4}
+                renderItem={(idea) => <AssignedCard idea={idea} asks={onlyAwaited} />}
+                empty={<NothingAssigned />}
             />
         </>
     );

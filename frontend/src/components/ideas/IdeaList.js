@@ -1,15 +1,12 @@
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
-import { View } from "react-native";
-import { FAB_CLEARANCE, GUTTER } from "../../constants/tokens.js";
 import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { DraftCards } from "../editing/DraftCards.js";
 import { EmptyState } from "../shared/EmptyState.js";
-import { List } from "../shared/List.js";
+import { PagedList } from "../shared/PagedList.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { NoIdeas } from "./NoIdeas.js";
 
-const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: FAB_CLEARANCE };
 const DRAFT_ROUTES = { ideas: "/idea", versions: "/version" };
 const JOIN_A_TEAM = {
     variant: "text",
@@ -25,37 +22,33 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
 
     return (
-        <List
+        <PagedList
             ref={list}
-            data={items}
+            items={items}
+            loadMore={loadMore}
+            top={4}
             extraData={selectedIds}
-            renderItem={({ item }) => (
-                <View className="pb-3">
-                    <IdeaCard
-                        idea={item}
-                        checked={selectedIds?.has(item.id)}
-                        onPress={onPress}
-                        onLongPress={onLongPress}
-                    />
-                </View>
+            renderItem={(idea) => (
+                <IdeaCard
+                    idea={idea}
+                    checked={selectedIds?.has(idea.id)}
+                    onPress={onPress}
+                    onLongPress={onLongPress}
+                />
             )}
-            ListHeaderComponent={<DraftCards routes={DRAFT_ROUTES} />}
-            ListEmptyComponent={
-                items && (
-                    <NoIdeas
-                        filtered={filter.narrows || isOutdated}
-                        clearAction={{ label: "Clear filters", onPress: filter.clear }}
-                    >
-                        <EmptyState
-                            icon="bulb"
-                            message="No ideas yet. Tap + to capture one."
-                            action={JOIN_A_TEAM}
-                        />
-                    </NoIdeas>
-                )
+            header={<DraftCards routes={DRAFT_ROUTES} />}
+            empty={
+                <NoIdeas
+                    filtered={filter.narrows || isOutdated}
+                    clearAction={{ label: "Clear filters", onPress: filter.clear }}
+                >
+                    <EmptyState
+                        icon="bulb"
+                        message="No ideas yet. Tap + to capture one."
+                        action={JOIN_A_TEAM}
+                    />
+                </NoIdeas>
             }
-            contentContainerStyle={PADDING}
-            onEndReached={loadMore}
         />
     );
 }

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
-import { GUTTER } from "../../constants/tokens.js";
 import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
@@ -13,7 +12,7 @@ import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
-import { List } from "../shared/List.js";
+import { PagedList } from "../shared/PagedList.js";
 import { Text } from "../shared/Text.js";
 
 const RULE = `Deleted ideas and versions stay here for ${DAYS_UNTIL_PURGE} days.`;
@@ -38,7 +37,7 @@ function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
     }
 
     return (
-        <Card className="mb-3 px-4 pt-3">
+        <Card className="px-4 pt-3">
             <Text variant="cardTitle">{name}</Text>
             {Boolean(hook) && (
                 <Text variant="supporting" numberOfLines={1}>
@@ -74,21 +73,18 @@ export function DeletedScreen() {
     );
     return (
         <InnerScreen title="Recently deleted">
-            <List
-                data={items}
-                renderItem={({ item }) => <DeletedItem item={item} />}
-                ListHeaderComponent={
+            <PagedList
+                items={items}
+                loadMore={loadMore}
+                renderItem={(item) => <DeletedItem item={item} />}
+                header={
                     items?.length > 0 && (
                         <Text variant="supporting" className="pb-3">
                             {RULE}
                         </Text>
                     )
                 }
-                ListEmptyComponent={
-                    items && <EmptyState icon="trash" message={`Nothing is deleted. ${RULE}`} />
-                }
-                contentContainerStyle={{ padding: GUTTER }}
-                onEndReached={loadMore}
+                empty={<EmptyState icon="trash" message={`Nothing is deleted. ${RULE}`} />}
             />
         </InnerScreen>
     );
