@@ -34,3 +34,6 @@ export const useEditorState = (editor, select) =>
 
 export const useEditorValue = (editor, field) =>
     useEditorState(editor, ({ values }) => values[field]);
+
+/** Whether the record was not stored yet when the screen opened. */
+export const useStartsUnsaved = (editor) => useState(editor.getState().record === null)[0];

@@ -3,15 +3,23 @@ import { InnerScreen } from "../shared/InnerScreen.js";
 import { EditorNotices } from "./EditorNotices.js";
 import { SaveStatus } from "./SaveStatus.js";
 
-/** A plain editor's frame: its save status and Delete above, then its notices and its fields. */
-export function EditorScreen({ editor, onDelete, children, ...props }) {
+/** An editor's frame: its save status, `actions` and Delete above, then its notices and fields. */
+export function EditorScreen({ editor, actions, onDelete, children, ...props }) {
     return (
         <InnerScreen
             scroll
             headerRight={
                 <>
                     <SaveStatus editor={editor} />
-                    <IconButton icon="trash-outline" label="Delete" size={22} onPress={onDelete} />
+                    {actions}
+                    {onDelete && (
+                        <IconButton
+                            icon="trash-outline"
+                            label="Delete"
+                            size={22}
+                            onPress={onDelete}
+                        />
+                    )}
                 </>
             }
             {...props}

@@ -1,24 +1,27 @@
 import { randomUUID } from "expo-crypto";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEditor, useEditorState } from "../../hooks/useEditor.js";
-import { InnerScreen } from "../shared/InnerScreen.js";
+import { useEditorState } from "../../hooks/useEditor.js";
+import { EditorRoute } from "./EditorRoute.js";
 import { MissingRecord } from "./MissingRecord.js";
 
 /** Opens an editor, such as "/note", on a record that is not stored until something is typed. */
 export const openNewRecord = (route) => router.push(`${route}/${randomUUID()}?new=1`);
 
-function Loaded({ editor, isNew, title, Form }) {
+function Loaded({ editor, title, Form }) {
+    const isNew = Boolean(useLocalSearchParams().new);
     const isBlank = useEditorState(editor, ({ status }) => status === "new");
-    return isBlank && !isNew ? <MissingRecord title={title} /> : <Form editor={editor} />;
+    return isBlank && !isNew ? (
+        <MissingRecord title={title} />
+    ) : (
+        <Form editor={editor} isNew={isNew} />
+    );
 }
 
-function Loading({ table, id, ...props }) {
-    const editor = useEditor(table, id);
-    return editor ? <Loaded editor={editor} {...props} /> : <InnerScreen title={props.title} />;
-}
-
-/** Shows `Form` with the editor of the record that the address names. */
-export function RecordRoute(props) {
-    const { id, new: isNew } = useLocalSearchParams();
-    return <Loading key={id} id={id} isNew={Boolean(isNew)} {...props} />;
+/** An EditorRoute that shows `Form`, unless the record is neither on this device nor a new one. */
+export function RecordRoute({ Form, ...route }) {
+    return (
+        <EditorRoute {...route}>
+            {(editor) => <Loaded editor={editor} title={route.title} Form={Form} />}
+        </EditorRoute>
+    );
 }

@@ -2,17 +2,13 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
-import { useEditor, useEditorState } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useCategories } from "../../hooks/useLabels.js";
-import { EditorNotices } from "../editing/EditorNotices.js";
-import { MissingRecord } from "../editing/MissingRecord.js";
-import { SaveStatus } from "../editing/SaveStatus.js";
+import { EditorScreen } from "../editing/EditorScreen.js";
+import { RecordRoute } from "../editing/RecordRoute.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
 import { goBack } from "../shared/goBack.js";
-import { IconButton } from "../shared/IconButton.js";
-import { InnerScreen } from "../shared/InnerScreen.js";
 import { VersionList } from "../versions/VersionList.js";
 import { CategoryPicker } from "./CategoryPicker.js";
 import { IdeaDetails } from "./IdeaDetails.js";
@@ -44,19 +40,13 @@ function IdeaForm({ editor, isNew }) {
         });
 
     return (
-        <InnerScreen
-            scroll
+        <EditorScreen
             title="Idea"
-            headerRight={
-                <>
-                    <SaveStatus editor={editor} />
-                    {isNew && <Button variant="text" label="Add another" onPress={addAnother} />}
-                    <IconButton icon="trash-outline" label="Delete" size={22} onPress={remove} />
-                </>
-            }
+            editor={editor}
+            actions={isNew && <Button variant="text" label="Add another" onPress={addAnother} />}
+            onDelete={remove}
             footer={<IdeaFooter editor={editor} ensureStored={ensureStored} />}
         >
-            <EditorNotices editor={editor} />
             <IdeaTexts editor={editor} form={form} titleRef={title}>
                 <CategoryPicker editor={editor} />
             </IdeaTexts>
@@ -64,26 +54,13 @@ function IdeaForm({ editor, isNew }) {
             <StatusToggles editor={editor} />
             <VersionList editor={editor} ensureStored={ensureStored} />
             <IdeaDetails editor={editor} ensureStored={ensureStored} />
-        </InnerScreen>
+        </EditorScreen>
     );
-}
-
-function LoadedIdea({ editor, isNew }) {
-    const isBlank = useEditorState(editor, ({ status }) => status === "new");
-    return isBlank && !isNew ? (
-        <MissingRecord title="Idea" />
-    ) : (
-        <IdeaForm editor={editor} isNew={isNew} />
-    );
-}
-
-function Idea({ id, isNew, categoryId }) {
-    const category = useCategories().find((candidate) => candidate.id === categoryId);
-    const editor = useEditor("ideas", id, { categoryId: category?.id ?? null });
-    return editor ? <LoadedIdea editor={editor} isNew={isNew} /> : <InnerScreen title="Idea" />;
 }
 
 export function IdeaScreen() {
-    const { id, new: isNew, categoryId } = useLocalSearchParams();
-    return <Idea key={id} id={id} isNew={Boolean(isNew)} categoryId={categoryId} />;
+    const { categoryId } = useLocalSearchParams();
+    const category = useCategories().find(({ id }) => id === categoryId);
+    const initial = { categoryId: category?.id ?? null };
+    return <RecordRoute table="ideas" title="Idea" initial={initial} Form={IdeaForm} />;
 }

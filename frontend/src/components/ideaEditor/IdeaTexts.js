@@ -1,12 +1,13 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 import { hasLineBreak, splitTitle } from "../../../../domain/ideas.js";
+import { useStartsUnsaved } from "../../hooks/useEditor.js";
 import { EditorField } from "../editing/EditorField.js";
 
 /** The title and description, with any children beneath them. */
 export function IdeaTexts({ editor, form, titleRef, children }) {
     const description = useRef(null);
-    const [startsUnsaved] = useState(editor.getState().record === null);
+    const startsUnsaved = useStartsUnsaved(editor);
 
     function typeTitle(text, type) {
         if (!hasLineBreak(text)) return type(text);

@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { countOf, isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { useEditor, useEditorState } from "../../hooks/useEditor.js";
+import { useEditorState } from "../../hooks/useEditor.js";
 import { totalOf } from "../../hooks/useIdeaCounts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { countIdeasBy } from "../../services/ideas/cards.js";
+import { EditorRoute } from "../editing/EditorRoute.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { SaveStatus } from "../editing/SaveStatus.js";
 import { Button } from "../shared/Button.js";
@@ -121,14 +121,11 @@ function LoadedLabel({ kind, editor }) {
     return <LabelForm kind={kind} editor={editor} onDeleting={() => setDeleting(true)} />;
 }
 
-function Label({ kind, id }) {
-    const editor = useEditor(kind.table, id);
-    if (!editor) return <InnerScreen title={`Edit ${kind.noun}`} />;
-    return <LoadedLabel kind={kind} editor={editor} />;
-}
-
 /** The editor of a category or status, which saves as it changes. */
 export function LabelScreen({ kind }) {
-    const { id } = useLocalSearchParams();
-    return <Label key={id} kind={kind} id={id} />;
+    return (
+        <EditorRoute table={kind.table} title={`Edit ${kind.noun}`}>
+            {(editor) => <LoadedLabel kind={kind} editor={editor} />}
+        </EditorRoute>
+    );
 }

@@ -4,6 +4,7 @@ import { isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { showToast } from "../../context/useToast.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
+import { useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { createIdeaFromNote } from "../../services/notes/notes.js";
@@ -18,7 +19,7 @@ function NoteForm({ editor }) {
     const workspace = useWorkspace();
     const form = useEditorForm(editor);
     const askToDelete = useDeleteWithUndo(editor, goBack);
-    const [startsUnsaved] = useState(editor.getState().record === null);
+    const startsUnsaved = useStartsUnsaved(editor);
     const [converting, setConverting] = useState(false);
 
     async function convert() {

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { reminderError } from "../../../../domain/reminders.js";
 import { attempt } from "../../context/attempt.js";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
-import { useEditorValue } from "../../hooks/useEditor.js";
+import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
@@ -52,7 +52,7 @@ function Reminder({ value, onChange }) {
 function TodoForm({ editor }) {
     const form = useEditorForm(editor);
     const askToDelete = useDeleteWithUndo(editor, goBack);
-    const [startsUnsaved] = useState(editor.getState().record === null);
+    const startsUnsaved = useStartsUnsaved(editor);
     const dueAt = useEditorValue(editor, "dueAt");
     const remindAt = useEditorValue(editor, "remindAt");
     const done = useEditorValue(editor, "done");

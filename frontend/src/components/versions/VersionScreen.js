@@ -1,15 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 import { DEFAULT_FORMAT, FORMATS } from "../../../../domain/formats.js";
 import { fieldError } from "../../../../domain/records.js";
-import { useEditor, useEditorValue } from "../../hooks/useEditor.js";
+import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { EditorField } from "../editing/EditorField.js";
-import { EditorNotices } from "../editing/EditorNotices.js";
+import { EditorRoute } from "../editing/EditorRoute.js";
+import { EditorScreen } from "../editing/EditorScreen.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
-import { SaveStatus } from "../editing/SaveStatus.js";
 import { ChoiceChips } from "../shared/ChoiceChips.js";
-import { InnerScreen } from "../shared/InnerScreen.js";
 import { ReadTimeMeter } from "./ReadTimeMeter.js";
 import { VersionActions } from "./VersionActions.js";
 
@@ -18,22 +16,16 @@ const FORMAT_OPTIONS = Object.entries(FORMATS).map(([format, { name }]) => [form
 function VersionForm({ editor }) {
     const form = useEditorForm(editor);
     const format = useEditorValue(editor, "format");
-    const [startsUnsaved] = useState(editor.getState().record === null);
+    const startsUnsaved = useStartsUnsaved(editor);
     const field = { editor, form };
 
     return (
-        <InnerScreen
-            scroll
+        <EditorScreen
             title="Version"
-            headerRight={
-                <>
-                    <SaveStatus editor={editor} />
-                    <VersionActions editor={editor} />
-                </>
-            }
+            editor={editor}
+            actions={<VersionActions editor={editor} />}
             footer={<ReadTimeMeter editor={editor} />}
         >
-            <EditorNotices editor={editor} />
             <ChoiceChips
                 label="Format"
                 options={FORMAT_OPTIONS}
@@ -55,18 +47,23 @@ function VersionForm({ editor }) {
                 minHeight={300}
             />
             <EditorField {...field} name="whyItWorks" label="Why it works" minHeight={72} />
-        </InnerScreen>
+        </EditorScreen>
     );
 }
 
-function Version({ id, ideaId }) {
-    const editor = useEditor("versions", id, { ideaId, format: DEFAULT_FORMAT });
-    if (!editor) return <InnerScreen title="Version" />;
-    const hasIdea = !fieldError("versions", "ideaId", editor.getState().values.ideaId);
-    return hasIdea ? <VersionForm editor={editor} /> : <MissingRecord title="Version" />;
-}
+const hasIdea = (editor) => !fieldError("versions", "ideaId", editor.getState().values.ideaId);
 
 export function VersionScreen() {
-    const { id, ideaId } = useLocalSearchParams();
-    return <Version key={id} id={id} ideaId={ideaId} />;
+    const { ideaId } = useLocalSearchParams();
+    return (
+        <EditorRoute table="versions" title="Version" initial={{ ideaId, format: DEFAULT_FORMAT }}>
+            {(editor) =>
+                hasIdea(editor) ? (
+                    <VersionForm editor={editor} />
+                ) : (
+                    <MissingRecord title="Version" />
+                )
+            }
+        </EditorRoute>
+    );
 }
