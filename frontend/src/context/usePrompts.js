@@ -19,6 +19,10 @@ function ask(question) {
 /** Asks { title, message, confirmLabel, cancelLabel, icon, tone }; resolves once it has closed. */
 export const confirm = async (question) => (await ask(question)) === true;
 
+/** A `confirm` in the look of a deletion. */
+export const confirmDelete = (question) =>
+    confirm({ icon: "trash", tone: "error", confirmLabel: "Delete", ...question });
+
 /** Offers { title, options }; resolves to an option's value, or undefined, once it has closed. */
 export const choose = (question) => ask(question);
 

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { attempt, offerUndo } from "../../context/attempt.js";
-import { confirm } from "../../context/usePrompts.js";
+import { confirmDelete } from "../../context/usePrompts.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { restoreRecord } from "../../services/ideas/deleted.js";
@@ -18,12 +18,9 @@ import { CampaignIdeas } from "./CampaignIdeas.js";
 import { describeDeadline } from "./describeDeadline.js";
 
 async function askToDelete(workspace, { id, name }) {
-    const sure = await confirm({
+    const sure = await confirmDelete({
         title: "Delete this campaign?",
         message: `“${name}” will be deleted. Its ideas stay in Ideas.`,
-        icon: "trash",
-        tone: "error",
-        confirmLabel: "Delete",
     });
     if (!sure) return;
     goBack();

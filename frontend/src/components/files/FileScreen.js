@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { attempt } from "../../context/attempt.js";
-import { confirm } from "../../context/usePrompts.js";
+import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useFile, useFiles } from "../../hooks/useFiles.js";
@@ -47,12 +47,9 @@ function FileForm({ editor }) {
     if (file === null) return <MissingRecord title="File" />;
 
     async function remove() {
-        const confirmed = await confirm({
+        const confirmed = await confirmDelete({
             title: "Delete this file?",
             message: `“${file.title}” will leave the server and all your devices. This cannot be undone.`,
-            icon: "trash",
-            tone: "error",
-            confirmLabel: "Delete",
         });
         if (!confirmed) return;
         goBack();

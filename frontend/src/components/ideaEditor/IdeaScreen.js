@@ -1,14 +1,13 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
-import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useCategories } from "../../hooks/useLabels.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
+import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
-import { goBack } from "../shared/goBack.js";
 import { VersionList } from "../versions/VersionList.js";
 import { CategoryPicker } from "./CategoryPicker.js";
 import { IdeaDetails } from "./IdeaDetails.js";
@@ -20,7 +19,7 @@ import { StatusToggles } from "./StatusToggles.js";
 function IdeaForm({ editor, isNew }) {
     const form = useEditorForm(editor);
     const title = useRef(null);
-    const askToDelete = useDeleteWithUndo(editor, goBack);
+    const askToDelete = useDeleteWithUndo(editor);
 
     /** Says whether the idea is stored, and points at the title when that holds it back. */
     async function ensureStored() {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { countOf, isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
-import { confirm } from "../../context/usePrompts.js";
+import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { totalOf } from "../../hooks/useIdeaCounts.js";
@@ -29,12 +29,9 @@ function DeleteButton({ kind, label: { id, name }, onConfirmed }) {
     async function askToDelete() {
         const count = totalOf(await countIdeasBy(workspace, "stage", kind.carrying(id)));
         const effect = count > 0 ? kind.whenDeleted(countOf(count, "idea")) : "No idea has it.";
-        const confirmed = await confirm({
+        const confirmed = await confirmDelete({
             title: `Delete “${name}”?`,
             message: `${effect} This cannot be undone.`,
-            icon: "trash",
-            tone: "error",
-            confirmLabel: "Delete",
         });
         if (!confirmed) return;
         onConfirmed();

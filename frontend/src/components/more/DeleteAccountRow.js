@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { deleteAccount } from "../../context/useAuth.js";
-import { confirm } from "../../context/usePrompts.js";
+import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { Row } from "../shared/Row.js";
 
@@ -10,11 +10,9 @@ export function DeleteAccountRow({ name }) {
     const [deleting, setDeleting] = useState(false);
 
     async function ask() {
-        const confirmed = await confirm({
+        const confirmed = await confirmDelete({
             title: "Delete your account?",
             message: `Every idea, script, note, file and team membership of ${name} will be removed from the server and this device, and all your devices will be signed out. This cannot be undone.`,
-            icon: "trash",
-            tone: "error",
             confirmLabel: "Delete account",
         });
         if (!confirmed) return;

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { attempt } from "../../context/attempt.js";
-import { confirm } from "../../context/usePrompts.js";
+import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { usePagedQuery } from "../../hooks/usePagedQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
@@ -26,11 +26,9 @@ function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
         showToast({ tone: "success", message: `“${name}” restored` });
     }
     async function purge() {
-        const confirmed = await confirm({
+        const confirmed = await confirmDelete({
             title: "Delete forever?",
             message: `“${name}” will leave the server and all your devices. This cannot be undone.`,
-            icon: "trash",
-            tone: "error",
             confirmLabel: "Delete forever",
         });
         if (confirmed) await workspace.write([{ table, id, op: "purge" }]);

@@ -3,7 +3,6 @@ import { titleFrom } from "../../../../domain/ideas.js";
 import { isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { showToast } from "../../context/useToast.js";
-import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
@@ -11,14 +10,14 @@ import { createIdeaFromNote } from "../../services/notes/notes.js";
 import { EditorField } from "../editing/EditorField.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
+import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { openIdea } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
-import { goBack } from "../shared/goBack.js";
 
 function NoteForm({ editor }) {
     const workspace = useWorkspace();
     const form = useEditorForm(editor);
-    const askToDelete = useDeleteWithUndo(editor, goBack);
+    const askToDelete = useDeleteWithUndo(editor);
     const startsUnsaved = useStartsUnsaved(editor);
     const [converting, setConverting] = useState(false);
 

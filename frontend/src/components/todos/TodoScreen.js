@@ -2,15 +2,14 @@ import { useState } from "react";
 import { Platform } from "react-native";
 import { reminderError } from "../../../../domain/reminders.js";
 import { attempt } from "../../context/attempt.js";
-import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { TitleField } from "../editing/TitleField.js";
+import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { CheckRow } from "../shared/CheckRow.js";
-import { goBack } from "../shared/goBack.js";
 import { Notice } from "../shared/Notice.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Text } from "../shared/Text.js";
@@ -51,7 +50,7 @@ function Reminder({ value, onChange }) {
 
 function TodoForm({ editor }) {
     const form = useEditorForm(editor);
-    const askToDelete = useDeleteWithUndo(editor, goBack);
+    const askToDelete = useDeleteWithUndo(editor);
     const startsUnsaved = useStartsUnsaved(editor);
     const dueAt = useEditorValue(editor, "dueAt");
     const remindAt = useEditorValue(editor, "remindAt");

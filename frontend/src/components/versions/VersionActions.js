@@ -4,12 +4,11 @@ import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { attempt } from "../../context/attempt.js";
 import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { branchIdea } from "../../services/versions/versions.js";
+import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { copyText } from "../shared/copyText.js";
-import { goBack } from "../shared/goBack.js";
 import { IconButton } from "../shared/IconButton.js";
 import { shareScript } from "./shareScript.js";
 
@@ -30,7 +29,7 @@ async function duplicate(workspace, version) {
 /** Copy, history and the menu in the Version Editor's header, once the version is stored. */
 export function VersionActions({ editor }) {
     const workspace = useWorkspace();
-    const askToDelete = useDeleteWithUndo(editor, goBack);
+    const askToDelete = useDeleteWithUndo(editor);
     if (!useEditorState(editor, ({ record }) => record !== null)) return null;
 
     function copy() {
