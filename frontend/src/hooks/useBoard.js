@@ -5,6 +5,7 @@ import { attempt } from "../context/attempt.js";
 import { readBoard } from "../services/board/readBoard.js";
 import { CARD_TABLES } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
+import { usePageLimit } from "./usePageLimit.js";
 import { useWorkspace } from "./useSession.js";
 
 const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 12]));
@@ -15,9 +16,7 @@ const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 12]));
  */
 export function useBoard(filter) {
     const workspace = useWorkspace();
-    const list = JSON.stringify(filter);
-    const [paging, setPaging] = useState({ list, limits: FIRST_PAGES });
-    const limits = paging.list === list ? paging.limits : FIRST_PAGES;
+    const [limits, setLimits] = usePageLimit(filter, FIRST_PAGES);
     const { data: stored, isPlaceholderData: isOutdated } = useLocalQuery(
         ["board", filter, limits],
         [...CARD_TABLES, "categories"],
@@ -44,7 +43,7 @@ export function useBoard(filter) {
     function loadMore(stage) {
         const { cards, count } = stored[stage];
         if (cards.length < count && cards.length === limits[stage])
-            setPaging({ list, limits: { ...limits, [stage]: limits[stage] * 2 } });
+            setLimits({ ...limits, [stage]: limits[stage] * 2 });
     }
 
     return { columns, isOutdated, move, loadMore };

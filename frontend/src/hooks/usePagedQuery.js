@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { useLocalQuery } from "./useLocalQuery.js";
+import { usePageLimit } from "./usePageLimit.js";
 
 const FIRST_PAGE = 20;
 
@@ -8,9 +8,7 @@ const FIRST_PAGE = 20;
  * workspace and a limit. `items` is undefined until the first read; give `loadMore` to onEndReached.
  */
 export function usePagedQuery(key, tables, read) {
-    const list = JSON.stringify(key);
-    const [paging, setPaging] = useState({ list, limit: FIRST_PAGE });
-    const limit = paging.list === list ? paging.limit : FIRST_PAGE;
+    const [limit, setLimit] = usePageLimit(key, FIRST_PAGE);
     const { data: items, isPlaceholderData: isOutdated } = useLocalQuery(
         [...key, limit],
         tables,
@@ -18,7 +16,7 @@ export function usePagedQuery(key, tables, read) {
         { keepShowing: true },
     );
     const loadMore = () => {
-        if (!isOutdated && items?.length === limit) setPaging({ list, limit: limit * 2 });
+        if (!isOutdated && items?.length === limit) setLimit(limit * 2);
     };
     return { items, isOutdated, loadMore };
 }
