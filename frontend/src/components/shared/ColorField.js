@@ -1,19 +1,26 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { labelColorOn, parseHexColor, SWATCHES } from "../../../../domain/colors.js";
+import { ChoiceGrid } from "./ChoiceGrid.js";
 import { ColorDot } from "./ColorDot.js";
 import { Icon } from "./Icon.js";
-import { Text } from "./Text.js";
 import { TextField } from "./TextField.js";
-import { Touchable } from "./Touchable.js";
 
 const HEX_ERROR = "Type 3 or 6 hex digits, such as #F00 or #FF0000.";
 
 // A start that more typing could still make valid is not yet a mistake.
 const UNFINISHED = /^\s*#?[0-9a-f]{0,5}\s*$/i;
 
+const OPTIONS = SWATCHES.map(({ name, color }) => [color, name]);
+
+const renderSwatch = (color, checked) => (
+    <ColorDot color={color} size={44}>
+        {checked && <Icon name="checkmark" color={labelColorOn(color)} />}
+    </ColorDot>
+);
+
 /** Swatches and a hex field. `onChange` only gets a valid "#RRGGBB"; `onInvalid` gets a flag. */
-export function ColorField({ label = "Colour", value, onChange, onInvalid }) {
+export function ColorField({ value, onChange, onInvalid }) {
     const [draft, setDraft] = useState(null);
     const [typing, setTyping] = useState(false);
     const invalid = draft !== null && !parseHexColor(draft);
@@ -37,28 +44,13 @@ export function ColorField({ label = "Colour", value, onChange, onInvalid }) {
 
     return (
         <View className="gap-2">
-            <Text aria-hidden variant="supporting">
-                {label}
-            </Text>
-            <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-2">
-                {SWATCHES.map(({ name, color }) => {
-                    const checked = color === parseHexColor(value);
-                    return (
-                        <Touchable
-                            key={color}
-                            role="radio"
-                            aria-label={name}
-                            aria-checked={checked}
-                            onPress={() => pick(color)}
-                            className="w-[16.66%] items-center rounded-full"
-                        >
-                            <ColorDot color={color} size={44}>
-                                {checked && <Icon name="checkmark" color={labelColorOn(color)} />}
-                            </ColorDot>
-                        </Touchable>
-                    );
-                })}
-            </View>
+            <ChoiceGrid
+                label="Colour"
+                options={OPTIONS}
+                value={parseHexColor(value)}
+                onChange={pick}
+                renderOption={renderSwatch}
+            />
             <TextField
                 label="Hex code"
                 value={draft ?? value}
