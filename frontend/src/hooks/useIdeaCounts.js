@@ -1,12 +1,12 @@
 import { countIdeasBy } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
-/** How many ideas have each value of "stage", "categoryId" or "statusIds", among those in `query`. */
-export const useIdeaCounts = (column, query) =>
+/** How many ideas have each value of "stage", "categoryId" or "statusIds". */
+export const useIdeaCounts = (column) =>
     useLocalQuery(
-        ["ideaCounts", column, query],
-        ["ideas", "categories", ...(query?.search ? ["versions"] : [])],
-        (workspace) => countIdeasBy(workspace, column, query),
+        ["ideaCounts", column],
+        ["ideas", "categories"],
+        (workspace) => countIdeasBy(workspace, column),
         { keepShowing: true },
     ).data;
 

@@ -28,7 +28,7 @@ export function createLocalQueryClient(workspace) {
  * covered waits until it shows again. `read` gets the workspace and must not return undefined.
  * With `keepShowing`, the last result stays while a changed key loads.
  */
-export function useLocalQuery(key, tables, read, { keepShowing, enabled = true } = {}) {
+export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
     const workspace = useWorkspace();
     return useQuery({
         queryKey: key,
@@ -41,7 +41,7 @@ export function useLocalQuery(key, tables, read, { keepShowing, enabled = true }
         // With nothing to show, the error screen is truer than an empty list.
         throwOnError: (_, query) => query.state.data === undefined,
         placeholderData: keepShowing ? keepPreviousData : undefined,
-        enabled: useIsFocused() && enabled,
+        enabled: useIsFocused(),
     });
 }
 

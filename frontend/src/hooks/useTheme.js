@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import { PALETTES } from "../constants/tokens.js";
 
 export const THEMES = {
@@ -9,4 +9,4 @@ export const THEMES = {
 export const ThemeContext = createContext(THEMES.light);
 
 /** The colours in force, by role, for the places that a class cannot reach. */
-export const useTheme = () => useContext(ThemeContext);
+export const useTheme = () => use(ThemeContext);

@@ -23,7 +23,7 @@ function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
 
     async function restore() {
         await restoreRecord(workspace, table, id);
-        showToast({ tone: "success", message: `“${name}” restored` });
+        showToast({ message: `“${name}” restored` });
     }
     async function purge() {
         const confirmed = await confirmDelete({

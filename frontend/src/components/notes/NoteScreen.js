@@ -28,7 +28,7 @@ function NoteForm({ editor }) {
         await attempt(async () => {
             await editor.flush();
             openIdea({ id: await createIdeaFromNote(workspace, text) });
-            showToast({ tone: "success", message: "Idea created. The note is kept." });
+            showToast({ message: "Idea created. The note is kept." });
         });
         setConverting(false);
     }

@@ -14,7 +14,7 @@ const DRAG_THRESHOLD = 12;
 const QUICK_SETTLE = { damping: 40, mass: 0.3, stiffness: 600, overshootClamping: true };
 
 const byId = (item) => item.id;
-const byName = (item) => item.name ?? item.title;
+const labelOf = (item) => item.name ?? item.title;
 
 function Handle({ label, drag, onTap }) {
     const startY = useRef(null);
@@ -67,17 +67,10 @@ function movesFrom(index, last) {
  * A list ordered by dragging, or by the handle's menu. `renderItem` gets { item, index, handle }.
  * `onReorder` gets the items, and `lastToEnd` when the last belongs behind unloaded pages too.
  */
-export function ReorderList({
-    data,
-    renderItem,
-    onReorder,
-    keyExtractor = byId,
-    labelOf = byName,
-    ...props
-}) {
+export function ReorderList({ data, renderItem, onReorder, ...props }) {
     // The new order shows at once, and stands until `data` has caught up or the save has failed.
     const [pending, setPending] = useState(null);
-    const order = data.map(keyExtractor).join();
+    const order = data.map(byId).join();
     if (pending && pending.replaces !== order) setPending(null);
     const items = pending?.items ?? data;
 
@@ -113,7 +106,7 @@ export function ReorderList({
     return (
         <DraggableFlatList
             data={items}
-            keyExtractor={keyExtractor}
+            keyExtractor={byId}
             renderItem={renderRow}
             onDragBegin={tapFeedback}
             onDragEnd={({ from, to }) => move(from, to)}

@@ -8,8 +8,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { Card } from "./Card.js";
 
+const CARDS = 4;
+
 /** Pulsing stand-ins for cards that are on their way. Reanimated stills them under reduced motion. */
-export function Skeleton({ count = 4 }) {
+export function Skeleton() {
     const opacity = useSharedValue(0.5);
     const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -20,7 +22,7 @@ export function Skeleton({ count = 4 }) {
     return (
         <Animated.View accessible role="progressbar" aria-label="Loading" style={pulse}>
             <View className="gap-3">
-                {Array.from({ length: count }, (_, index) => (
+                {Array.from({ length: CARDS }, (_, index) => (
                     <Card key={index} className="h-20 flex-row">
                         <View className="w-16 bg-divider" />
                         <View className="flex-1 justify-center gap-3 px-4">

@@ -43,7 +43,7 @@ export function HistoryScreen() {
 
     async function restore() {
         await restoreTexts(workspace, versionId, shown.texts);
-        showToast({ tone: "success", message: "Restored. The text it replaced is in History." });
+        showToast({ message: "Restored. The text it replaced is in History." });
         goBack();
     }
 

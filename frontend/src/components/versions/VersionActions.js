@@ -23,7 +23,7 @@ async function duplicate(workspace, version) {
     });
     if (!format) return;
     router.replace(`/version/${await workspace.create("versions", { ...version, format })}`);
-    showToast({ tone: "success", message: "Now editing the copy" });
+    showToast({ message: "Now editing the copy" });
 }
 
 /** Copy, history and the menu in the Version Editor's header, once the version is stored. */

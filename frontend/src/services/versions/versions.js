@@ -3,8 +3,8 @@ import { titleWithSuffix } from "../../../../domain/ideas.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
-export const listVersions = async (workspace, ideaId) =>
-    await workspace.list("versions", {
+export const listVersions = (workspace, ideaId) =>
+    workspace.list("versions", {
         where: "ideaId = ?",
         params: [ideaId],
         orderBy: "createdAt, id",
