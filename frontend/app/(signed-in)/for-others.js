@@ -1,1 +1,1 @@
-export { AssignedScreen as default } from "../../src/components/assigned/AssignedScreens.js";
+export { AssignedScreen as default } from "../../src/components/assigned/AssignedScreen.js";

@@ -1,1 +1,1 @@
-export { AssignedTab as default } from "../../../src/components/assigned/AssignedScreens.js";
+export { AssignedTab as default } from "../../../src/components/assigned/AssignedTab.js";

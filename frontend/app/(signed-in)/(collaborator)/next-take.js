@@ -1,1 +1,1 @@
-export { NextTakeTab as default } from "../../../src/components/assigned/AssignedPrompters.js";
+export { NextTakeTab as default } from "../../../src/components/assigned/NextTakeTab.js";

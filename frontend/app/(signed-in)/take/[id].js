@@ -1,1 +1,1 @@
-export { TakeScreen as default } from "../../../src/components/assigned/AssignedPrompters.js";
+export { TakeScreen as default } from "../../../src/components/assigned/TakeScreen.js";

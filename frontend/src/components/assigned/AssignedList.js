@@ -12,7 +12,8 @@ import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
-import { AssignmentActions, AssignmentFacts } from "./AssignmentParts.js";
+import { AssignmentActions } from "./AssignmentActions.js";
+import { AssignmentFacts } from "./AssignmentFacts.js";
 
 const EXCERPT_LENGTH = 400;
 

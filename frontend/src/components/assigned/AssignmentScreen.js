@@ -4,7 +4,9 @@ import { StoredTexts } from "../editing/StoredTexts.js";
 import { Card } from "../shared/Card.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Text } from "../shared/Text.js";
-import { AbsentAssignment, AssignmentActions, AssignmentFacts } from "./AssignmentParts.js";
+import { AbsentAssignment } from "./AbsentAssignment.js";
+import { AssignmentActions } from "./AssignmentActions.js";
+import { AssignmentFacts } from "./AssignmentFacts.js";
 
 /** An assigned idea and its chosen version in full, read-only. */
 export function AssignmentScreen() {

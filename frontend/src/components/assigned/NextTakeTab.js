@@ -1,14 +1,13 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { useAssignedQuery, useOpenedAssignment } from "../../hooks/useAssigned.js";
+import { useAssignedQuery } from "../../hooks/useAssigned.js";
 import { nextToRecord } from "../../services/team/assignedIdeas.js";
 import { Prompter } from "../prompter/Prompter.js";
-import { FullScreenPrompter } from "../prompter/PrompterScreen.js";
 import { Column } from "../shared/Column.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { TabScreen } from "../shared/TabScreen.js";
 import { Text } from "../shared/Text.js";
-import { AbsentAssignment, MarkRecorded } from "./AssignmentParts.js";
+import { MarkRecorded } from "./MarkRecorded.js";
 
 /** The next idea to record. While the tab shows, a sync that brings an earlier one leaves it be. */
 function useNextIdea() {
@@ -45,14 +44,5 @@ export function NextTakeTab() {
             </Column>
             <Prompter key={idea.id} script={idea.version} />
         </>
-    );
-}
-
-export function TakeScreen() {
-    const idea = useOpenedAssignment();
-    return idea === null ? (
-        <AbsentAssignment idea={idea} />
-    ) : (
-        <FullScreenPrompter script={idea?.version} />
     );
 }

@@ -1,10 +1,8 @@
 import { router } from "expo-router";
-import { View } from "react-native";
 import { attempt } from "../../context/attempt.js";
 import { choose } from "../../context/usePrompts.js";
 import { useStanding, useTeamActions } from "../../hooks/useTeam.js";
 import { IconButton } from "../shared/IconButton.js";
-import { InnerScreen } from "../shared/InnerScreen.js";
 import { TabScreen } from "../shared/TabScreen.js";
 import { AssignedList } from "./AssignedList.js";
 
@@ -50,16 +48,5 @@ export function AssignedTab() {
         >
             <AssignedList />
         </TabScreen>
-    );
-}
-
-/** The same list under More, for someone with a workspace of their own. */
-export function AssignedScreen() {
-    return (
-        <InnerScreen title="Assigned">
-            <View className="flex-1 pt-3">
-                <AssignedList />
-            </View>
-        </InnerScreen>
     );
 }

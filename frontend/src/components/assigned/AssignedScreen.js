@@ -1,0 +1,14 @@
+import { View } from "react-native";
+import { InnerScreen } from "../shared/InnerScreen.js";
+import { AssignedList } from "./AssignedList.js";
+
+/** The assigned ideas under More, for someone with a workspace of their own. */
+export function AssignedScreen() {
+    return (
+        <InnerScreen title="Assigned">
+            <View className="flex-1 pt-3">
+                <AssignedList />
+            </View>
+        </InnerScreen>
+    );
+}
