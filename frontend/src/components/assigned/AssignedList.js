@@ -15,13 +15,13 @@ import { Touchable } from "../shared/Touchable.js";
 import { AssignmentActions } from "./AssignmentActions.js";
 import { AssignmentFacts } from "./AssignmentFacts.js";
 
-const EXCERPT_LENGTH = 400;
+const OPENING_LENGTH = 400;
 
-function Excerpt({ text = "", ...props }) {
+function Opening({ text = "", ...props }) {
     if (isBlank(text)) return null;
     return (
         <Text variant="supporting" {...props}>
-            {cutText(text.trim(), EXCERPT_LENGTH).replace(/\s+/g, " ")}
+            {cutText(text.trim(), OPENING_LENGTH).replace(/\s+/g, " ")}
         </Text>
     );
 }
@@ -35,14 +35,14 @@ function AssignedCard({ idea, asks }) {
             >
                 <Text variant="cardTitle">{idea.title}</Text>
                 <AssignmentFacts idea={idea} />
-                <Excerpt
+                <Opening
                     text={idea.version?.hook}
                     tone="primary"
                     weight="medium"
                     numberOfLines={2}
                     className="mt-1"
                 />
-                <Excerpt text={idea.version?.body} numberOfLines={3} />
+                <Opening text={idea.version?.body} numberOfLines={3} />
             </Touchable>
             <View className="px-4 pb-4">
                 <AssignmentActions idea={idea} asks={asks} />

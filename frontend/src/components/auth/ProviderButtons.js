@@ -27,8 +27,8 @@ async function signInThrough({ begin }) {
 
 /** Google, Apple and WhatsApp. One that cannot be used says why when it is pressed. */
 export function ProviderButtons() {
-    const attempt = useMutation({ mutationFn: signInThrough, networkMode: "always" });
-    const { variables: chosen, isPending, error } = attempt;
+    const signingIn = useMutation({ mutationFn: signInThrough, networkMode: "always" });
+    const { variables: chosen, isPending, error } = signingIn;
 
     return (
         <View className="gap-2.5">
@@ -41,7 +41,7 @@ export function ProviderButtons() {
                         icon={option.icon}
                         busy={isPending && option === chosen}
                         disabled={isPending && option !== chosen}
-                        onPress={() => attempt.mutate(option)}
+                        onPress={() => signingIn.mutate(option)}
                     />
                 </Fragment>
             ))}

@@ -9,7 +9,7 @@ import { Text } from "../shared/Text.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 import { EntryMark } from "./EntryMark.js";
 
-function TodoCard({ todo }) {
+function TodoEntry({ todo }) {
     const facts = [
         `Due ${dayjs(todo.dueAt).format("HH:mm")}`,
         todo.remindAt && !todo.done && "Reminder set",
@@ -52,7 +52,7 @@ export function EntryCard({ entry, onMove, onMenu }) {
             menu={{ label, onPress: () => onMenu(entry) }}
         >
             {kind === "todo" ? (
-                <TodoCard todo={record} />
+                <TodoEntry todo={record} />
             ) : (
                 <IdeaCard compact idea={record} className={DRAGGABLE_CARD} onPress={openIdea} />
             )}

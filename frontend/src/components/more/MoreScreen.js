@@ -3,9 +3,9 @@ import { ScrollView } from "react-native";
 import { formatCount } from "../../../../domain/text.js";
 import { useConflicts } from "../../hooks/useConflicts.js";
 import { useStanding } from "../../hooks/useTeam.js";
+import { Icon } from "../shared/Icon.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
-import { Icon } from "../shared/Icon.js";
 import { TabScreen } from "../shared/TabScreen.js";
 
 function LinkRow({ href, ...props }) {
