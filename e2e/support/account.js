@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { clientOf, newEmail, PASSWORD } from "../../backend/tests/support/client.js";
-
-const PUSH_LIMIT = 1000;
+import { MAX_PUSH_CHANGES } from "../../domain/limits.js";
 
 function bodyOf({ status, body }) {
     assert.ok(status < 300, `The server answered ${status}: ${JSON.stringify(body)}`);
     return body;
 }
 
-/** Signs up a new account through the API and returns it with helpers that act as it. */
+/** Signs up a new account through the API and returns it with functions that act as it. */
 export async function createAccount(url, fields) {
     const credentials = { email: newEmail(), password: PASSWORD, ...fields };
     const { token, user } = bodyOf(await clientOf(url).post("/auth/signup", credentials));
@@ -26,8 +25,8 @@ export async function createAccount(url, fields) {
 
     /** Sends changes, filling in `id`, `op` and a rising `updatedAt`. Throws if one is rejected. */
     async function push(changes) {
-        for (let start = 0; start < changes.length; start += PUSH_LIMIT) {
-            await client.apply(...changes.slice(start, start + PUSH_LIMIT).map(complete));
+        for (let start = 0; start < changes.length; start += MAX_PUSH_CHANGES) {
+            await client.apply(...changes.slice(start, start + MAX_PUSH_CHANGES).map(complete));
         }
     }
 

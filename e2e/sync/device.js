@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { signUp } from "../../backend/tests/support/client.js";
 import { TABLE_NAMES } from "../../domain/tables.js";
 import { createApi, errorFor } from "../../frontend/src/services/api/client.js";
 import { countPending } from "../../frontend/src/services/database/changeQueue.js";
@@ -8,15 +9,6 @@ import { openWorkspace } from "../../frontend/src/services/database/workspace.js
 import { createEditors } from "../../frontend/src/services/editing/editors.js";
 import { createSyncEngine } from "../../frontend/src/services/sync/engine.js";
 import { connectToSqlite } from "./sqliteConnection.js";
-
-export const PASSWORD = "lamp window tripod";
-
-/** A new account on the server at `url`: { token, user }. */
-export const signUp = (url) =>
-    createApi({ baseUrl: url }).post("/auth/signup", {
-        email: `owner-${randomUUID()}@example.com`,
-        password: PASSWORD,
-    });
 
 /**
  * The app's real database, editors and sync engine without its screens. Setting `offline`,

@@ -3,10 +3,10 @@ import { join } from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
 import { databaseFile } from "../../backend/app/database/connection.js";
+import { logIn } from "../../backend/tests/support/client.js";
 import { installationFor } from "../../backend/tests/support/installation.js";
-import { createApi } from "../../frontend/src/services/api/client.js";
 import { rejections } from "../../frontend/src/services/database/keyedRows.js";
-import { PASSWORD, startDevice, startDevices, syncInTurn } from "./device.js";
+import { startDevice, startDevices, syncInTurn } from "./device.js";
 
 const withoutStamps = (records) =>
     records.map(({ updatedAt, deletedAt, ...rest }) => ({ ...rest, deleted: Boolean(deletedAt) }));
@@ -48,10 +48,7 @@ test("devices that were ahead of a restored backup send back what it lacks", asy
     const { url } = await installation.serve();
     await ahead.restart({ url });
     assert.equal((await ahead.trySync()).status, 401);
-    const again = await createApi({ baseUrl: url }).post("/auth/login", {
-        email: signIn.user.email,
-        password: PASSWORD,
-    });
+    const again = await logIn(url, signIn.user.email);
     for (const device of devices) await device.restart({ url, signIn: again });
     // The pull that recovery starts with is cut short once.
     ahead.loseNextReply = true;
@@ -84,8 +81,7 @@ async function backedUpDevices(t, beforeBackup) {
         assert.equal((await installation.run(["restore", backup])).code, 0);
         serving = await installation.serve();
         const { url } = serving;
-        const login = { email: signIn.user.email, password: PASSWORD };
-        const again = await createApi({ baseUrl: url }).post("/auth/login", login);
+        const again = await logIn(url, signIn.user.email);
         for (const device of devices) await device.restart({ url, signIn: again });
     }
     return { devices, backup, restore, ...ids };

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { signUp } from "../../backend/tests/support/client.js";
 import { rejections } from "../../frontend/src/services/database/keyedRows.js";
-import { signUp, startDevice, startDevices, syncInTurn } from "./device.js";
+import { startDevice, startDevices, syncInTurn } from "./device.js";
 import { serverForTests } from "./server.js";
 
 const server = serverForTests();

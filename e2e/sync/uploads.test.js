@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
 import { test } from "node:test";
-import { clientOf } from "../../backend/tests/support/client.js";
+import { clientOf, logIn, signUp } from "../../backend/tests/support/client.js";
 import { installationFor } from "../../backend/tests/support/installation.js";
 import { createApi } from "../../frontend/src/services/api/client.js";
 import { countNotUploaded, markHeld } from "../../frontend/src/services/files/heldFiles.js";
 import { createTransfers } from "../../frontend/src/services/files/transfers.js";
 import { createUploader } from "../../frontend/src/services/files/uploader.js";
-import { PASSWORD, signUp, startDevice } from "./device.js";
+import { startDevice } from "./device.js";
 
 /** Runs the device's uploader once, where each file's bytes are its id. Gives the ids it sent. */
 async function uploadFrom(device, url, { token }) {
@@ -54,8 +54,7 @@ test("bytes follow their acknowledged record, and return to a restored server", 
     await before.stop();
     assert.equal((await installation.run(["restore", backup])).code, 0);
     const { url } = await installation.serve();
-    const credentials = { email: signIn.user.email, password: PASSWORD };
-    const again = await createApi({ baseUrl: url }).post("/auth/login", credentials);
+    const again = await logIn(url, signIn.user.email);
     await device.restart({ url, signIn: again });
     await device.sync();
     assert.equal(await device.read(countNotUploaded), 2);

@@ -16,7 +16,7 @@ export const server = {
     setLatency: (milliseconds) => tell("setLatency", milliseconds),
 };
 
-/** A fresh account on that server, with the same helpers as in the browser tests. */
+/** A fresh account on that server, with the same functions as in the browser tests. */
 export const newAccount = (fields) => createAccount(server.url, fields);
 
 beforeAll(async () => {
