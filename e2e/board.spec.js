@@ -6,6 +6,7 @@ import {
     expect,
     field,
     goBack,
+    heading,
     mouseDrag,
     radio,
     signIn,
@@ -16,7 +17,6 @@ import {
 } from "./support/index.js";
 
 const column = (page, name) => page.getByRole("group", { name, exact: true });
-const heading = (page, name) => page.getByRole("heading", { name, exact: true });
 const leftOf = async (locator) => (await locator.boundingBox()).x;
 const cardsOf = (scope) => scope.getByRole("button", { name: /^(?!Move to)/ });
 const onServer = (account, id) => expect.poll(() => account.record("ideas", id));

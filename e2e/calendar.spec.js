@@ -4,6 +4,7 @@ import {
     dialog,
     expect,
     field,
+    heading,
     mouseDrag,
     radio,
     signIn,
@@ -16,7 +17,6 @@ import {
 const FIRST_OF_MARCH = new Date("2027-03-01T18:00:00Z");
 
 const day = (page, date) => radio(page, new RegExp(`^\\w+ ${date} 2027`));
-const heading = (page, name) => page.getByRole("heading", { name, exact: true });
 const planned = (page) => page.getByRole("group", { name: "Planned" });
 
 async function openCalendar(page, account) {

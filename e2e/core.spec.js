@@ -7,6 +7,9 @@ import {
     expectSaved,
     field,
     goBack,
+    GOLD,
+    GREEN,
+    GREY,
     openFromMore,
     radio,
     stripeColors,
@@ -14,10 +17,6 @@ import {
     tab,
     test,
 } from "./support/index.js";
-
-const GOLD = "rgb(234, 179, 8)";
-const GREEN = "rgb(16, 185, 129)";
-const GREY = "rgb(107, 114, 128)";
 
 test("a new account starts empty", async ({ page }) => {
     await page.goto("/");

@@ -7,6 +7,9 @@ import {
     expectSaved,
     field,
     goBack,
+    GOLD,
+    GREEN,
+    GREY,
     radio,
     signIn,
     stripeColors,
@@ -17,9 +20,6 @@ import {
 import { addLabel, addStatuses, labelNames, openManager, switchedOn } from "./support/labels.js";
 
 const BUILT_INS = ["Favourite", "In progress", "Recorded", "Ready for campaign"];
-const GOLD = "rgb(234, 179, 8)";
-const GREEN = "rgb(16, 185, 129)";
-const GREY = "rgb(107, 114, 128)";
 
 async function backToIdeas(page) {
     await goBack(page);

@@ -9,6 +9,7 @@ import {
     goBack,
     openFromMore,
     radio,
+    shown,
     signIn,
     syncNow,
     tab,
@@ -23,8 +24,6 @@ const test = base.extend({
         await use({ ...member, membershipId: await join(owner, member) });
     },
 });
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 /** Fails the test if the owner's tabs are ever drawn in this page. */
 const forbidOwnerTabs = (page) =>

@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { button, dialog } from "./screens.js";
 
 const WCAG_A_AND_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
@@ -20,4 +21,17 @@ export async function expectAccessible(page) {
         // Polled, because a dialog that is still fading in has too little contrast.
         await expect.poll(() => findViolations(page), `in the ${colorScheme} theme`).toEqual([]);
     }
+}
+
+/** The same check, once the `landmark` shows that the screen has arrived. */
+export async function expectAccessibleWith(page, landmark) {
+    await expect(landmark).toBeVisible();
+    await expectAccessible(page);
+}
+
+/** Opens a dialog, checks it, and closes it with the button of that name. */
+export async function expectAccessibleDialog(page, opener, closer = "Cancel") {
+    await opener.click();
+    await expectAccessibleWith(page, button(dialog(page), closer));
+    await button(dialog(page), closer).click();
 }

@@ -9,12 +9,20 @@ const byRole = (role) => (scope, name) => scope.getByRole(role, { name, exact: t
 export const button = byRole("button");
 export const checkbox = byRole("checkbox");
 export const field = byRole("textbox");
+export const heading = byRole("heading");
 export const radio = byRole("radio");
 
 export const dialog = (page) => page.getByRole("dialog").last();
 
+/** Text on the screen that shows, not on one that is covered. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
 /** A button whose name starts with the text, as a card's or a row's does. */
 export const card = (scope, text) => button(scope, new RegExp(`^${escaped(text)}`));
+
+export const GOLD = "rgb(234, 179, 8)";
+export const GREEN = "rgb(16, 185, 129)";
+export const GREY = "rgb(107, 114, 128)";
 
 export const stripeColors = (scope) =>
     scope

@@ -4,6 +4,7 @@ import {
     dialog,
     expect,
     expectAccessible,
+    expectAccessibleWith,
     field,
     syncNow,
     tab,
@@ -12,16 +13,14 @@ import {
 
 test("the board is accessible", async ({ app, account }) => {
     await tab(app, "Board").click();
-    await expect(button(app, "Capture an idea")).toBeVisible();
-    await expectAccessible(app);
+    await expectAccessibleWith(app, button(app, "Capture an idea"));
 
     await account.addMany("ideas", [
         { title: "Desk tour", recordDate: "2020-01-01" },
         { title: "Mic test", stage: "scripting" },
     ]);
     await syncNow(app);
-    await expect(card(app, "Desk tour")).toBeVisible();
-    await expectAccessible(app);
+    await expectAccessibleWith(app, card(app, "Desk tour"));
 
     await button(app, "Show filters").click();
     await field(app, "Search").fill("desk");

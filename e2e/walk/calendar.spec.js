@@ -4,6 +4,7 @@ import {
     dialog,
     expect,
     expectAccessible,
+    expectAccessibleWith,
     radio,
     syncNow,
     tab,
@@ -12,8 +13,7 @@ import {
 
 test("the calendar is accessible", async ({ app, account }) => {
     await tab(app, "Calendar").click();
-    await expect(app.getByText("Nothing planned.")).toBeVisible();
-    await expectAccessible(app);
+    await expectAccessibleWith(app, app.getByText("Nothing planned."));
 
     const day = "2027-03-10";
     await account.add("ideas", { title: "Desk tour", recordDate: day, publishDate: day });
@@ -21,8 +21,7 @@ test("the calendar is accessible", async ({ app, account }) => {
     await syncNow(app);
     await app.clock.setSystemTime(new Date(`${day}T12:00:00Z`));
     await button(app, "Today").click();
-    await expect(card(app, "Charge batteries")).toBeVisible();
-    await expectAccessible(app);
+    await expectAccessibleWith(app, card(app, "Charge batteries"));
 
     await radio(app, "Week").click();
     await expect(radio(app, /10 March/)).toContainText("Desk tour");

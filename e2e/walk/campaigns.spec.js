@@ -2,19 +2,13 @@ import {
     button,
     card,
     checkbox,
-    expect,
-    expectAccessible,
+    expectAccessibleWith,
     field,
     goBack,
     tab,
     test,
 } from "../support/index.js";
 import { addCampaign, openCampaign } from "../support/production.js";
-
-async function expectAccessibleWith(page, landmark) {
-    await expect(landmark).toBeVisible();
-    await expectAccessible(page);
-}
 
 test("campaigns when empty", async ({ app }) => {
     await tab(app, "Campaigns").click();

@@ -2,9 +2,10 @@ import {
     button,
     card,
     checkbox,
-    dialog,
     expect,
     expectAccessible,
+    expectAccessibleDialog,
+    expectAccessibleWith,
     field,
     goBack,
     openFromMore,
@@ -12,12 +13,6 @@ import {
     signIn,
     test,
 } from "../support/index.js";
-
-async function checkDialog(page, close) {
-    await expect(button(dialog(page), close)).toBeVisible();
-    await expectAccessible(page);
-    await button(dialog(page), close).click();
-}
 
 test.beforeEach(async ({ page, account }) => {
     const statusIds = { [await account.statusId("favorite")]: true };
@@ -37,10 +32,8 @@ test.beforeEach(async ({ page, account }) => {
 test("Ideas, More and Recently deleted", async ({ page, server }) => {
     server.setOffline(true);
     await field(page, "Search").fill("bounce");
-    await expect(page.getByTestId("hit").first()).toBeVisible();
-    await expectAccessible(page);
-    await button(page, "Sort and filter").click();
-    await checkDialog(page, "Done");
+    await expectAccessibleWith(page, page.getByTestId("hit").first());
+    await expectAccessibleDialog(page, button(page, "Sort and filter"), "Done");
     await button(page, "Select").click();
     await checkbox(page, /^Lamp/).click();
     await expectAccessible(page);
@@ -52,8 +45,7 @@ test("Ideas, More and Recently deleted", async ({ page, server }) => {
     await expectAccessible(page);
 
     await openFromMore(page, "Recently deleted");
-    await expect(button(page, "Restore Old")).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, button(page, "Restore Old"));
     await goBack(page);
     await expectAccessible(page);
 });
@@ -62,23 +54,18 @@ test("the editors", async ({ page }) => {
     await card(page, "Lamp").click();
     await field(page, "Title").fill("");
     await expectAccessible(page);
-    await card(page, "Recording date").click();
-    await checkDialog(page, "Cancel");
-    await radio(page, "Published").click();
-    await checkDialog(page, "Not now");
+    await expectAccessibleDialog(page, card(page, "Recording date"));
+    await expectAccessibleDialog(page, radio(page, "Published"), "Not now");
     await button(page, "Compare").click();
-    await expect(radio(page, "Chosen: Ad")).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, radio(page, "Chosen: Ad"));
     await goBack(page);
 
     await card(page, "Story").click();
     await field(page, "Script").fill("Short");
     await expectAccessible(page);
-    await button(page, "More actions").click();
-    await checkDialog(page, "Cancel");
+    await expectAccessibleDialog(page, button(page, "More actions"));
     await button(page, "History").click();
-    await expect(button(page, /Bounce/)).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, button(page, /Bounce/));
     await button(page, /Bounce/).click();
     await expectAccessible(page);
 });

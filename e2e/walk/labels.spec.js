@@ -5,6 +5,7 @@ import {
     dialog,
     expect,
     expectAccessible,
+    expectAccessibleWith,
     field,
     goBack,
     signIn,
@@ -52,8 +53,7 @@ test("the categories, their editor, a delete and the empty list", async ({ page 
     await button(page, "Delete category").click();
     await expectAccessible(page);
     await button(dialog(page), "Delete").click();
-    await expect(page.getByText("No categories yet.")).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, page.getByText("No categories yet."));
 });
 
 test("a held card, the statuses of a selection and the category picker", async ({ page }) => {

@@ -3,8 +3,7 @@ import {
     button,
     card,
     checkbox,
-    expect,
-    expectAccessible,
+    expectAccessibleWith,
     field,
     goBack,
     openFromMore,
@@ -12,29 +11,24 @@ import {
     test,
 } from "../support/index.js";
 
-async function visit(page, landmark) {
-    await expect(landmark).toBeVisible();
-    await expectAccessible(page);
-}
-
 test("Notes and the note editor", async ({ app, account }) => {
     await openFromMore(app, "Notes");
-    await visit(app, app.getByText("No notes yet."));
+    await expectAccessibleWith(app, app.getByText("No notes yet."));
     await account.addMany("notes", [
         { text: "Film the unboxing in one take" },
         { text: "Hooks to try\nStop buying lights.\nYour window is a softbox." },
     ]);
     await syncNow(app);
-    await visit(app, card(app, "Hooks to try"));
+    await expectAccessibleWith(app, card(app, "Hooks to try"));
     await field(app, "Search").fill("window");
-    await visit(app, app.getByTestId("hit"));
+    await expectAccessibleWith(app, app.getByTestId("hit"));
     await card(app, "Hooks to try").click();
-    await visit(app, field(app, "Note"));
+    await expectAccessibleWith(app, field(app, "Note"));
 });
 
 test("To-dos, the to-do editor and its pickers", async ({ app, account }) => {
     await openFromMore(app, "To-dos");
-    await visit(app, app.getByText("No to-dos yet."));
+    await expectAccessibleWith(app, app.getByText("No to-dos yet."));
     await account.addMany("todos", [
         {
             title: "Charge the lights",
@@ -49,18 +43,18 @@ test("To-dos, the to-do editor and its pickers", async ({ app, account }) => {
     ]);
     await syncNow(app);
     await card(app, "Completed").click();
-    await visit(app, app.getByText("won't alert"));
+    await expectAccessibleWith(app, app.getByText("won't alert"));
     await button(app, "Edit Charge the lights").click();
-    await visit(app, card(app, "Reminder time"));
+    await expectAccessibleWith(app, card(app, "Reminder time"));
     await card(app, "Due date").click();
-    await visit(app, field(app, "Date"));
+    await expectAccessibleWith(app, field(app, "Date"));
     await button(app, "Tomorrow").click();
-    await visit(app, field(app, "Hours and minutes"));
+    await expectAccessibleWith(app, field(app, "Hours and minutes"));
 });
 
 test("Files, a file and the idea picker", async ({ app, account }) => {
     await openFromMore(app, "Files");
-    await visit(app, app.getByText("No files yet."));
+    await expectAccessibleWith(app, app.getByText("No files yet."));
     const ideaId = await account.add("ideas", { title: "Lighting tips for tiny rooms" });
     await account.addFile("Shot one: the window.", { ideaId, fileName: "brief.txt" });
     await account.add("files", {
@@ -70,11 +64,11 @@ test("Files, a file and the idea picker", async ({ app, account }) => {
     });
     await app.route("/files", (route) => route.fulfill({ status: 413 }));
     await pickFile(app, { name: "thumbnail.png", mimeType: "image/png", buffer: PIXEL_PNG });
-    await visit(app, card(app, "Upload failed"));
+    await expectAccessibleWith(app, card(app, "Upload failed"));
     await goBack(app);
-    await visit(app, card(app, "Contract"));
+    await expectAccessibleWith(app, card(app, "Contract"));
     await card(app, "Brief").click();
-    await visit(app, app.getByText("Shot one"));
+    await expectAccessibleWith(app, app.getByText("Shot one"));
     await card(app, "Linked idea").click();
-    await visit(app, checkbox(app, /^Lighting tips/));
+    await expectAccessibleWith(app, checkbox(app, /^Lighting tips/));
 });

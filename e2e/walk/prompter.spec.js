@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, test } from "../support/index.js";
+import { button, expectAccessible, expectAccessibleWith, test } from "../support/index.js";
 import { openIdeaWith, openPrompterOn } from "../support/production.js";
 
 test("the teleprompter, upright and sideways", async ({ app, account }) => {
@@ -12,6 +12,5 @@ test("the teleprompter, upright and sideways", async ({ app, account }) => {
 test("the teleprompter without a script", async ({ app, account }) => {
     await openIdeaWith(app, account, []);
     await button(app, "Teleprompter").click();
-    await expect(app.getByText("Add a script first")).toBeVisible();
-    await expectAccessible(app);
+    await expectAccessibleWith(app, app.getByText("Add a script first"));
 });

@@ -3,6 +3,7 @@ import {
     dialog,
     expect,
     expectAccessible,
+    expectAccessibleWith,
     field,
     openFromMore,
     tab,
@@ -11,13 +12,11 @@ import {
 
 test("sign-in and sign-up, with their messages", async ({ page }) => {
     await page.goto("/");
-    await expect(field(page, "Email")).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, field(page, "Email"));
     await button(page, "Create account").click();
     await field(page, "Email").fill("not an address");
     await button(page, "Create account").click();
-    await expect(page.getByRole("alert").first()).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleWith(page, page.getByRole("alert").first());
 });
 
 test("Settings and its question", async ({ app }) => {

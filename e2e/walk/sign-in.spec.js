@@ -1,10 +1,7 @@
-import { expect, expectAccessible } from "../support/index.js";
+import { expect, expectAccessibleWith, shown } from "../support/index.js";
 import { newResetLink, press, test, type } from "../support/signIn.js";
 
-async function check(page, text) {
-    await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-    await expectAccessible(page);
-}
+const check = (page, text) => expectAccessibleWith(page, shown(page, text));
 
 test("sign-in, sign-up and a provider's failure", async ({ page }) => {
     await page.goto("/");
