@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { newAccount, renderApp, restartApp, server, setAppState, syncNow } from "../renderApp.js";
+import { find, type } from "../user.js";
 
-const findCard = (title) => screen.findByRole("button", { name: new RegExp(`^${title}`) });
+const findCard = (title) => find(new RegExp(`^${title}`));
 
 test("signing in shows the account's ideas, and they are there after an offline restart", async () => {
     const account = await newAccount();
     await account.add("ideas", { title: "Lighting tips" });
     await renderApp();
 
-    fireEvent.changeText(await screen.findByLabelText("Email"), account.email);
+    await type("Email", account.email);
     fireEvent.changeText(screen.getByLabelText("Password"), account.password);
     fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
     await findCard("Lighting tips");
@@ -25,7 +26,7 @@ test("text typed just before leaving the app reaches the server", async () => {
     await renderApp({ account });
 
     fireEvent.press(await findCard("Sound"));
-    fireEvent.changeText(await screen.findByLabelText("Title"), "Sound checks");
+    await type("Title", "Sound checks");
     await setAppState("background");
     await restartApp();
 

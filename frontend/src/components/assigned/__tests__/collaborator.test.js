@@ -9,10 +9,9 @@ import {
     server,
     syncNow,
 } from "../../../../testing/renderApp.js";
+import { find, press } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 import { deviceDatabase } from "../../../services/database/deviceDatabase.js";
-
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 async function newTeam() {
     const [owner, member] = [await newAccount(), await newAccount()];
@@ -57,7 +56,7 @@ test("a collaborator lands on Assigned, and a mark made offline is sent later", 
 test("the Teleprompter tab shows the next script, and revoking takes it off the device", async () => {
     const { owner, member, membershipId } = await newTeam();
     await renderApp({ account: member, url: "/next-take" });
-    await screen.findByRole("button", { name: "Play" });
+    await find("Play");
     expect(screen.getByRole("heading", { name: "Lamp" })).toBeOnTheScreen();
     expect(await tablesHolding(await accountNumber())).toContain("assignedIdeas");
 

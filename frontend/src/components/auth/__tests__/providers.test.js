@@ -1,11 +1,12 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import Apple from "expo-apple-authentication/build/ExpoAppleAuthentication";
 import Browser from "expo-web-browser/build/ExpoWebBrowser";
 import { Linking, Platform } from "react-native";
 import { renderApp, restartApp, server, setAppState } from "../../../../testing/renderApp.js";
+import { press, type } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 import { readSecret } from "../../../services/auth/secretStorage.js";
 
@@ -62,8 +63,6 @@ afterAll(async () => {
     await once(child, "exit");
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const failure = (code) => Object.assign(new Error("From the native module"), { code });
 
 async function signedInUser() {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { dragTo } from "../../../../testing/drag.js";
 import { newAccount, renderApp } from "../../../../testing/renderApp.js";
+import { find, press } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 
 jest.mock("expo-haptics", () => ({
@@ -9,13 +10,13 @@ jest.mock("expo-haptics", () => ({
     impactAsync: jest.fn(async () => {}),
 }));
 
-const findColumn = (name) => screen.findByRole("heading", { name });
+const findColumn = (name) => find(name, "heading");
 
 async function openBoard() {
     const account = await newAccount();
     const id = await account.add("ideas", { title: "Desk tour", stage: "ready" });
     await renderApp({ account, url: "/board" });
-    await screen.findByRole("button", { name: /^Desk tour/ });
+    await find(/^Desk tour/);
     const expectStored = (fields) =>
         waitFor(async () => expect(await account.record("ideas", id)).toMatchObject(fields));
     return { id, expectStored };
@@ -38,7 +39,7 @@ test("a held card is carried to Recorded, with a tap on lift and on drop", async
 test("the menu moves a card", async () => {
     const { expectStored } = await openBoard();
     fireEvent.press(screen.getByRole("button", { name: "Move to another stage: Desk tour" }));
-    fireEvent.press(await screen.findByRole("radio", { name: "Editing" }));
+    await press("Editing", "radio");
     expect(await findColumn("Editing, 1 idea")).toBeOnTheScreen();
     await expectStored({ stage: "editing" });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 import { dragTo } from "../../../../testing/drag.js";
 import { newAccount, renderApp } from "../../../../testing/renderApp.js";
+import { find, press, type } from "../../../../testing/user.js";
 
 // Days of next month, so that midnight may pass during the test.
 const dayOfMonth = (date) => dayjs().add(1, "month").date(date).startOf("day");
@@ -12,10 +13,10 @@ async function openTenth(table, payload) {
     const account = await newAccount();
     const id = await account.add(table, payload);
     await renderApp({ account, url: "/calendar" });
-    fireEvent.press(await screen.findByRole("button", { name: "Next month" }));
+    await press("Next month");
     const name = new RegExp(TENTH.format(" D MMMM YYYY, [1 to]"));
-    fireEvent.press(await screen.findByRole("radio", { name }));
-    await screen.findByRole("button", { name: new RegExp(`^${payload.title}`) });
+    await press(name, "radio");
+    await find(new RegExp(`^${payload.title}`));
     const expectStored = (fields) =>
         waitFor(async () => expect(await account.record(table, id)).toMatchObject(fields));
     return { id, expectStored };
@@ -35,7 +36,7 @@ test("a held to-do is carried to another day with its reminder", async () => {
 test("the menu moves a publish date", async () => {
     const { expectStored } = await openTenth("ideas", { title: "Tour", publishDate: asDay(TENTH) });
     fireEvent.press(screen.getByRole("button", { name: /^Move to another day: Tour/ }));
-    fireEvent.changeText(await screen.findByLabelText("Date"), asDay(TWELFTH));
+    await type("Date", asDay(TWELFTH));
     fireEvent.press(screen.getByRole("button", { name: "Done" }));
     await expectStored({ publishDate: asDay(TWELFTH), recordDate: null });
 });

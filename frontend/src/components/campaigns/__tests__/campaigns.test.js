@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { campaignItemId } from "../../../../../domain/campaigns.js";
 import { newAccount, renderApp } from "../../../../testing/renderApp.js";
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+import { press } from "../../../../testing/user.js";
 
 test("ideas join a campaign in the order picked", async () => {
     const account = await newAccount();
@@ -10,11 +9,11 @@ test("ideas join a campaign in the order picked", async () => {
     const [lamp, mic] = await account.addMany("ideas", [{ title: "Lamp" }, { title: "Mic" }]);
     await renderApp({ account, url: "/campaigns" });
 
-    await press("button", /^Spring, 0 ideas/);
-    await press("button", "Add ideas");
-    await press("checkbox", /^Mic/);
-    await press("checkbox", /^Lamp/);
-    await press("button", "Add 2 ideas");
+    await press(/^Spring, 0 ideas/);
+    await press("Add ideas");
+    await press(/^Mic/, "checkbox");
+    await press(/^Lamp/, "checkbox");
+    await press("Add 2 ideas");
     expect(await screen.findByLabelText("Priority 2")).toBeOnTheScreen();
 
     const priorityOf = async (ideaId) =>

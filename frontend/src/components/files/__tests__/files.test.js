@@ -1,12 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
-import { randomUUID } from "node:crypto";
 import { Linking } from "react-native";
 import { MAX_FILE_BYTES } from "../../../../../domain/limits.js";
 import { newAccount, renderApp, restartApp, server } from "../../../../testing/renderApp.js";
+import { press } from "../../../../testing/user.js";
 import { signOut, useAuth } from "../../../context/useAuth.js";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -19,7 +20,6 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const URL = "/stored-files";
 const NAME = '脚本 #2 50% "final".txt';
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const session = () => useAuth.getState().session;
 const storedIds = () => session().features.files.store.ids();
 

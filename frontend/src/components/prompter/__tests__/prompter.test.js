@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Linking, Share, StatusBar } from "react-native";
 import { newAccount, renderApp, setAppState } from "../../../../testing/renderApp.js";
+import { find, press } from "../../../../testing/user.js";
 
 const mockWakeLocks = new Set();
 jest.mock("../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
@@ -13,9 +14,6 @@ jest.mock("../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
 }));
 
 const TEXT = "Q&A #3\n\nHOOK: 100% true? 1+1 🎬\n\nOne\nمرحبا";
-
-const findButton = (name) => screen.findByRole("button", { name });
-const press = async (name) => fireEvent.press(await findButton(name));
 
 async function openIdea() {
     const account = await newAccount();
@@ -56,7 +54,7 @@ test("it holds the screen awake and scrolls only while it is in view", async () 
     expect(mockWakeLocks.size).toBe(0);
     await press("Teleprompter");
     await press("Play");
-    await findButton("Pause");
+    await find("Pause");
     expect(mockWakeLocks.size).toBe(1);
     expect(StatusBar.setHidden).toHaveBeenLastCalledWith(true);
 
@@ -70,7 +68,7 @@ test("it holds the screen awake and scrolls only while it is in view", async () 
     await waitFor(() => expect(mockWakeLocks.size).toBe(0));
     expect(StatusBar.setHidden).toHaveBeenLastCalledWith(false);
     await act(async () => router.back());
-    expect(await findButton("Play")).toBeOnTheScreen();
+    expect(await find("Play")).toBeOnTheScreen();
 });
 
 test("size, mirror and direction reach the text", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 import { Linking, Platform } from "react-native";
 import {
@@ -6,10 +6,9 @@ import {
     resetNotificationCenter,
 } from "../../../../testing/native/notifications.js";
 import { newAccount, renderApp, restartApp, setAppState } from "../../../../testing/renderApp.js";
+import { press, type } from "../../../../testing/user.js";
 import { signOut, useAuth } from "../../../context/useAuth.js";
 
-const press = async (name, role = "button") =>
-    fireEvent.press(await screen.findByRole(role, { name }));
 const pending = () => [...notificationCenter.pending.values()];
 const expectPending = (...titles) =>
     waitFor(() =>
@@ -23,14 +22,11 @@ const sync = () => useAuth.getState().session.sync();
 
 async function addTodo(title, remindAt) {
     await press("New to-do");
-    fireEvent.changeText(await screen.findByLabelText("Title"), title);
+    await type("Title", title);
     await press("Reminder, Not set");
-    fireEvent.changeText(await screen.findByLabelText("Date"), remindAt.format("YYYY-MM-DD"));
+    await type("Date", remindAt.format("YYYY-MM-DD"));
     await press("Done");
-    fireEvent.changeText(
-        await screen.findByLabelText("Hours and minutes"),
-        remindAt.format("HH:mm"),
-    );
+    await type("Hours and minutes", remindAt.format("HH:mm"));
     await press("Done");
 }
 
@@ -85,7 +81,7 @@ test("three at one time stay three through renames, syncs and a restart, until s
 
     await press("Edit A");
     for (const title of ["A1", "A2"]) {
-        fireEvent.changeText(await screen.findByLabelText("Title"), title);
+        await type("Title", title);
         await expectPending(title, "B", "C");
         await sync();
     }

@@ -6,16 +6,15 @@ import {
     server,
     setAppState,
 } from "../../../../testing/renderApp.js";
+import { press, type } from "../../../../testing/user.js";
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const eventually = (check) => waitFor(check, { timeout: 30_000 });
 
 async function addVersion(format, hook) {
-    await press("button", "Add version");
-    await press("radio", format);
+    await press("Add version");
+    await press(format, "radio");
     await type("Hook", hook);
-    await press("button", "Back");
+    await press("Back");
 }
 
 test("an idea is captured, scripted twice, chosen and published, offline", async () => {
@@ -24,14 +23,14 @@ test("an idea is captured, scripted twice, chosen and published, offline", async
     await screen.findByText("No ideas yet. Tap + to capture one.");
     await server.setOffline(true);
 
-    await press("button", "New idea");
+    await press("New idea");
     await type("Title", "Lamp\nThree looks from one light");
-    await press("checkbox", "Favourite");
+    await press("Favourite", "checkbox");
     await addVersion("Ad", "Buy the lamp");
     await addVersion("Story", "Stop scrolling now");
-    await press("radio", "Chosen: Story");
-    await press("radio", "Published");
-    await press("button", "Not now");
+    await press("Chosen: Story", "radio");
+    await press("Published", "radio");
+    await press("Not now");
     await screen.findByText("3 pending changes");
 
     await server.setOffline(false);
@@ -54,7 +53,7 @@ test("an idea is captured, scripted twice, chosen and published, offline", async
 test("going to the background saves the last keystroke at once", async () => {
     const account = await newAccount();
     await renderApp({ account });
-    await press("button", "New idea");
+    await press("New idea");
     const title = await screen.findByLabelText("Title");
 
     // With timers held, the pause after typing never ends, so only the background can save.
@@ -70,8 +69,8 @@ test("the editor's scroll view keeps the caret above the keyboard and the read t
     const ideaId = await account.add("ideas", { title: "Lamp" });
     await account.add("versions", { ideaId, format: "youtube", body: "Line\n".repeat(80) });
     await renderApp({ account });
-    await press("button", /^Lamp/);
-    await press("button", /^YouTube/);
+    await press(/^Lamp/);
+    await press(/^YouTube/);
 
     const footer = await screen.findByLabelText("Read time");
     fireEvent(footer, "layout", { nativeEvent: { layout: { height: 70 } } });
