@@ -7,18 +7,26 @@ import { Card } from "../shared/Card.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
 
+const EDITORS = {
+    ideas: "/idea",
+    versions: "/version",
+    notes: "/note",
+    todos: "/todo",
+    files: "/file",
+};
+
 function reasonFor({ table, texts }) {
     const errors = Object.entries(texts).map(([field, text]) => fieldError(table, field, text));
     return errors.find(Boolean) ?? "It needs a title.";
 }
 
-/** A card for each draft of some tables. `routes` gives each table's editor, such as "/idea". */
-export function DraftCards({ routes }) {
-    return useDrafts(...Object.keys(routes)).map((draft) => (
+/** A card for each draft of some tables, which opens its editor. */
+export function DraftCards({ tables }) {
+    return useDrafts(tables).map((draft) => (
         <Card
             key={draft.id}
             className="mb-3 flex-row items-center gap-3 border-dashed border-warning p-3"
-            onPress={() => router.navigate(`${routes[draft.table]}/${draft.id}`)}
+            onPress={() => router.navigate(`${EDITORS[draft.table]}/${draft.id}`)}
         >
             <Icon name="create-outline" tone="warning" />
             <View className="flex-1">

@@ -19,7 +19,6 @@ import { Touchable } from "../shared/Touchable.js";
 import { KIND_ICONS, sizeAndDate } from "./fileFacts.js";
 import { UploadStatus } from "./UploadStatus.js";
 
-const DRAFT_ROUTES = { files: "/file" };
 const EMPTY = `No files yet. Add a document or an image of up to ${formatSize(MAX_FILE_BYTES)}.`;
 const SOURCES = [
     { label: "Add document", pick: pickDocument },
@@ -102,7 +101,7 @@ export function FilesScreen() {
                 items={items}
                 loadMore={loadMore}
                 renderItem={(file) => <FileCard file={file} />}
-                header={<DraftCards routes={DRAFT_ROUTES} />}
+                header={<DraftCards tables={["files"]} />}
                 empty={<EmptyState icon="folder-open" message={EMPTY} />}
             />
         </InnerScreen>

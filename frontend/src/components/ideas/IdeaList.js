@@ -7,7 +7,6 @@ import { PagedList } from "../shared/PagedList.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { NoIdeas } from "./NoIdeas.js";
 
-const DRAFT_ROUTES = { ideas: "/idea", versions: "/version" };
 const JOIN_A_TEAM = {
     variant: "text",
     label: "Invited? Join a team",
@@ -36,7 +35,7 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
                     onLongPress={onLongPress}
                 />
             )}
-            header={<DraftCards routes={DRAFT_ROUTES} />}
+            header={<DraftCards tables={["ideas", "versions"]} />}
             empty={
                 <NoIdeas
                     filtered={filter.narrows || isOutdated}

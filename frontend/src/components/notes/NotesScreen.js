@@ -15,7 +15,6 @@ import { InnerScreen } from "../shared/InnerScreen.js";
 import { SearchableList } from "../shared/SearchableList.js";
 import { Text } from "../shared/Text.js";
 
-const DRAFT_ROUTES = { notes: "/note" };
 const OPENING_LENGTH = 300;
 
 function NoteCard({ note: { id, text, excerpt, createdAt } }) {
@@ -50,7 +49,7 @@ export function NotesScreen() {
                 onSearch={setTyped}
                 results={results}
                 renderItem={(note) => <NoteCard note={note} />}
-                header={<DraftCards routes={DRAFT_ROUTES} />}
+                header={<DraftCards tables={["notes"]} />}
                 empty={<EmptyState icon="reader" message="No notes yet. Tap + to jot one down." />}
                 noMatch="No notes match."
             />

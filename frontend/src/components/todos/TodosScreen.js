@@ -20,7 +20,6 @@ import { ReminderNotice } from "./ReminderNotice.js";
 import { TodoCard } from "./TodoCard.js";
 
 const TABLES = ["todos"];
-const DRAFT_ROUTES = { todos: "/todo" };
 const COMPLETED_HEADING = { id: "completed" };
 
 function CompletedHeading({ count, expanded, onPress }) {
@@ -73,7 +72,7 @@ export function TodosScreen() {
                 header={
                     <>
                         <ReminderNotice className="mb-3" />
-                        <DraftCards routes={DRAFT_ROUTES} />
+                        <DraftCards tables={["todos"]} />
                         {open.items?.length === 0 && count > 0 && (
                             <EmptyState
                                 icon="checkmark-done"
