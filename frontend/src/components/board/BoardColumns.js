@@ -1,6 +1,7 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useRef } from "react";
+import { useCallback, useDeferredValue } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { STAGES } from "../../../../domain/stages.js";
+import { useLatest } from "../../hooks/useLatest.js";
 import { DragArea } from "../drag/DragArea.js";
 import { BoardCard } from "./BoardCard.js";
 import { BoardColumn } from "./BoardColumn.js";
@@ -14,22 +15,22 @@ export function BoardColumns({ board, filtered, onMove }) {
     const drawn = useDeferredValue(STAGES.length, inView);
 
     // Behind a ref, so that a move draws only the cards that it changed.
-    const latest = useRef(null);
-    useLayoutEffect(() => {
-        latest.current = { onMove, reveal };
-    });
-    const renderCard = useCallback(({ item }) => {
-        const move = (idea, stage) => latest.current.onMove(idea, stage);
-        const drop = (idea, stage) => {
-            latest.current.reveal(stage);
-            move(idea, stage);
-        };
-        return (
-            <View className="pb-2">
-                <BoardCard idea={item} onMove={move} onDrop={drop} />
-            </View>
-        );
-    }, []);
+    const latest = useLatest({ onMove, reveal });
+    const renderCard = useCallback(
+        ({ item }) => {
+            const move = (idea, stage) => latest.current.onMove(idea, stage);
+            const drop = (idea, stage) => {
+                latest.current.reveal(stage);
+                move(idea, stage);
+            };
+            return (
+                <View className="pb-2">
+                    <BoardCard idea={item} onMove={move} onDrop={drop} />
+                </View>
+            );
+        },
+        [latest],
+    );
 
     return (
         <DragArea onDragFrame={onDragFrame}>

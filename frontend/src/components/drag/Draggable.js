@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { useLatest } from "../../hooks/useLatest.js";
 import { IconButton } from "../shared/IconButton.js";
 import { useDrag } from "./dragStore.js";
 import { useDragGesture } from "./useDragGesture.js";
@@ -19,16 +20,13 @@ export function Draggable({ id, lifted, small, onDrop, menu, children }) {
     const end = useDrag((drag) => drag.end);
     const away = useDrag((drag) => drag.lifted?.id === id);
 
-    const latest = useRef(null);
-    useLayoutEffect(() => {
-        latest.current = { id, content: lifted, small, onDrop };
-    });
+    const latest = useLatest({ id, content: lifted, small, onDrop });
     const onLift = useCallback(
         (grip, travel) => {
             const box = source.current?.getBoundingClientRect();
             if (box) lift({ ...latest.current, source, box, grip, travel });
         },
-        [lift],
+        [latest, lift],
     );
     const onEnd = useCallback((released) => end(source, released), [end]);
     const gesture = useDragGesture({ id, onLift, onEnd });

@@ -1,8 +1,9 @@
-import { Children, Fragment, useCallback, useEffect, useLayoutEffect, useRef } from "react";
+import { Children, Fragment, useCallback, useEffect } from "react";
 import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLatest } from "../../hooks/useLatest.js";
 import { IconBadge } from "./IconBadge.js";
 import { Text } from "./Text.js";
 
@@ -34,11 +35,8 @@ export function DialogFrame({ visible, onClose, onClosed, icon, tone, title, act
     const instant = useReducedMotion() || Platform.OS === "web";
 
     // Kept out here, because the content may be dropped without a last render.
-    const latestOnClosed = useRef(onClosed);
-    useLayoutEffect(() => {
-        latestOnClosed.current = onClosed;
-    });
-    const reportClosed = useCallback(() => void latestOnClosed.current?.(), []);
+    const latestOnClosed = useLatest(onClosed);
+    const reportClosed = useCallback(() => void latestOnClosed.current?.(), [latestOnClosed]);
 
     return (
         <Modal
