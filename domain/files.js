@@ -38,6 +38,9 @@ const KINDS = {
 export const kindOf = ({ mimeType }) =>
     Object.keys(KINDS).find((kind) => KINDS[kind].test(mimeType)) ?? "other";
 
+/** Whether a browser's own viewer shows the file, with no risk of running it. */
+export const opensInBrowser = (file) => ["image", "pdf"].includes(kindOf(file));
+
 /** The text in a file's first bytes, or null if they are not plain UTF-8. */
 export function textIn(bytes) {
     try {

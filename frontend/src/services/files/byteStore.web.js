@@ -1,5 +1,5 @@
 import axios from "axios";
-import { kindOf, UNKNOWN_TYPE } from "../../../../domain/files.js";
+import { opensInBrowser, UNKNOWN_TYPE } from "../../../../domain/files.js";
 
 export const releasePicked = ({ uri }) => URL.revokeObjectURL(uri);
 
@@ -23,7 +23,7 @@ export function openByteStore(userId) {
 
     async function addressOf(file) {
         // The address has the app's origin, so it never gets a type that a browser would run.
-        const type = ["image", "pdf"].includes(kindOf(file)) ? file.mimeType : UNKNOWN_TYPE;
+        const type = opensInBrowser(file) ? file.mimeType : UNKNOWN_TYPE;
         const blob = new Blob([await blobOf(file.id)], { type });
         if (!addresses.has(file.id)) addresses.set(file.id, URL.createObjectURL(blob));
         return addresses.get(file.id);

@@ -1,4 +1,4 @@
-import { kindOf } from "../../../../domain/files.js";
+import { opensInBrowser } from "../../../../domain/files.js";
 
 const follow = (link) => Object.assign(document.createElement("a"), link).click();
 
@@ -14,5 +14,5 @@ export function waysToOpen(file) {
         icon: "download-outline",
         run: (href) => follow({ href, download: file.fileName || file.title }),
     };
-    return ["image", "pdf"].includes(kindOf(file)) ? [open, download] : [download];
+    return opensInBrowser(file) ? [open, download] : [download];
 }
