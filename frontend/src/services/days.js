@@ -31,8 +31,11 @@ export function formatDay(day) {
     return date.format(date.isSame(dayjs(), "year") ? "ddd D MMM" : "ddd D MMM YYYY");
 }
 
+/** The "14:30" of a Date or an instant, in the device's time zone. */
+export const clockTime = (instant) => dayjs(instant).format("HH:mm");
+
 /** "Tue 12 Jan, 14:30", in the device's time zone. */
-export const formatInstant = (iso) => `${formatDay(iso)}, ${dayjs(iso).format("HH:mm")}`;
+export const formatInstant = (iso) => `${formatDay(iso)}, ${clockTime(iso)}`;
 
 /** The day that someone typed, such as "2027-3-10" or "10 march 2027", or null. */
 export function parseDay(typed) {
@@ -49,7 +52,7 @@ export function parseDay(typed) {
 
 /** "09:05" from { hours, minutes }. */
 export const formatTime = ({ hours, minutes }) =>
-    dayjs("2000-01-01").hour(hours).minute(minutes).format("HH:mm");
+    clockTime(dayjs("2000-01-01").hour(hours).minute(minutes));
 
 /** { hours, minutes } from a time that someone typed, such as "14:30" or "2.30 pm", or null. */
 export function parseTime(typed) {

@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import { router } from "expo-router";
 import { View } from "react-native";
+import { clockTime } from "../../services/days.js";
 import { Draggable, DRAGGABLE_CARD } from "../drag/Draggable.js";
 import { IdeaCard } from "../ideas/IdeaCard.js";
 import { openIdea } from "../ideas/openIdea.js";
@@ -11,7 +11,7 @@ import { EntryMark } from "./EntryMark.js";
 
 function TodoEntry({ todo }) {
     const facts = [
-        `Due ${dayjs(todo.dueAt).format("HH:mm")}`,
+        `Due ${clockTime(todo.dueAt)}`,
         todo.remindAt && !todo.done && "Reminder set",
         todo.done && "Done",
     ].filter(Boolean);

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { useState } from "react";
-import { formatTime, toDay, today } from "../../services/days.js";
+import { clockTime, formatTime, toDay, today } from "../../services/days.js";
 import { DayRow } from "../shared/DayRow.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
@@ -28,7 +28,7 @@ export function InstantRows({ icon, dayLabel, timeLabel, value, onChange }) {
                     <Row
                         icon="time-outline"
                         label={timeLabel}
-                        value={formatTime(timeOf(value))}
+                        value={clockTime(value)}
                         onPress={() => setDayToTime(toDay(value))}
                     />
                 )}
