@@ -12,9 +12,9 @@ import { VersionList } from "../versions/VersionList.js";
 import { CategoryPicker } from "./CategoryPicker.js";
 import { IdeaDetails } from "./IdeaDetails.js";
 import { IdeaFooter } from "./IdeaFooter.js";
+import { IdeaStatuses } from "./IdeaStatuses.js";
 import { IdeaTexts } from "./IdeaTexts.js";
 import { StageStepper } from "./StageStepper.js";
-import { StatusToggles } from "./StatusToggles.js";
 
 function IdeaForm({ editor, isNew }) {
     const form = useEditorForm(editor);
@@ -50,7 +50,7 @@ function IdeaForm({ editor, isNew }) {
                 <CategoryPicker editor={editor} />
             </IdeaTexts>
             <StageStepper editor={editor} />
-            <StatusToggles editor={editor} />
+            <IdeaStatuses editor={editor} />
             <VersionList editor={editor} ensureStored={ensureStored} />
             <IdeaDetails editor={editor} ensureStored={ensureStored} />
         </EditorScreen>
