@@ -4,7 +4,15 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
-import { change, clientOf, create, newEmail, PASSWORD, signUp } from "./support/client.js";
+import {
+    change,
+    clientOf,
+    create,
+    newEmail,
+    PASSWORD,
+    signUp,
+    uploadForm,
+} from "./support/client.js";
 import { assign, invite, newMember } from "./support/team.js";
 import { serverFor } from "./support/testServer.js";
 
@@ -14,13 +22,6 @@ const CALLERS = ["nobody", "another owner", "active collaborator", "revoked coll
 
 const anyone = (status) => [status, status, status, status];
 const signedIn = (status) => [401, status, status, status];
-
-function uploadOf(id) {
-    const form = new FormData();
-    form.append("id", id);
-    form.append("file", new Blob(["Replaced"]), "upload");
-    return form;
-}
 
 /**
  * Each route's status for the four callers, and a request that reaches for what is the owner's:
@@ -66,7 +67,7 @@ const expectationsFor = (owned) => ({
             ],
         },
     },
-    "POST /files": { statuses: signedIn(404), body: uploadOf(owned.fileId) },
+    "POST /files": { statuses: signedIn(404), body: uploadForm(owned.fileId, "Replaced") },
     "GET /files/:id": { statuses: signedIn(404), ids: [owned.fileId] },
     "GET /team": { statuses: signedIn(200) },
     "POST /team/invite": { statuses: signedIn(201), body: { role: "editor" } },

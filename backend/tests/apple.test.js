@@ -2,13 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { assertRefused, clientOf } from "./support/client.js";
 import { newPerson } from "./support/providers/identityProvider.js";
-import {
-    appleProof,
-    MINUTE,
-    newNonce,
-    postAppleForm,
-    serverWithProviders,
-} from "./support/signIn.js";
+import { appleProof, newNonce, postAppleForm, serverWithProviders } from "./support/signIn.js";
+import { MINUTE } from "./support/testServer.js";
 
 async function begin({ guest, providers }, platform, person) {
     const { nonce, challenge } = newNonce();

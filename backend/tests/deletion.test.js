@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { change, create } from "./support/client.js";
-import { serverFor } from "./support/testServer.js";
+import { DAY, serverFor } from "./support/testServer.js";
 
-const DAY = 24 * 60 * 60 * 1000;
 const color = "#FF0000";
 const FUTURE = { updatedAt: "2999-01-01T00:00:00.000Z" };
 

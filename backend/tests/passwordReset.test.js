@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { assertRefused, logIn, newEmail, PASSWORD } from "./support/client.js";
 import { keptMail, linkIn, smtpFor } from "./support/mail.js";
-import { MINUTE, serverWithProviders } from "./support/signIn.js";
+import { serverWithProviders } from "./support/signIn.js";
+import { MINUTE } from "./support/testServer.js";
 
 const NEW_PASSWORD = "a brand new password";
 

@@ -4,9 +4,7 @@ import { startNewEpoch } from "../app/epoch.js";
 import { assertRefused, logIn, signUp } from "./support/client.js";
 import { linkIn, smtpFor } from "./support/mail.js";
 import { accept, assign, assignedTo, invite, newMember } from "./support/team.js";
-import { POSTGRES_URL, serverFor } from "./support/testServer.js";
-
-const DAY = 24 * 60 * 60 * 1000;
+import { DAY, POSTGRES_URL, serverFor } from "./support/testServer.js";
 
 const membersOf = async (owner) => (await owner.get("/team")).body.members;
 const statuses = (replies) => replies.map(({ status }) => status).sort();

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { assertRefused } from "./support/client.js";
 import { UNREACHABLE_PHONE } from "./support/providers/whatsapp.js";
-import { MINUTE, serverWithProviders } from "./support/signIn.js";
+import { serverWithProviders } from "./support/signIn.js";
+import { MINUTE } from "./support/testServer.js";
 
 const PHONE = "+447700900123";
 

@@ -18,6 +18,13 @@ export const change = (op, table, recordId, payload, extra) => ({
 
 export const create = (table, payload) => change("upsert", table, randomUUID(), payload);
 
+export function uploadForm(id, bytes) {
+    const form = new FormData();
+    form.append("id", id);
+    form.append("file", new Blob([bytes]), "upload");
+    return form;
+}
+
 export const UPLOAD_TYPE = { "content-type": "multipart/form-data; boundary=edge" };
 
 /** An upload's form up to the file's first byte. */
@@ -92,12 +99,7 @@ export function clientOf(url, token) {
 
         find: async (table, id) => (await client.all(table)).find((record) => record.id === id),
 
-        upload(id, bytes) {
-            const form = new FormData();
-            form.append("id", id);
-            form.append("file", new Blob([bytes]), "upload");
-            return client.post("/files", form);
-        },
+        upload: (id, bytes) => client.post("/files", uploadForm(id, bytes)),
 
         /** Creates a file record, uploads its bytes, and gives its id. */
         async addFile(bytes, fields) {

@@ -2,8 +2,6 @@ import { createHash, randomUUID } from "node:crypto";
 import { startProviders } from "./providers/index.js";
 import { serverFor } from "./testServer.js";
 
-export const MINUTE = 60_000;
-
 export function newNonce() {
     const nonce = randomUUID();
     return { nonce, challenge: createHash("sha256").update(nonce).digest("hex") };

@@ -3,6 +3,8 @@ import pg from "pg";
 import { startStandIn } from "../../app/standIn.js";
 import { clientOf, signUp } from "./client.js";
 
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 async function administer(statement) {
