@@ -1,10 +1,9 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
 import { screen, waitFor } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import Apple from "expo-apple-authentication/build/ExpoAppleAuthentication";
 import Browser from "expo-web-browser/build/ExpoWebBrowser";
 import { Linking, Platform } from "react-native";
+import { processForTests } from "../../../../testing/processForTests.js";
 import { renderApp, restartApp, server, setAppState } from "../../../../testing/renderApp.js";
 import { press, type } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
@@ -37,30 +36,15 @@ jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: jest.fn() }
 const IOS_CLIENT_ID = "1-ios.apps.googleusercontent.com";
 const onIos = Platform.OS === "ios";
 
-let child;
-let serverWithProviders;
-
-async function ask(...message) {
-    child.send(message);
-    return (await once(child, "message"))[0];
-}
-
-beforeAll(async () => {
-    child = fork(require.resolve("../../../../testing/providersProcess.mjs"), { execArgv: [] });
-    [serverWithProviders] = await once(child, "message");
-});
+const providers = processForTests(require.resolve("../../../../testing/providersProcess.mjs"));
+const { ask } = providers;
 
 beforeEach(async () => {
-    process.env.EXPO_PUBLIC_API_URL = serverWithProviders;
+    process.env.EXPO_PUBLIC_API_URL = providers.url;
     process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = IOS_CLIENT_ID;
     isRunningInExpoGo.mockReturnValue(false);
     [...Object.values(mockGoogle), Browser.openBrowserAsync].forEach((call) => call.mockClear?.());
     await ask("setOutage", null);
-});
-
-afterAll(async () => {
-    child.disconnect();
-    await once(child, "exit");
 });
 
 const failure = (code) => Object.assign(new Error("From the native module"), { code });
