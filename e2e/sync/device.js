@@ -38,6 +38,8 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
     device.restart = async (changes = {}) => {
         ({ url = url, signIn = signIn } = changes);
         device.editors?.stop();
+        // The connection is reused, so what the last start had under way must end first.
+        await device.read?.(() => {});
         const workspace = await openWorkspace({
             database: await openDatabase(connection),
             userId: signIn.user.id,
