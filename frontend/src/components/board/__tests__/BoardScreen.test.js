@@ -17,6 +17,8 @@ async function openBoard() {
     const id = await account.add("ideas", { title: "Desk tour", stage: "ready" });
     await renderApp({ account, url: "/board" });
     await find(/^Desk tour/);
+    // The columns that are out of view are drawn last.
+    await findColumn("Published, 0 ideas");
     const expectStored = (fields) =>
         waitFor(async () => expect(await account.record("ideas", id)).toMatchObject(fields));
     return { id, expectStored };
