@@ -42,7 +42,7 @@ export async function openFromMore(page, name) {
 export const expectSaved = (page) =>
     expect(page.getByText("Saved", { exact: true }).filter({ visible: true })).toBeVisible();
 
-/** The names of a list's items on screen, from the top. A recycling list's DOM order differs. */
+/** The names of a list's items on screen, from the top. */
 export const namesFromTop = (items) =>
     items.evaluateAll((elements) =>
         elements

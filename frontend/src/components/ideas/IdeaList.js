@@ -4,6 +4,7 @@ import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { DraftCards } from "../editing/DraftCards.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
+import { SlowNotice } from "../shared/SlowNotice.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { NoIdeas } from "./NoIdeas.js";
 
@@ -35,7 +36,14 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
                     onLongPress={onLongPress}
                 />
             )}
-            header={<DraftCards tables={["ideas", "versions"]} />}
+            header={
+                <>
+                    {isOutdated && filter.query.search !== "" && (
+                        <SlowNotice message="Searching…" />
+                    )}
+                    <DraftCards tables={["ideas", "versions"]} />
+                </>
+            }
             empty={
                 <NoIdeas
                     filtered={filter.narrows || isOutdated}

@@ -21,6 +21,8 @@ async function openBoard() {
     await findColumn("Published, 0 ideas");
     const expectStored = (fields) =>
         waitFor(async () => expect(await account.record("ideas", id)).toMatchObject(fields));
+    // The columns out of view are drawn last.
+    await findColumn(/^Published/);
     return { id, expectStored };
 }
 
