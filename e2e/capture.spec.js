@@ -89,6 +89,9 @@ test("invalid input gets a message at its field and loses nothing", async ({ app
     await expect(field(app, "Title")).toHaveAccessibleDescription(
         "Title is too long: 121 characters, and the limit is 120.",
     );
+    await button(app, "Delete").click();
+    await expect(app.getByText(/The changes that could not be saved will be lost/)).toBeVisible();
+    await button(app, "Cancel").click();
     await field(app, "Title").fill("");
     await expect(field(app, "Title")).toHaveAccessibleDescription("Title is required.");
     await card(app, "Recording date").click();

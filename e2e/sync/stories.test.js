@@ -201,3 +201,15 @@ test("adding a removed campaign item again revives it, and a drag does not", asy
     await syncInTurn(a, b);
     assert.equal((await b.list("campaignItems")).length, 1);
 });
+
+test("the queue does not grow with each sync that is tried offline", async () => {
+    const { devices, versionId } = await startDevices(server.url, 1);
+    const [device] = devices;
+    device.offline = true;
+    for (let words = 1; words <= 10; words += 1) {
+        await typeOn(device, versionId, { body: "word ".repeat(words) });
+        await device.trySync();
+    }
+    // The first may have reached the server. The other nine are one.
+    assert.equal((await device.read((db) => db.all("SELECT 1 FROM changes"))).length, 2);
+});

@@ -2,9 +2,9 @@ import {
     listCampaignCards,
     listCampaigns,
     listCampaignsOfIdea,
-    NEWEST_FIRST,
 } from "../services/campaigns/campaigns.js";
 import { CARD_TABLES, findCards } from "../services/ideas/cards.js";
+import { NEWEST_FIRST } from "../services/database/records.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePagedQuery } from "./usePagedQuery.js";
 

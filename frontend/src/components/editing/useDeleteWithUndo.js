@@ -12,8 +12,9 @@ export function useDeleteWithUndo(editor) {
     return async ({ title, message, done }) => {
         const { record, status } = await editor.flush();
         if (status === "new") return goBack();
+        const loss = status === "saved" ? "" : " The changes that could not be saved will be lost.";
         const question = record
-            ? { title, message }
+            ? { title, message: message + loss }
             : { title: "Delete this draft?", message: "It exists only on this device." };
         if (!(await confirmDelete(question))) return;
         goBack();

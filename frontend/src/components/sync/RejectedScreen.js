@@ -36,7 +36,7 @@ function Rejection({ rejection }) {
     return (
         <Card className="gap-2 p-4">
             <Text heading={2} variant="cardTitle">
-                {rejection.title ?? `A change to a ${TABLES[rejection.table].noun}`}
+                {rejection.title ?? `Untitled ${TABLES[rejection.table].noun}`}
             </Text>
             <Text variant="supporting" tone="error">
                 {rejection.error.message}

@@ -1,6 +1,6 @@
 import { create } from "axios";
 
-const TIMEOUT_MS = 60_000;
+export const TIMEOUT_MS = 60_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** A failed request. `offline` means that our server was not reached at all. */

@@ -1,10 +1,8 @@
 import { campaignItemId, renumber } from "../../../../domain/campaigns.js";
 import { IN_LIST } from "../database/database.js";
-import { findRecords, parseRows } from "../database/records.js";
+import { findRecords, parseRows, NEWEST_FIRST } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 import { listCards } from "../ideas/cards.js";
-
-export const NEWEST_FIRST = "createdAt DESC, id DESC";
 
 /** The items of a campaign, which is given as SQL, less those whose idea is deleted or missing. */
 const shownItems = (db, campaignId) => `campaignItems AS items

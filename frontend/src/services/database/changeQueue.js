@@ -2,7 +2,8 @@ import { MAX_PUSH_BYTES } from "../../../../domain/limits.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
 
-const ENTRIES = "SELECT position, state, change FROM changes JOIN changeBodies USING (position)";
+const ENTRIES =
+    "SELECT position, state, size, change FROM changes JOIN changeBodies USING (position)";
 const QUEUE_ORDER = "ORDER BY priority, position";
 // A UTF-16 unit takes at most three bytes; the rest is room for the envelope.
 const MAX_BATCH_SIZE = Math.floor(MAX_PUSH_BYTES / 3) - 4096;

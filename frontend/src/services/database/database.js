@@ -1,16 +1,7 @@
+import { createQueue } from "../taskQueue.js";
 import { migrations } from "./migrations/index.js";
 
 const ROWS_PER_INSERT = 500;
-
-/** Runs tasks one at a time, in the order given. */
-export function createQueue() {
-    let last = Promise.resolve();
-    return (task) => {
-        const result = last.then(task);
-        last = result.catch(() => {});
-        return result;
-    };
-}
 
 // The driver's own messages, such as "Error finalizing statement", mean nothing to a user.
 function explainFailure(cause) {

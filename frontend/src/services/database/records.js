@@ -27,6 +27,8 @@ const QUERY_COLUMNS = {
     conflicts: { recordId: (conflict) => conflict.recordId },
 };
 
+export const NEWEST_FIRST = "createdAt DESC, id DESC";
+
 export const parseRows = (rows) => rows.map((row) => JSON.parse(row.data));
 
 /** Live records. `where` and `orderBy` are SQL over the table's columns; values go in `params`. */

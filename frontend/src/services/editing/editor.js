@@ -1,7 +1,7 @@
 import { blankRecord, checkPayload, fieldError, withPayload } from "../../../../domain/records.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cleanText, isBlank } from "../../../../domain/text.js";
-import { createQueue } from "../database/database.js";
+import { createQueue } from "../taskQueue.js";
 import { drafts } from "../database/keyedRows.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";

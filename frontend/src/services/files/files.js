@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 import { checkFileSize, describeFile } from "../../../../domain/files.js";
 import { countOf } from "../../../../domain/text.js";
-import { createQueue } from "../database/database.js";
+import { createQueue } from "../taskQueue.js";
 import { writeEdits } from "../database/writeEdits.js";
 import { openByteStore, releasePicked } from "./byteStore";
 import { countNotUploaded, forgetHeld, listHeld, markHeld } from "./heldFiles.js";

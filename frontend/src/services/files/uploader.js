@@ -1,5 +1,5 @@
 import { afterFailedUpload, FRESH_UPLOAD, timeUntilRetry } from "../../../../domain/uploads.js";
-import { oneAtATime } from "../oneAtATime.js";
+import { oneAtATime } from "../taskQueue.js";
 import { nextUpload, saveUploadState } from "./heldFiles.js";
 
 /**

@@ -2,7 +2,7 @@ import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js
 import { STAGES } from "../../../../domain/stages.js";
 import { typedFields } from "../../../../domain/tables.js";
 import { IN_LIST } from "../database/database.js";
-import { listRecords } from "../database/records.js";
+import { listRecords, NEWEST_FIRST } from "../database/records.js";
 import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
@@ -11,7 +11,7 @@ export const CARD_TABLES = ["ideas", "versions", "conflicts"];
 export const UNCATEGORISED = "uncategorised";
 
 const ORDERS = {
-    newest: () => "createdAt DESC, id DESC",
+    newest: () => NEWEST_FIRST,
     nextDate: () => "nextDate IS NULL, nextDate, createdAt DESC",
     edited: (db) => `max(updatedAt, coalesce((SELECT max(updatedAt) FROM versions
         WHERE account = ${db.account} AND ideaId = ideas.id), '')) DESC`,

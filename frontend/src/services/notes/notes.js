@@ -1,5 +1,6 @@
 import { titleFrom } from "../../../../domain/ideas.js";
 import { findExcerpt, searchWords } from "../../../../domain/search.js";
+import { NEWEST_FIRST } from "../database/records.js";
 import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
 
 /** The newest notes that hold every word of `search`, each with the `excerpt` that shows a hit. */
@@ -8,7 +9,7 @@ export async function findNotes(workspace, search, limit) {
     if (words.length > 0) await updateSearchIndex(workspace);
     const notes = await workspace.list("notes", {
         ...holdsWords("notes", words),
-        orderBy: "createdAt DESC, id DESC",
+        orderBy: NEWEST_FIRST,
         limit,
     });
     if (words.length === 0) return notes;

@@ -7,7 +7,7 @@ import {
     SHORTEST_NOTICE_MS,
 } from "../../../../domain/reminders.js";
 import { findRecords, listRecords } from "../database/records.js";
-import { oneAtATime } from "../oneAtATime.js";
+import { oneAtATime } from "../taskQueue.js";
 
 async function wantedReminders(db, scheduled, now) {
     const earliest = new Date(now + SHORTEST_NOTICE_MS).toISOString();

@@ -1,3 +1,4 @@
+import { oneAtATime } from "../taskQueue.js";
 import { exchangeChanges } from "./exchange.js";
 
 const SLOW_AFTER_MS = 2000;
@@ -8,20 +9,21 @@ const SLOW_AFTER_MS = 2000;
  * sync, or null), `progress` (0 to 1 during a long pull, else null) and `slow`.
  */
 export function createSyncEngine({ workspace, api, afterRecords, onState }) {
-    let running = null;
-    let waiting = null;
+    let problem = null;
     let stopped = false;
 
     async function syncOnce() {
         if (stopped) return null;
         const report = (state) => !stopped && onState?.(state);
         const slowTimer = setTimeout(() => report({ slow: true }), SLOW_AFTER_MS);
-        let problem = null;
         try {
+            // Trying a push marks its changes as sent, and offline autosaves could no longer merge.
+            if (problem?.offline) await api.get("/health");
             await exchangeChanges(workspace, api, (progress) =>
                 report({ problem: null, progress }),
             );
             await afterRecords?.();
+            problem = null;
         } catch (error) {
             problem = error;
         }
@@ -30,21 +32,9 @@ export function createSyncEngine({ workspace, api, afterRecords, onState }) {
         return problem;
     }
 
-    /** Resolves, with its error or null, once a sync that began after this call has ended. */
-    function sync() {
-        if (!running) {
-            running = syncOnce().finally(() => (running = null));
-            return running;
-        }
-        waiting ??= running.then(() => {
-            waiting = null;
-            return sync();
-        });
-        return waiting;
-    }
-
     return {
-        sync,
+        /** Resolves, with its error or null, once a sync that began after this call has ended. */
+        sync: oneAtATime(syncOnce),
         stop() {
             stopped = true;
         },

@@ -1,11 +1,13 @@
 import { MAX_PUSH_CHANGES } from "../../../../domain/limits.js";
-import { unexpectedReply } from "../api/client.js";
+import { TIMEOUT_MS, unexpectedReply } from "../api/client.js";
 import { takeBatch } from "../database/changeQueue.js";
 import { beginRecovery } from "./recovery.js";
 import { storePage } from "./storePage.js";
 import { storeResults } from "./storeResults.js";
 
 const NOTICEABLE_DRIFT_MS = 1000;
+// A poor mobile line. A large push that always timed out on one would never get through.
+const SLOWEST_CHARACTERS_PER_MS = 5;
 
 const answersEach = (results, changes) =>
     results?.length === changes.length &&
@@ -22,8 +24,10 @@ async function push(workspace, api) {
         const changes = entries.map((entry) => entry.change);
         // The cursor lets a restored server refuse edits to records that it no longer has.
         const cursor = workspace.getSyncState().cursor ?? undefined;
+        const size = entries.reduce((sum, entry) => sum + entry.size, 0);
+        const timeout = TIMEOUT_MS + Math.ceil(size / SLOWEST_CHARACTERS_PER_MS);
         try {
-            const { results } = await api.post("/sync/push", { changes, cursor });
+            const { results } = await api.post("/sync/push", { changes, cursor }, { timeout });
             if (!answersEach(results, changes)) throw unexpectedReply();
             await workspace.transact((db) => storeResults(db, entries, results));
         } catch (error) {

@@ -1,5 +1,5 @@
 import { unexpectedReply } from "../api/client.js";
-import { createQueue } from "../database/database.js";
+import { createQueue } from "../taskQueue.js";
 import { queuedMarks, removeMarks, replaceAssigned } from "./assignedIdeas.js";
 import { readTeamState, saveTeamState } from "./teamState.js";
 

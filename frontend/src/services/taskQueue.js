@@ -1,4 +1,12 @@
-import { createQueue } from "./database/database.js";
+/** Runs tasks one at a time, in the order given. */
+export function createQueue() {
+    let last = Promise.resolve();
+    return (task) => {
+        const result = last.then(task);
+        last = result.catch(() => {});
+        return result;
+    };
+}
 
 /** Wraps a task so that it never overlaps itself, and the calls made during a run share one more. */
 export function oneAtATime(task) {
