@@ -1,6 +1,6 @@
 // Writes a server's data folder and a device's database as this release stores them:
 //   node e2e/formats/write.js <format number>
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { startServer } from "../../backend/app/server.js";
 import { campaignItemId } from "../../domain/campaigns.js";
@@ -81,4 +81,5 @@ const expected = {
 expected.server = await readServer(server.url, expected);
 await writeFile(join(folder, "expected.json"), `${JSON.stringify(expected, null, 4)}\n`);
 await device.connection.closeAsync();
+await rm(join(folder, "device.db-journal"));
 await server.close();
