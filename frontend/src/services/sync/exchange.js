@@ -6,6 +6,7 @@ import { storePage } from "./storePage.js";
 import { storeResults } from "./storeResults.js";
 
 const NOTICEABLE_DRIFT_MS = 1000;
+const MAX_PAGES_PER_COMMIT = 6;
 // A poor mobile line. A large push that always timed out on one would never get through.
 const SLOWEST_CHARACTERS_PER_MS = 5;
 
@@ -47,18 +48,36 @@ async function fetchPage(workspace, api, since) {
     return { page, clockOffset };
 }
 
+async function storePages(workspace, pages, clockOffset) {
+    const known = workspace.getSyncState().clockOffset;
+    const offset = Math.abs(clockOffset - known) > NOTICEABLE_DRIFT_MS ? clockOffset : known;
+    const joined = { ...pages.at(-1), records: pages.flatMap((page) => page.records) };
+    await workspace.transact((db) => storePage(db, joined, offset));
+}
+
+/** Pages keep coming while one is stored, and share the next commit, whose cost grows with the data. */
 async function pull(workspace, api, onProgress) {
-    let next = fetchPage(workspace, api, workspace.getSyncState().cursor);
-    while (next) {
-        const { page, clockOffset } = await next;
-        // The next page travels while this one is stored. Its failure is met on the next turn.
-        next = page.hasMore ? fetchPage(workspace, api, page.cursor) : null;
-        next?.catch(() => {});
-        const state = workspace.getSyncState();
-        const drift = Math.abs(clockOffset - state.clockOffset);
-        const offset = drift > NOTICEABLE_DRIFT_MS ? clockOffset : state.clockOffset;
-        await workspace.transact((db) => storePage(db, page, offset));
-        onProgress(page.hasMore ? page.progress : null);
+    const arrived = [];
+    let { cursor } = workspace.getSyncState();
+    let storing;
+    let busy = false;
+    try {
+        for (let hasMore = true; hasMore;) {
+            const { page, clockOffset } = await fetchPage(workspace, api, cursor);
+            ({ cursor, hasMore } = page);
+            arrived.push(page);
+            if (hasMore && busy && arrived.length < MAX_PAGES_PER_COMMIT) continue;
+            await storing;
+            busy = true;
+            storing = storePages(workspace, arrived.splice(0), clockOffset).then(() => {
+                busy = false;
+                onProgress(page.hasMore ? page.progress : null);
+            });
+            // A failure is met where it is next awaited.
+            storing.catch(() => {});
+        }
+    } finally {
+        await storing;
     }
 }
 
