@@ -1,7 +1,11 @@
+import { parse, v7 } from "uuid";
 import { blankRecord, canRevive, tombstone, withPayload } from "./records.js";
 import { TABLES, typedFields } from "./tables.js";
 
 const later = (a, b) => (a > b ? a : b);
+
+/** Ids that rise with time land side by side in the server's index, not on a page each. */
+export const changeId = (time, randomId) => v7({ msecs: time, random: parse(randomId) });
 
 /** A stamp that beats every stamp its author could see, however wrong the clock. */
 export const stampAfter = (clock, seenStamps) =>

@@ -17,13 +17,15 @@ const limitedText = (label, limit) =>
 
 export const idSchema = (label) => z.guid(`${label} must be a UUID.`);
 
+export const timeSchema = (label) =>
+    z.iso.datetime({
+        offset: true,
+        error: `${label} must be a time such as 2027-01-06T09:30:00.000Z.`,
+    });
+
+/** A time in the one spelling that is stored. */
 export const instantSchema = (label) =>
-    z.iso
-        .datetime({
-            offset: true,
-            error: `${label} must be a time such as 2027-01-06T09:30:00.000Z.`,
-        })
-        .overwrite((value) => new Date(value).toJSON() ?? value);
+    timeSchema(label).overwrite((value) => new Date(value).toJSON() ?? value);
 
 export const text = (label, limit) => ({
     schema: limitedText(label, limit),

@@ -46,6 +46,19 @@ for (const [way, leave] of Object.entries(WAYS_TO_LEAVE)) {
     });
 }
 
+test("an edit of a long script reaches the server as a splice", async ({ page, account }) => {
+    const body = "灯光 🎬 One lamp.\n".repeat(80);
+    await field(page, "Script").fill(body);
+    await stored(account, "body").toBe(body);
+
+    const pushing = page.waitForResponse("**/sync/push");
+    await field(page, "Script").fill(`${body}End`);
+    const reply = await pushing;
+    const [{ payload }] = reply.request().postDataJSON().changes;
+    expect([payload.body.text, reply.status()]).toEqual(["End", 200]);
+    await stored(account, "body").toBe(`${body}End`);
+});
+
 test("typing goes on undisturbed through a slow sync", async ({ page, server, account }) => {
     server.setLatency(3000);
     const hook = field(page, "Hook");

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { idSchema, instantSchema } from "../fields.js";
+import { idSchema, timeSchema } from "../fields.js";
 import { RuleError } from "../records.js";
 import { TABLE_NAMES } from "../tables.js";
+import { cleanText } from "../text.js";
 
 const OPS = ["upsert", "delete", "purge"];
 
@@ -14,9 +15,9 @@ export const changeSchema = z.object(
         table: z.enum(TABLE_NAMES, `table must be one of: ${TABLE_NAMES.join(", ")}.`),
         recordId: idSchema("recordId"),
         op: z.enum(OPS, `op must be one of: ${OPS.join(", ")}.`),
-        updatedAt: instantSchema("updatedAt"),
+        updatedAt: timeSchema("updatedAt"),
         payload: fieldsOf("payload", z.unknown()),
-        was: fieldsOf("was", z.string("was holds only text.").nullish()),
+        was: fieldsOf("was", z.string("was holds only text.").overwrite(cleanText).nullish()),
     },
     "A change must be an object.",
 );

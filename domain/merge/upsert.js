@@ -1,7 +1,7 @@
 import { instantSchema } from "../fields.js";
 import { blankRecord, canRevive, checkPayload, RuleError, withPayload } from "../records.js";
 import { TABLES } from "../tables.js";
-import { cleanText, cutText, formatCount } from "../text.js";
+import { cutText, formatCount } from "../text.js";
 import { reviveIfOlder } from "./deletion.js";
 import { newEntry, raiseUpdatedAt, toInstant, toTime } from "./entries.js";
 import { settleCopies } from "./keptCopies.js";
@@ -48,7 +48,7 @@ function mergeFields(set, entry, { fields, was, stamp }, context) {
     for (const [name, value] of Object.entries(fields)) {
         const field = TABLES[entry.table].fields[name];
         if (field.typed) {
-            const edit = { field: name, text: value, was: cleanText(was[name] ?? ""), stamp };
+            const edit = { field: name, text: value, was: was[name] ?? "", stamp };
             mergeTypedField(set, entry, edit, context);
         } else if (field.switches) {
             const won = Object.entries(value).filter(([id]) => claim(entry, id, stamp));

@@ -25,7 +25,8 @@ async function createStory(deviceCount) {
     async function type(device, choice) {
         const [table, field] = FIELDS[choice % FIELDS.length];
         const editor = (openEditors.get(device)[table] ??= await device.edit(table, ids[table]));
-        typedWords.push(`w${typedWords.length};`);
+        // Scripts are long enough to travel as splices, and the other fields stay short.
+        typedWords.push(`w${typedWords.length};`.padEnd(field === "body" ? 100 : 0));
         editor.type(field, editor.text(field) + typedWords.at(-1));
     }
     async function leaveEditors(device) {

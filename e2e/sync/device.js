@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { signUp } from "../../backend/tests/support/client.js";
 import { TABLE_NAMES } from "../../domain/tables.js";
 import { createApi, errorFor } from "../../frontend/src/services/api/client.js";
@@ -27,7 +27,7 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
         return async (...request) => {
             if (device.offline) throw errorFor();
             const reply = await api[method](...request);
-            await device.beforeReply?.(method);
+            await device.beforeReply?.(method, request);
             if (!device.loseNextReply) return reply;
             device.loseNextReply = false;
             throw errorFor();
@@ -45,6 +45,7 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
             userId: signIn.user.id,
             now: () => Date.now() + device.clockError,
             newId: randomUUID,
+            sha256: (text) => hash("sha256", text),
         });
         const api = createApi({ baseUrl: url, token: signIn.token });
         const engine = createSyncEngine({

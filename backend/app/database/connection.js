@@ -16,10 +16,37 @@ export const IN_MEMORY = ":memory:";
 
 export const databaseFile = (folder) => join(folder, "planner.sqlite");
 
-// A deferred transaction that starts to write fails at once when another process is writing.
-class ImmediateDriver extends SqliteDriver {
+export const isEmbedded = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+const QUIET_MS = 500;
+
+class EmbeddedDriver extends SqliteDriver {
+    #database;
+    #checkpointTimer;
+
+    constructor(database) {
+        super({ database });
+        this.#database = database;
+    }
+
+    // A deferred transaction that starts to write fails at once when another process is writing.
     async beginTransaction(connection) {
         await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+    }
+
+    // A commit is safe once it is in the log, so copying it from there waits for a quiet moment.
+    async commitTransaction(connection) {
+        await super.commitTransaction(connection);
+        clearTimeout(this.#checkpointTimer);
+        this.#checkpointTimer = setTimeout(() => this.#checkpoint(), QUIET_MS).unref();
+    }
+
+    #checkpoint() {
+        try {
+            this.#database.pragma("wal_checkpoint(passive)");
+        } catch {
+            // Busy, full or closed: the log keeps everything until the next try.
+        }
     }
 }
 
@@ -35,10 +62,12 @@ function sqliteDialect(file) {
     database.pragma("journal_mode = WAL");
     // better-sqlite3's default for WAL does not sync a commit to disk.
     database.pragma("synchronous = FULL");
+    // With no quiet moment, the log is copied at 16 MiB.
+    database.pragma("wal_autocheckpoint = 4096");
     database.pragma("foreign_keys = ON");
     database.pragma("secure_delete = ON");
     return Object.assign(new SqliteDialect({ database }), {
-        createDriver: () => new ImmediateDriver({ database }),
+        createDriver: () => new EmbeddedDriver(database),
         createAdapter: () => new TransactionalAdapter(),
     });
 }

@@ -1,4 +1,5 @@
-import { sql, SqliteAdapter } from "kysely";
+import { sql } from "kysely";
+import { isEmbedded } from "./connection.js";
 
 /** Every other row of the account goes with its user, by cascade. */
 export async function deleteUser(trx, userId) {
@@ -31,7 +32,7 @@ async function emptyLog(db) {
 
 /** Rewrites the embedded database without the bytes of deleted rows. PostgreSQL vacuums itself. */
 export async function finishErasures(db, userIds) {
-    const embedded = db.getExecutor().adapter instanceof SqliteAdapter;
+    const embedded = isEmbedded(db);
     if (embedded) {
         // secure_delete alone misses the copies that a row leaves when it moves between pages.
         await sql`vacuum`.execute(db);

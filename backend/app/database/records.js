@@ -1,12 +1,14 @@
+import { sql } from "kysely";
 import { parentIdOf } from "../../../domain/merge/entries.js";
 import { batchesOf } from "./batches.js";
+import { isEmbedded } from "./connection.js";
+import { insertRows } from "./insertRows.js";
 
 const PAGE_SIZE = 500;
 const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
 const REPLACED_COLUMNS = [
     "number",
     "size",
-    "parent_id",
     "assignee_id",
     "purge_at",
     "edited_at",
@@ -73,17 +75,16 @@ export function recordsOf(db, ownerId) {
                     json,
                 };
             });
-            const replaced = ({ ref }) =>
-                Object.fromEntries(REPLACED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]));
-            for (const batch of batchesOf(rows)) {
-                await db
-                    .insertInto("records")
-                    .values(batch)
-                    .onConflict((conflict) =>
-                        conflict.columns(["owner_id", "table_name", "id"]).doUpdateSet(replaced),
-                    )
-                    .execute();
-            }
+            // Only a purge changes a parent, and setting the column rewrites its whole index entry.
+            const purging = entries.some(({ record }) => record.purged);
+            const replaced = [...REPLACED_COLUMNS, ...(purging ? ["parent_id"] : [])];
+            await insertRows(
+                db,
+                "records",
+                rows,
+                `on conflict (owner_id, table_name, id)
+                do update set ${replaced.map((name) => `${name} = excluded.${name}`)}`,
+            );
         },
 
         sizesAfter: (number, limit) =>
@@ -94,13 +95,22 @@ export function recordsOf(db, ownerId) {
                 .limit(limit)
                 .execute(),
 
-        jsonBetween: (after, upTo) =>
-            owned
+        /** The bytes of a pull's list of records, one to a line. */
+        async listBetween(after, upTo) {
+            const rows = owned
                 .select(["table_name", "json"])
                 .where("number", ">", after)
                 .where("number", "<=", upTo)
-                .orderBy("number")
-                .execute(),
+                .orderBy("number");
+            const item = sql`'{"table":"' || table_name || '","record":' || json || '}'`;
+            const items = sql`string_agg(${item}, ${",\n"})`;
+            // As text, SQLite's reply would be decoded only to be encoded again.
+            const { list } = await db
+                .selectFrom(rows.as("page"))
+                .select((isEmbedded(db) ? sql`cast(${items} as blob)` : items).as("list"))
+                .executeTakeFirst();
+            return Buffer.from(list ?? "");
+        },
     };
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { insertRows } from "./insertRows.js";
 
 /** Holds the owner's row until the transaction ends, and reads their counter. */
 export async function lockCounter(trx, ownerId) {
@@ -35,10 +36,9 @@ export async function findApplied(db, ownerId, ids) {
     return new Set(rows.map(({ id }) => id));
 }
 
-export async function rememberApplied(db, ownerId, ids, now) {
-    if (ids.length === 0) return;
+export function rememberApplied(db, ownerId, ids, now) {
     const rows = ids.map((id) => ({ owner_id: ownerId, id, applied_at: now }));
-    await db.insertInto("applied_changes").values(rows).execute();
+    return insertRows(db, "applied_changes", rows);
 }
 
 export const forgetAppliedBefore = (db, time) =>

@@ -56,6 +56,7 @@ const pullSchema = {
             ),
             cursor: z.string(),
             hasMore: z.boolean(),
+            nextCursor: z.string().optional(),
             progress: z.number().min(0).max(1),
             serverTime: z.string(),
         }),

@@ -5,9 +5,10 @@ import { locateCursor, toCursor } from "./cursor.js";
 const FIRST_PAGE = { count: 500, bytes: 512 * 1024 };
 const LATER_PAGE = { count: 2000, bytes: 2 * 1024 * 1024 };
 
-/** The number of the last record that fits in the page, or the counter if they all do. */
-async function findPageEnd(records, { reached, counter }, page) {
-    const sizes = await records.sizesAfter(reached, page.count + 1);
+/** The number of the last record that fits in a page, or the counter if they all do. */
+async function findPageEnd(records, start, counter, page) {
+    if (start === counter) return counter;
+    const sizes = await records.sizesAfter(start, page.count + 1);
     let bytes = 0;
     const firstLeftOut = sizes.findIndex(({ size }, index) => {
         bytes += size;
@@ -24,22 +25,22 @@ async function findPageEnd(records, { reached, counter }, page) {
  */
 export function createPull({ db, now }) {
     return async (ownerId, cursor) => {
-        const position = await locateCursor(db, ownerId, cursor);
-        const { epoch, counter, reached } = position;
-        let end = counter;
-        let rows = [];
-        if (reached < counter) {
-            const records = recordsOf(db, ownerId);
-            end = await findPageEnd(records, position, cursor ? LATER_PAGE : FIRST_PAGE);
-            rows = await records.jsonBetween(reached, end);
-        }
-        const items = rows.map((row) => `{"table":"${row.table_name}","record":${row.json}}`);
+        const { epoch, counter, reached } = await locateCursor(db, ownerId, cursor);
+        const records = recordsOf(db, ownerId);
+        const end = await findPageEnd(records, reached, counter, cursor ? LATER_PAGE : FIRST_PAGE);
+        const nextEnd = await findPageEnd(records, end, counter, LATER_PAGE);
+        const list = reached < end ? [await records.listBetween(reached, end)] : [];
         const rest = JSON.stringify({
             cursor: toCursor(epoch, end),
             hasMore: end < counter,
+            nextCursor: nextEnd < counter ? toCursor(epoch, nextEnd) : undefined,
             progress: end / counter,
             serverTime: new Date(now()).toISOString(),
         });
-        return Buffer.from(`{"records":[${items.join(",")}],${rest.slice(1)}`);
+        return Buffer.concat([
+            Buffer.from('{"records":[\n'),
+            ...list,
+            Buffer.from(`\n],${rest.slice(1)}`),
+        ]);
     };
 }

@@ -5,6 +5,7 @@ import { RuleError } from "../../../domain/records.js";
 import { batchesOf } from "../database/batches.js";
 import { findApplied, rememberApplied } from "../database/syncState.js";
 import { locateCursor } from "./cursor.js";
+import { createExpander } from "./expandSplices.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
 
 // Small changes can name very long scripts, so only this many are in memory at once.
@@ -12,7 +13,7 @@ const CHANGES_PER_BATCH = 200;
 
 const rejected = (id, { code, message }) => ({ id, status: "rejected", error: { code, message } });
 
-async function mergeBatch({ trx, records, save }, ownerId, changes, now) {
+async function mergeBatch({ trx, records, save }, ownerId, changes, { now, expand }) {
     const wellFormed = changes.filter(({ error }) => !error);
     const ids = wellFormed.map(({ id }) => id);
     const appliedBefore = await findApplied(trx, ownerId, ids);
@@ -24,7 +25,7 @@ async function mergeBatch({ trx, records, save }, ownerId, changes, now) {
         if (change.error) return rejected(id, change.error);
         if (!appliedBefore.has(id) && !appliedNow.has(id)) {
             try {
-                mergeChange(set, change, { now, newId: randomUUID });
+                mergeChange(set, expand(set, change), { now, newId: randomUUID });
             } catch (error) {
                 if (error instanceof RuleError) return rejected(id, error);
                 throw error;
@@ -44,9 +45,13 @@ export function createPush({ workspaces, now }) {
     return (ownerId, { changes, cursor }) =>
         workspaces.writeAs(ownerId, async (writer) => {
             if (cursor) await locateCursor(writer.trx, ownerId, cursor);
+            const expand = createExpander();
             const results = [];
             for (const batch of batchesOf(changes, CHANGES_PER_BATCH)) {
-                results.push(...(await mergeBatch(writer, ownerId, batch.map(readChange), now())));
+                const context = { now: now(), expand };
+                results.push(
+                    ...(await mergeBatch(writer, ownerId, batch.map(readChange), context)),
+                );
             }
             return results;
         });

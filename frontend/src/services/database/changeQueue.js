@@ -1,33 +1,41 @@
 import { MAX_PUSH_BYTES } from "../../../../domain/limits.js";
+import { withSplices } from "../../../../domain/splices.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
 
-const ENTRIES =
-    "SELECT position, state, size, change FROM changes JOIN changeBodies USING (position)";
+const ENTRIES = "SELECT position, state, change FROM changes JOIN changeBodies USING (position)";
 const QUEUE_ORDER = "ORDER BY priority, position";
-// A UTF-16 unit takes at most three bytes; the rest is room for the envelope.
-const MAX_BATCH_SIZE = Math.floor(MAX_PUSH_BYTES / 3) - 4096;
+const ROOM_FOR_ENVELOPE = 4096;
 
 const parseEntries = (rows) => rows.map((row) => ({ ...row, change: JSON.parse(row.change) }));
+
+/** A change as the queue stores it: whole, in its short form if it has one, and its whole size. */
+async function storedForms(db, change) {
+    const whole = JSON.stringify(change);
+    const short = await withSplices(change, db.sha256);
+    const size = new TextEncoder().encode(whole).length;
+    return { whole, short: short && JSON.stringify(short), size };
+}
 
 /** Adds changes at the end, or with `first` before all ordinary ones, parents leading. */
 export async function enqueueChanges(db, changes, { first = false } = {}) {
     if (changes.length === 0) return;
     const { last } = await db.get("SELECT coalesce(max(position), 0) AS last FROM changes");
-    const bodies = changes.map((change, index) => ({
-        position: last + index + 1,
-        change: JSON.stringify(change),
-    }));
+    const forms = await Promise.all(changes.map((change) => storedForms(db, change)));
     const rows = changes.map(({ table, recordId }, index) => ({
-        position: bodies[index].position,
+        position: last + index + 1,
         account: db.account,
         kind: table,
         recordId,
         priority: first ? TABLE_NAMES.indexOf(table) - TABLE_NAMES.length : 0,
-        size: bodies[index].change.length,
+        size: forms[index].size,
+        short: forms[index].short,
     }));
     await db.put("changes", rows);
-    await db.put("changeBodies", bodies);
+    await db.put(
+        "changeBodies",
+        rows.map(({ position }, index) => ({ position, change: forms[index].whole })),
+    );
     db.touch("changes");
 }
 
@@ -59,32 +67,34 @@ export async function removeEntries(db, entries) {
 }
 
 export async function replaceEntry(db, { position }, change) {
-    const json = JSON.stringify(change);
-    await db.put("changeBodies", [{ position, change: json }]);
-    await db.run("UPDATE changes SET size = ? WHERE position = ?", [json.length, position]);
+    const { whole, short, size } = await storedForms(db, change);
+    await db.put("changeBodies", [{ position, change: whole }]);
+    await db.run("UPDATE changes SET size = ?, short = ? WHERE position = ?", [
+        size,
+        short,
+        position,
+    ]);
     db.touch("changes");
 }
 
-/** The next entries that fit in one push, marked as sent so that no later edit replaces them. */
-export async function takeBatch(db, limit) {
-    const waiting = await db.all(
-        `SELECT position, size FROM changes
-        WHERE account = ${db.account} AND state != 'acknowledged' ${QUEUE_ORDER} LIMIT ${limit}`,
+/**
+ * The next entries that fit in one push, marked as sent so that no later edit replaces them.
+ * Changes come in their short forms unless `whole` is set.
+ */
+export async function takeBatch(db, { limit, whole }) {
+    const body = "(SELECT change FROM changeBodies WHERE position = changes.position)";
+    const rows = await db.all(
+        `UPDATE changes SET state = 'sent', attempts = attempts + 1 WHERE position IN (
+            SELECT position FROM (
+                SELECT position, size, sum(size) OVER (${QUEUE_ORDER}) AS total FROM (
+                    SELECT position, priority, size FROM changes
+                    WHERE account = ${db.account} AND state != 'acknowledged'
+                    ${QUEUE_ORDER} LIMIT ${limit}))
+            WHERE total = size OR total <= ${MAX_PUSH_BYTES - ROOM_FOR_ENVELOPE})
+        RETURNING position, priority, size, ${whole ? body : `coalesce(short, ${body})`} AS change`,
     );
-    let size = 0;
-    const fitting = waiting.filter((entry, index) => {
-        size += entry.size;
-        return index === 0 || size <= MAX_BATCH_SIZE;
-    });
-    if (fitting.length === 0) return [];
-    const params = positionsOf(fitting);
-    await db.run(
-        `UPDATE changes SET state = 'sent', attempts = attempts + 1 WHERE position ${IN_LIST}`,
-        params,
-    );
-    return parseEntries(
-        await db.all(`${ENTRIES} WHERE position ${IN_LIST} ${QUEUE_ORDER}`, params),
-    );
+    // RETURNING keeps no order.
+    return parseEntries(rows.sort((a, b) => a.priority - b.priority || a.position - b.position));
 }
 
 export async function markAcknowledged(db, entries) {

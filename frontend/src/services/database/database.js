@@ -1,7 +1,8 @@
 import { createQueue } from "../taskQueue.js";
 import { migrations } from "./migrations/index.js";
 
-const ROWS_PER_INSERT = 500;
+// SQLite's limit for one statement.
+const MAX_PARAMETERS = 32766;
 
 // The driver's own messages, such as "Error finalizing statement", mean nothing to a user.
 function explainFailure(cause) {
@@ -17,9 +18,11 @@ function statementsOn(connection) {
         get: async (sql, params) => (await all(sql, params))[0],
         /** Inserts or replaces objects of one shape, in few statements. */
         async put(table, rows) {
-            for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-                const chunk = rows.slice(start, start + ROWS_PER_INSERT);
-                const columns = Object.keys(chunk[0]);
+            if (rows.length === 0) return;
+            const columns = Object.keys(rows[0]);
+            const rowsPerInsert = Math.floor(MAX_PARAMETERS / columns.length);
+            for (let start = 0; start < rows.length; start += rowsPerInsert) {
+                const chunk = rows.slice(start, start + rowsPerInsert);
                 const slots = Array(chunk.length).fill(`(${columns.map(() => "?")})`);
                 await run(
                     `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${slots}`,

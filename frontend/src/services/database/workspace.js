@@ -30,7 +30,7 @@ async function eraseAccount(db) {
  * every query must filter by. A task must use only that `db`: calling the workspace from inside
  * one waits for ever. A transaction names what it changed with `db.touch(table)`.
  */
-export async function openWorkspace({ database, userId, now, newId }) {
+export async function openWorkspace({ database, userId, now, newId, sha256 }) {
     const { id: account, syncState: storedState } = await findOrAddAccount(database, userId);
     const listeners = new Set();
     let syncState = JSON.parse(storedState);
@@ -55,7 +55,7 @@ export async function openWorkspace({ database, userId, now, newId }) {
                 touched.add("syncState");
             }
             const touch = (table) => touched.add(table);
-            return task({ ...sql, account, syncState, clock, newId, touch, saveSyncState });
+            return task({ ...sql, account, syncState, clock, newId, sha256, touch, saveSyncState });
         });
         syncState = savedState ?? syncState;
         if (touched.size > 0) listeners.forEach((listener) => listener(touched));

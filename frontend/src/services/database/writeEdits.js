@@ -1,4 +1,4 @@
-import { layOver, stampAfter } from "../../../../domain/changes.js";
+import { changeId, layOver, stampAfter } from "../../../../domain/changes.js";
 import { checkPayload, RuleError } from "../../../../domain/records.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cleanText, nameKey } from "../../../../domain/text.js";
@@ -59,7 +59,15 @@ async function buildChange(db, edit, before) {
     for (const field of typedFields(table).filter((name) => name in payload)) {
         was[field] = cleanText(edit.was?.[field] ?? before?.[field] ?? "");
     }
-    return { id: db.newId(), table, recordId: id, op, updatedAt, payload, was };
+    return {
+        id: changeId(db.clock(), db.newId()),
+        table,
+        recordId: id,
+        op,
+        updatedAt,
+        payload,
+        was,
+    };
 }
 
 /** Folds a run of autosaves into one change, unless the earlier one may have reached the server. */

@@ -1,4 +1,4 @@
-import { randomUUID } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { countOf } from "../../../../domain/text.js";
 import { createApi } from "../api/client.js";
 import { serverAddress } from "../api/serverAddress";
@@ -30,6 +30,7 @@ export async function startSession({ token, user }, onSyncState) {
         userId: user.id,
         now: Date.now,
         newId: randomUUID,
+        sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     });
     const baseUrl = serverAddress();
     const requests = new AbortController();

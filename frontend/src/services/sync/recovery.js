@@ -1,4 +1,4 @@
-import { changesToResend } from "../../../../domain/changes.js";
+import { changeId, changesToResend } from "../../../../domain/changes.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { enqueueChanges, forgetAcknowledgements } from "../database/changeQueue.js";
 import { IN_LIST } from "../database/database.js";
@@ -43,7 +43,7 @@ async function resend(db, table, ids, serverRecords) {
     const ours = [...states.values()].filter(Boolean);
     const changes = ours
         .flatMap((record) => changesToResend(table, record, serverRecords.get(record.id)))
-        .map((change) => ({ id: db.newId(), ...change }));
+        .map((change) => ({ id: changeId(db.clock(), db.newId()), ...change }));
     await enqueueChanges(db, changes, { first: true });
     return ours;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Axios } from "axios";
 import {
     newAccount,
     renderApp,
@@ -48,6 +49,26 @@ test("an idea is captured, scripted twice, chosen and published, offline", async
             "Stop scrolling now",
         );
     });
+});
+
+test("an edit of a long script reaches the server as one splice", async () => {
+    const body = "灯光 🎬 One lamp.\n".repeat(80);
+    const account = await newAccount();
+    const ideaId = await account.add("ideas", { title: "Lamp" });
+    const versionId = await account.add("versions", { ideaId, format: "youtube", body });
+    await renderApp({ account });
+    await press(/^Lamp/);
+    await press(/^YouTube/);
+
+    const requests = jest.spyOn(Axios.prototype, "request");
+    await screen.findByDisplayValue(/One lamp/);
+    await type("Script", `${body}End`);
+    await eventually(async () => {
+        expect((await account.record("versions", versionId)).body).toBe(`${body}End`);
+    });
+    const sent = requests.mock.calls.flatMap(([{ data }]) => data?.changes ?? []);
+    requests.mockRestore();
+    expect(sent.map(({ payload }) => payload.body.text)).toEqual(["End"]);
 });
 
 test("going to the background saves the last keystroke at once", async () => {

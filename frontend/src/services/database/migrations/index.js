@@ -1,8 +1,9 @@
 import { heldFiles } from "./heldFiles.js";
 import { queue } from "./queue.js";
 import { records } from "./records.js";
+import { shortChanges } from "./shortChanges.js";
 import { team } from "./team.js";
 import { writing } from "./writing.js";
 
 /** SQL scripts, applied in order. A released one never changes: add another at the end. */
-export const migrations = [records, queue, writing, team, heldFiles];
+export const migrations = [records, queue, writing, team, heldFiles, shortChanges];

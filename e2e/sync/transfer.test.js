@@ -1,0 +1,99 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { change, create, signUp } from "../../backend/tests/support/client.js";
+import { createApi } from "../../frontend/src/services/api/client.js";
+import { fetchPages } from "../../frontend/src/services/sync/fetchPages.js";
+import { startDevice, startDevices, syncInTurn } from "./device.js";
+import { serverForTests } from "./server.js";
+
+const server = serverForTests();
+const SCRIPT = "灯光 🎬 One window, one lamp.\n".repeat(2000);
+
+async function withLongScript(deviceCount) {
+    const story = await startDevices(server.url, deviceCount);
+    await story.devices[0].update("versions", story.versionId, { body: SCRIPT });
+    await syncInTurn(...story.devices);
+    return story;
+}
+
+/** The sizes of the pushes that a device makes from now on. */
+function watchPushes(device) {
+    const sizes = [];
+    device.beforeReply = (method, [, body]) =>
+        method === "post" && sizes.push(JSON.stringify(body).length);
+    return sizes;
+}
+
+test("autosaves of a long script send only what changed", async () => {
+    const { devices, signIn, versionId } = await withLongScript(1);
+    const [device] = devices;
+    const sizes = watchPushes(device);
+    for (const end of ["The", "The end"])
+        await device.update("versions", versionId, { body: SCRIPT + end });
+    await device.sync();
+
+    assert.equal((await signIn.find("versions", versionId)).body, `${SCRIPT}The end`);
+    assert.equal(sizes.length, 1);
+    assert.ok(sizes[0] < 500, `The push took ${sizes[0]} characters.`);
+});
+
+test("an autosave that rewrites everything leaves no splice of the one before", async () => {
+    const { devices, signIn, versionId } = await withLongScript(1);
+    for (const body of [`${SCRIPT}The end`, "Start again"])
+        await devices[0].update("versions", versionId, { body });
+    await devices[0].sync();
+    assert.equal((await signIn.find("versions", versionId)).body, "Start again");
+});
+
+test("two devices that edit one long script both keep their whole text", async () => {
+    const { devices, versionId } = await withLongScript(2);
+    const [a, b] = devices;
+    await a.update("versions", versionId, { body: `From A. ${SCRIPT}` });
+    b.clockError = 5;
+    await b.update("versions", versionId, { body: `${SCRIPT}From B.` });
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    await syncInTurn(a, b);
+
+    assert.equal((await a.find("versions", versionId)).body, `${SCRIPT}From B.`);
+    assert.deepEqual(
+        (await a.list("conflicts")).map((copy) => copy.text),
+        [`From A. ${SCRIPT}`],
+    );
+});
+
+async function accountWithFourPages() {
+    const signIn = await signUp(server.url);
+    const notes = Array.from({ length: 5000 }, (_, index) =>
+        create("notes", { text: `"},\n{"table":"notes","record":${index}}` }),
+    );
+    for (let start = 0; start < notes.length; start += 1000)
+        await signIn.apply(...notes.slice(start, start + 1000));
+    return { signIn, notes };
+}
+
+test("a long pull asks for each page once, two at a time", async () => {
+    const { signIn } = await accountWithFourPages();
+    const api = createApi({ baseUrl: server.url, token: signIn.token });
+    let asked = 0;
+    const counting = { get: (...request) => (asked++, api.get(...request)) };
+    const askedAtEachPage = [];
+    await fetchPages(counting, Date.now, null, () => askedAtEachPage.push(asked));
+    assert.deepEqual(askedAtEachPage, [3, 4, 4, 4]);
+});
+
+test("writes that move a page's end during a pull lose and repeat nothing", async () => {
+    const { signIn, notes } = await accountWithFourPages();
+    const device = await startDevice(server.url, signIn);
+    const moved = [notes[10], notes[1000], notes[3000], notes[4900]];
+    device.beforeReply = async () => {
+        device.beforeReply = null;
+        const edits = moved.map(({ recordId, payload }) =>
+            change("upsert", "notes", recordId, { text: "Moved" }, { was: payload }),
+        );
+        await signIn.apply(...edits);
+    };
+    await device.sync();
+
+    const byId = (a, b) => (a.id < b.id ? -1 : 1);
+    assert.deepEqual((await device.contents()).notes, (await signIn.all("notes")).sort(byId));
+});
