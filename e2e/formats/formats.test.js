@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { expect } from "@playwright/test";
 import { startServer } from "../../backend/app/server.js";
+import { updateSearchIndex } from "../../frontend/src/services/database/searchIndex.js";
 import { findCards } from "../../frontend/src/services/ideas/cards.js";
 import { startDevice } from "../sync/device.js";
 import { connectToSqlite } from "../sync/sqliteConnection.js";
@@ -31,6 +32,7 @@ for (const format of FORMATS) {
         const device = await startDevice(server.url, expected.signIn, connection);
         expect(await readDevice(device)).toMatchObject(expected.device);
         expect(await readServer(server.url, expected)).toMatchObject(expected.server);
+        await updateSearchIndex(device.workspace);
         assert.equal((await findCards(device.workspace, { search: "灯光 queued" }, 10)).length, 1);
 
         await device.sync();

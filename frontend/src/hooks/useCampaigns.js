@@ -35,6 +35,10 @@ export const useCampaignCards = (campaignId) =>
 
 /** The ideas that match a search and are not in the campaign yet, a page at a time. */
 export const useCardsToAdd = (campaignId, search) =>
-    usePagedQuery(["cardsToAdd", campaignId, search], ITEM_CARD_TABLES, (workspace, limit) =>
-        findCards(workspace, { search, outsideCampaignId: campaignId }, limit),
+    usePagedQuery(
+        ["cardsToAdd", campaignId, search],
+        ITEM_CARD_TABLES,
+        (workspace, limit) =>
+            findCards(workspace, { search, outsideCampaignId: campaignId }, limit),
+        { search },
     );

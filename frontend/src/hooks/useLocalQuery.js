@@ -2,6 +2,8 @@ import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useWorkspace } from "./useSession.js";
 
+const REREAD_AFTER_MS = 1000;
+
 /** A query client that refreshes the queries over each table as the workspace changes it. */
 export function createLocalQueryClient(workspace) {
     const client = new QueryClient();
@@ -26,7 +28,8 @@ export function createLocalQueryClient(workspace) {
 /**
  * Reads from the device database, and again whenever one of `tables` changes. A screen that is
  * covered waits until it shows again. `read` gets the workspace and must not return undefined.
- * With `keepShowing`, the last result stays while a changed key loads.
+ * With `keepShowing`, the last result stays while a changed key loads. A result that is marked
+ * `unfinished` is read again.
  */
 export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
     const workspace = useWorkspace();
@@ -38,6 +41,7 @@ export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
         staleTime: Infinity,
         gcTime: 60_000,
         retry: false,
+        refetchInterval: ({ state }) => Boolean(state.data?.unfinished) && REREAD_AFTER_MS,
         // With nothing to show, the error screen is truer than an empty list.
         throwOnError: (_, query) => query.state.data === undefined,
         placeholderData: keepShowing ? keepPreviousData : undefined,

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import { attempt, offerUndo } from "../../context/attempt.js";
-import { useCampaignCards } from "../../hooks/useCampaigns.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { removeFromCampaign, reorderCampaign } from "../../services/campaigns/campaigns.js";
 import { IdeaCard } from "../ideas/IdeaCard.js";
@@ -10,12 +9,12 @@ import { IconButton } from "../shared/IconButton.js";
 import { ReorderList } from "../shared/ReorderList.js";
 import { Text } from "../shared/Text.js";
 
-const NOT_LOADED = [];
+// About what a phone shows. The others are drawn straight after.
+const FIRST_DRAWN = 6;
 
 /** A campaign's ideas by priority, to reorder, open or take out. */
-export function CampaignIdeas({ campaignId, header }) {
+export function CampaignIdeas({ campaignId, cards: { items, loadMore }, header }) {
     const workspace = useWorkspace();
-    const { items, loadMore } = useCampaignCards(campaignId);
 
     function reorder(ideas, options) {
         const ideaIds = ideas.map(({ id }) => id);
@@ -54,18 +53,17 @@ export function CampaignIdeas({ campaignId, header }) {
 
     return (
         <ReorderList
-            data={items ?? NOT_LOADED}
+            data={items}
+            initialNumToRender={FIRST_DRAWN}
             renderItem={renderIdea}
             onReorder={reorder}
             onEndReached={loadMore}
             ListHeaderComponent={header}
             ListEmptyComponent={
-                items && (
-                    <EmptyState
-                        icon="bulb"
-                        message="No ideas in this campaign yet. Add some, then drag them into order."
-                    />
-                )
+                <EmptyState
+                    icon="bulb"
+                    message="No ideas in this campaign yet. Add some, then drag them into order."
+                />
             }
         />
     );

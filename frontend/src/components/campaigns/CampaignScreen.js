@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { attempt, offerUndo } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
+import { useCampaignCards } from "../../hooks/useCampaigns.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { restoreRecord } from "../../services/ideas/deleted.js";
@@ -49,8 +50,9 @@ export function CampaignScreen() {
     const { id } = useLocalSearchParams();
     const workspace = useWorkspace();
     const campaign = useRecord("campaigns", id);
+    const cards = useCampaignCards(id);
     const [editing, setEditing] = useState(false);
-    if (campaign === undefined) return <InnerScreen title="Campaign" />;
+    if (campaign === undefined || !cards.items) return <InnerScreen title="Campaign" />;
     if (!campaign || campaign.deletedAt) return <MissingRecord title="Campaign" />;
 
     return (
@@ -80,7 +82,12 @@ export function CampaignScreen() {
                 />
             }
         >
-            <CampaignIdeas key={id} campaignId={id} header={<Heading campaign={campaign} />} />
+            <CampaignIdeas
+                key={id}
+                campaignId={id}
+                cards={cards}
+                header={<Heading campaign={campaign} />}
+            />
             {editing && <CampaignDialog campaign={campaign} onClose={() => setEditing(false)} />}
         </InnerScreen>
     );

@@ -4,7 +4,6 @@ import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { DraftCards } from "../editing/DraftCards.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
-import { SlowNotice } from "../shared/SlowNotice.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { NoIdeas } from "./NoIdeas.js";
 
@@ -16,7 +15,7 @@ const JOIN_A_TEAM = {
 
 /** The cards that pass the filter. With `selectedIds`, a Set, they are checkboxes. */
 export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
-    const { items, isOutdated, loadMore } = useIdeaCards(filter.query);
+    const { isOutdated, ...page } = useIdeaCards(filter.query);
     const list = useRef(null);
     const queryKey = JSON.stringify(filter.query);
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
@@ -24,8 +23,7 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
     return (
         <PagedList
             ref={list}
-            items={items}
-            loadMore={loadMore}
+            {...page}
             top={4}
             extraData={selectedIds}
             renderItem={(idea) => (
@@ -36,14 +34,7 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
                     onLongPress={onLongPress}
                 />
             )}
-            header={
-                <>
-                    {isOutdated && filter.query.search !== "" && (
-                        <SlowNotice message="Searching…" />
-                    )}
-                    <DraftCards tables={["ideas", "versions"]} />
-                </>
-            }
+            header={<DraftCards tables={["ideas", "versions"]} />}
             empty={
                 <NoIdeas
                     filtered={filter.narrows || isOutdated}

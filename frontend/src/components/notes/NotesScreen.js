@@ -37,8 +37,11 @@ function NoteCard({ note: { id, text, excerpt, createdAt } }) {
 export function NotesScreen() {
     const [typed, setTyped] = useState("");
     const search = typed.trim();
-    const results = usePagedQuery(["notes", search], ["notes"], (workspace, limit) =>
-        findNotes(workspace, search, limit),
+    const results = usePagedQuery(
+        ["notes", search],
+        ["notes"],
+        (workspace, limit) => findNotes(workspace, search, limit),
+        { search },
     );
 
     return (

@@ -15,7 +15,7 @@ export function SearchableList({
     ...props
 }) {
     const list = useRef(null);
-    const { items, isOutdated, loadMore } = results;
+    const { isOutdated, ...page } = results;
 
     function searchFor(text) {
         onSearch(text);
@@ -30,8 +30,7 @@ export function SearchableList({
             </View>
             <PagedList
                 ref={list}
-                items={items}
-                loadMore={loadMore}
+                {...page}
                 empty={
                     search.trim() || isOutdated ? (
                         <EmptyState icon="search" message={noMatch} action={clear} />

@@ -1,8 +1,10 @@
 import { STAGES } from "../../../../domain/stages.js";
+import { updateSearchIndex } from "../database/searchIndex.js";
 import { countIdeasBy, findCards } from "../ideas/cards.js";
 
 /** Each stage's count and first `limits[stage]` cards, read together so that a card shows once. */
 export async function readBoard(workspace, filter, limits) {
+    if (filter.search) await updateSearchIndex(workspace);
     const [counts, ...pages] = await Promise.all([
         countIdeasBy(workspace, "stage", filter),
         ...STAGES.map((stage) =>

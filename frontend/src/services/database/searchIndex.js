@@ -1,6 +1,7 @@
 import { searchWords } from "../../../../domain/search.js";
 import { typedFields } from "../../../../domain/tables.js";
 import { cutText } from "../../../../domain/text.js";
+import { oneAtATime } from "../taskQueue.js";
 import { IN_LIST } from "./database.js";
 import { listRecords } from "./records.js";
 
@@ -38,22 +39,45 @@ async function indexRecords(db, kind, ids) {
     );
 }
 
-const nextInBacklog = (db) =>
+// Notes are short, so they go first. Ideas go in the order that a search reads and shows them.
+const readBacklog = (db) =>
     db.all(
-        `SELECT kind, id FROM searchBacklog WHERE account = ${db.account} LIMIT ${RECORDS_PER_ROUND}`,
+        `SELECT kind, json_group_array(id ORDER BY (SELECT createdAt FROM ideas
+            WHERE account = ${db.account} AND id = searchBacklog.id) DESC) AS ids
+        FROM searchBacklog WHERE account = ${db.account} GROUP BY kind ORDER BY kind = 'ideas'`,
     );
 
-/** Brings the search index up to date with every record stored so far. */
-export async function updateSearchIndex(workspace) {
-    while ((await workspace.read(nextInBacklog)).length > 0) {
-        await workspace.transact(async (db) => {
-            const backlog = await nextInBacklog(db);
-            for (const kind of new Set(backlog.map((entry) => entry.kind))) {
-                const ids = backlog.filter((entry) => entry.kind === kind).map(({ id }) => id);
-                await indexRecords(db, kind, ids);
-            }
-        });
+async function indexBacklog(workspace) {
+    for (const { kind, ids } of await workspace.read(readBacklog)) {
+        const waiting = JSON.parse(ids);
+        for (let start = 0; start < waiting.length; start += RECORDS_PER_ROUND) {
+            const round = waiting.slice(start, start + RECORDS_PER_ROUND);
+            await workspace.transact((db) => indexRecords(db, kind, round));
+        }
     }
+}
+
+const indexers = new WeakMap();
+
+/** Brings the search index up to date with every record stored so far. */
+export function updateSearchIndex(workspace) {
+    if (!indexers.has(workspace))
+        indexers.set(
+            workspace,
+            oneAtATime(() => indexBacklog(workspace)),
+        );
+    return indexers.get(workspace)();
+}
+
+const PATIENCE_MS = 500;
+
+/** Waits a moment for the index, and says whether it is up to date. On a new device it may not be. */
+export function awaitSearchIndex(workspace) {
+    let timer;
+    return Promise.race([
+        updateSearchIndex(workspace).then(() => true),
+        new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, false))),
+    ]).finally(() => clearTimeout(timer));
 }
 
 // SQLite limits expressions and patterns, and a pasted page is found by its start anyway.

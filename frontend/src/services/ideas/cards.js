@@ -3,7 +3,7 @@ import { STAGES } from "../../../../domain/stages.js";
 import { typedFields } from "../../../../domain/tables.js";
 import { IN_LIST } from "../database/database.js";
 import { listRecords, NEWEST_FIRST } from "../database/records.js";
-import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
+import { holdsWords } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
 export const CARD_TABLES = ["ideas", "versions", "conflicts"];
@@ -92,9 +92,8 @@ async function addExcerpts(db, cards, words) {
 }
 
 /** Runs `task` with the SQL condition for a filter, and the words that it searches for. */
-async function readFiltered(workspace, { search = "", ...filter }, task) {
+function readFiltered(workspace, { search = "", ...filter }, task) {
     const words = searchWords(search);
-    if (words.length > 0) await updateSearchIndex(workspace);
     return workspace.read((db) => {
         const conditions = [conditionFor(db, filter), holdsWords("ideas", words)];
         const where = conditions.map((condition) => condition.where).join(" AND ");
@@ -105,6 +104,7 @@ async function readFiltered(workspace, { search = "", ...filter }, task) {
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
  * stage, publishBy, outsideCampaignId, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
+ * A search finds only what the search index holds so far.
  */
 export const findCards = (workspace, filter, limit) =>
     readFiltered(workspace, filter, async (db, condition, words) => {

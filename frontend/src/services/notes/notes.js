@@ -1,12 +1,11 @@
 import { titleFrom } from "../../../../domain/ideas.js";
 import { findExcerpt, searchWords } from "../../../../domain/search.js";
 import { NEWEST_FIRST } from "../database/records.js";
-import { holdsWords, updateSearchIndex } from "../database/searchIndex.js";
+import { holdsWords } from "../database/searchIndex.js";
 
 /** The newest notes that hold every word of `search`, each with the `excerpt` that shows a hit. */
 export async function findNotes(workspace, search, limit) {
     const words = searchWords(search);
-    if (words.length > 0) await updateSearchIndex(workspace);
     const notes = await workspace.list("notes", {
         ...holdsWords("notes", words),
         orderBy: NEWEST_FIRST,
