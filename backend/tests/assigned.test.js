@@ -100,6 +100,25 @@ test("an unchanged snapshot is not sent again", async (t) => {
     assert.equal((await member.get(path)).body.ideas[0].recordDate, "2027-03-10");
 });
 
+test("a held tag hides neither an edit of the script nor the end of access", async (t) => {
+    const { owner, member } = await teamFor(t);
+    const id = await assign(owner, member);
+    async function afterIdleCheck(action) {
+        const path = `/assigned?tag=${(await member.get("/assigned")).body.tag}`;
+        assert.equal((await member.get(path)).status, 204);
+        await action();
+        return (await member.get(path)).body.ideas;
+    }
+    const { chosenVersionId } = await owner.find("ideas", id);
+    const rewrite = change("upsert", "versions", chosenVersionId, { body: "Two lamps." });
+    assert.equal((await afterIdleCheck(() => owner.apply(rewrite)))[0].version.body, "Two lamps.");
+    const [membership] = (await owner.get("/team")).body.members;
+    assert.deepEqual(
+        await afterIdleCheck(() => owner.send("DELETE", `/team/${membership.id}`)),
+        [],
+    );
+});
+
 test("a mark sets the status, moves only a ready idea, and can be repeated", async (t) => {
     const { owner, member } = await teamFor(t);
     const statusIds = [(await recordedStatus(owner)).id];

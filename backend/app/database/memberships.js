@@ -45,9 +45,10 @@ export const activateMembership = (db, id, memberId) =>
         .where("id", "=", id)
         .execute();
 
-/** The teams that someone is on. */
+/** The teams that someone is on, each with its owner's change counter. */
 export const activeMemberships = (db, memberId) =>
     withOwners(db)
+        .select("owner.change_counter as counter")
         .where("member_id", "=", memberId)
         .where("state", "=", "active")
         .orderBy("memberships.id")

@@ -36,8 +36,8 @@ export async function assignedRouter(app, { assigned }) {
             },
         },
         async handler({ user, query }, reply) {
-            const snapshot = await assigned.snapshot(user.id);
-            return snapshot.tag === query.tag ? reply.code(204).send() : snapshot;
+            const snapshot = await assigned.snapshot(user.id, query.tag);
+            return snapshot ?? reply.code(204).send();
         },
     });
 

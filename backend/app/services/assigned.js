@@ -1,8 +1,11 @@
+import { Lru } from "toad-cache";
 import { raiseUpdatedAt, toTime } from "../../../domain/merge/entries.js";
 import { activeMemberships } from "../database/memberships.js";
 import { recordsOf } from "../database/records.js";
 import { notFound } from "../errors.js";
 import { digest } from "./secrets.js";
+
+const TAGS_KEPT = 10_000;
 
 const isAssigned = (entry, userId) =>
     entry?.record.assigneeId === userId && !entry.record.deletedAt;
@@ -60,6 +63,9 @@ function setRecorded(entry, statusId, now) {
 
 /** All that a collaborator can see or change of an owner's records. */
 export function createAssigned({ db, now, workspaces }) {
+    // By the memberships and counters that each came from, so that an idle check reads no script.
+    const tags = new Lru(TAGS_KEPT);
+
     const markFor = (ownerId, userId, ideaId) =>
         workspaces.writeAs(ownerId, async ({ trx, records, save }) => {
             // Access may have ended while this waited for the lock.
@@ -78,16 +84,20 @@ export function createAssigned({ db, now, workspaces }) {
         });
 
     return {
-        /** The user's teams and ideas, with a tag that changes when they do. */
-        async snapshot(userId) {
+        /** The user's teams and ideas with a tag that changes when they do, or null if it is held. */
+        async snapshot(userId, heldTag) {
             const memberships = await activeMemberships(db, userId);
+            const source = digest(JSON.stringify(memberships));
+            if (heldTag && tags.get(source) === heldTag) return null;
             const lists = [];
             for (const { ownerId, ownerName } of memberships) {
                 lists.push(await ideasFrom(recordsOf(db, ownerId), userId, ownerName));
             }
             const ideas = lists.flat().sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
             const teams = memberships.map(({ id, ownerName, role }) => ({ id, ownerName, role }));
-            return { ideas, teams, tag: digest(JSON.stringify([ideas, teams])) };
+            const tag = digest(JSON.stringify([ideas, teams]));
+            tags.set(source, tag);
+            return tag === heldTag ? null : { ideas, teams, tag };
         },
 
         async markRecorded(userId, ideaId) {

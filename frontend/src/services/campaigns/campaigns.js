@@ -4,11 +4,14 @@ import { findRecords, parseRows, NEWEST_FIRST } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 import { listCards } from "../ideas/cards.js";
 
-/** The items of a campaign, which is given as SQL, less those whose idea is deleted or missing. */
+/**
+ * The items of a campaign, which is given as SQL, less those whose idea is missing or deleted. As two
+ * tests, it reads only indexes.
+ */
 const shownItems = (db, campaignId) => `campaignItems AS items
     WHERE account = ${db.account} AND campaignId = ${campaignId} AND deletedAt IS NULL
-    AND EXISTS (SELECT 1 FROM ideas
-        WHERE ideas.account = items.account AND ideas.id = ideaId AND ideas.deletedAt IS NULL)`;
+    AND EXISTS (SELECT 1 FROM ideas WHERE ideas.account = items.account AND ideas.id = ideaId)
+    AND ideaId NOT IN (SELECT id FROM ideas WHERE account = ${db.account} AND deletedAt > '')`;
 
 const listItems = (db, campaignId, limit = -1) =>
     db.all(

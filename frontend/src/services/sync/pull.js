@@ -17,10 +17,14 @@ export async function pull(workspace, api, onProgress) {
     const arrived = [];
     let storing;
     let busy = false;
+    let commits = 0;
     async function onPage(page) {
         arrived.push(page);
-        if (page.hasMore && busy && arrived.length < MAX_PAGES_PER_COMMIT) return;
+        // The first commits are short, as the screen has to read between them to show anything.
+        const limit = Math.min(commits, MAX_PAGES_PER_COMMIT);
+        if (page.hasMore && busy && arrived.length < limit) return;
         await storing;
+        commits += 1;
         busy = true;
         storing = storePages(workspace, arrived.splice(0)).then(() => {
             busy = false;

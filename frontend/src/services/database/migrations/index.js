@@ -1,3 +1,4 @@
+import { campaignCounts } from "./campaignCounts.js";
 import { heldFiles } from "./heldFiles.js";
 import { queue } from "./queue.js";
 import { records } from "./records.js";
@@ -6,4 +7,4 @@ import { team } from "./team.js";
 import { writing } from "./writing.js";
 
 /** SQL scripts, applied in order. A released one never changes: add another at the end. */
-export const migrations = [records, queue, writing, team, heldFiles, shortChanges];
+export const migrations = [records, queue, writing, team, heldFiles, shortChanges, campaignCounts];
