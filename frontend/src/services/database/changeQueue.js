@@ -49,6 +49,9 @@ export const entriesFor = async (db, table, ids) =>
         ),
     );
 
+export const isQueueEmpty = async (db) =>
+    !(await db.get(`SELECT 1 FROM changes WHERE account = ${db.account} LIMIT 1`));
+
 export async function lastEntryFor(db, table, id) {
     const rows = await db.all(
         `${ENTRIES}

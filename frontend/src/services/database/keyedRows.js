@@ -8,6 +8,7 @@ function keyedRows(name) {
     return {
         list: async (db) => parseRows(await db.all(`SELECT data ${owned(db)} ORDER BY rowid DESC`)),
         async find(db, table, ids) {
+            if (ids.length === 0) return new Map();
             const rows = await db.all(`SELECT id, data ${matching(db)}`, [
                 table,
                 JSON.stringify(ids),

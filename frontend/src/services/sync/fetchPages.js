@@ -1,25 +1,30 @@
 import { TIMEOUT_MS, unexpectedReply } from "../api/client.js";
 import { receivedJson } from "../database/records.js";
 
-// Two full pages share the line, which may be a poor one.
-const LATER_PAGE_TIMEOUT_MS = 5 * TIMEOUT_MS;
+// Two full pages share the line.
+const LATER_PAGE_TIMEOUT_MS = 2 * TIMEOUT_MS;
 
-/** The server writes a record to a line. Any other reply is left for the API client to explain. */
+/** The server writes an entry to a line, which gives each record's own text. A proxy may not. */
+function noteReceivedJson(entries, text) {
+    const lines = text.split("\n").slice(1, -1);
+    if (lines.length !== entries?.length) return;
+    entries.forEach((entry, index) => {
+        const line = lines[index];
+        const start = `{"table":"${entry.table}","record":`;
+        if (line.startsWith(start) && Object.keys(entry).length === 2)
+            receivedJson.set(entry.record, line.slice(start.length, line.lastIndexOf("}")));
+    });
+}
+
+/** What is not JSON stays text, for the API client to explain. */
 function parsePage(text) {
-    let page;
     try {
-        page = JSON.parse(text);
+        const page = JSON.parse(text);
+        noteReceivedJson(page.records, text);
+        return page;
     } catch {
         return text;
     }
-    const lines = text.split("\n").slice(1, -1);
-    if (lines.length !== page?.records?.length) return page;
-    page.records.forEach(({ table, record }, index) => {
-        const line = lines[index];
-        const start = `{"table":"${table}","record":`.length;
-        receivedJson.set(record, line.slice(start, line.lastIndexOf("}")));
-    });
-    return page;
 }
 
 async function fetchPage(api, now, since, timeout) {

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from "../../../../domain/tables.js";
-import { dropAcknowledged } from "../database/changeQueue.js";
+import { dropAcknowledged, isQueueEmpty } from "../database/changeQueue.js";
+import { storeRecords } from "../database/records.js";
 import { rebuildRecords } from "./overlay.js";
 import { resendMissing, resendNewer } from "./recovery.js";
 
@@ -8,6 +9,8 @@ export async function storePage(db, { records, cursor, hasMore }, clockOffset) {
     // Only a finished pull is sure to include the acknowledged changes.
     const settled = hasMore ? [] : await dropAcknowledged(db);
     const { recovering, caughtUp } = db.syncState;
+    // As on a new device: with no change to lay over them, records are stored as they came.
+    const plain = !recovering && settled.length === 0 && (await isQueueEmpty(db));
 
     for (const table of TABLE_NAMES) {
         const pulled = new Map();
@@ -15,7 +18,8 @@ export async function storePage(db, { records, cursor, hasMore }, clockOffset) {
             if (entry.table === table) pulled.set(entry.record.id, entry.record);
         const settledIds = settled.filter((entry) => entry.table === table).map(({ id }) => id);
         if (recovering) await resendNewer(db, table, pulled);
-        if (pulled.size + settledIds.length > 0)
+        if (plain) await storeRecords(db, table, [...pulled.values()]);
+        else if (pulled.size + settledIds.length > 0)
             await rebuildRecords(db, table, pulled, settledIds);
         if (recovering && !hasMore) await resendMissing(db, table);
     }
