@@ -16,17 +16,23 @@ const spliceSchema = z
 // About what a splice takes to write down.
 const MIN_SHARED_LENGTH = 100;
 
+// Half an emoji is not valid text, and may not survive being stored or sent.
+const splitsPair = (text, index) => text.codePointAt(index - 1) > 0xffff;
+
 function changedRange(was, text) {
     const shorter = Math.min(was.length, text.length);
     let from = 0;
     while (from < shorter && was.charCodeAt(from) === text.charCodeAt(from)) from++;
-    let to = was.length;
-    let end = text.length;
-    while (Math.min(to, end) > from && was.charCodeAt(to - 1) === text.charCodeAt(end - 1)) {
-        to--;
-        end--;
+    if (splitsPair(was, from)) from--;
+    let kept = 0;
+    while (
+        from + kept < shorter &&
+        was.charCodeAt(was.length - kept - 1) === text.charCodeAt(text.length - kept - 1)
+    ) {
+        kept++;
     }
-    return { from, to, text: text.slice(from, end) };
+    if (splitsPair(was, was.length - kept)) kept--;
+    return { from, to: was.length - kept, text: text.slice(from, text.length - kept) };
 }
 
 /** The change with splices for its long texts, or null if that would save nothing. */

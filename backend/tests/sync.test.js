@@ -126,6 +126,19 @@ test("pages hold every record once, start small and report progress", async (t) 
     assert.deepEqual([after.records, after.cursor], [[], cursor]);
 });
 
+test("a pull does not end without a record that is written while its page is read", async (t) => {
+    const { owner, app } = await serverFor(t);
+    const { cursor } = await owner.pull();
+    const note = create("notes", { text: "one" });
+    await owner.apply(note);
+    const changes = [change("upsert", "notes", note.recordId, { text: "two" })];
+    const [page] = await Promise.all([
+        app.services.pull(owner.user.id, cursor).then(JSON.parse),
+        app.services.push(owner.user.id, { changes }),
+    ]);
+    assert.ok(page.hasMore || page.records.some(({ record }) => record.id === note.recordId));
+});
+
 test("long scripts make short pages, and one longer than a page still arrives", async (t) => {
     const { owner } = await serverFor(t);
     const idea = create("ideas", { title: "Long" });

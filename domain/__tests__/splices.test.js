@@ -10,13 +10,14 @@ const overTheWire = (change) => JSON.parse(JSON.stringify(change));
 const SCRIPT = "One window, one lamp. ".repeat(10);
 
 test("a splice gives back both texts, wherever the edit falls", async () => {
-    // These emoji share their first UTF-16 unit, or their second, so a range can end inside one.
+    // These emoji share their first UTF-16 unit, or their second, so a range could end inside one.
     const text = fc.string({ unit: fc.constantFrom("a", "\n", "灯", "🎬", "🎥", "\u{1F7AC}") });
     const sides = fc.constantFrom([SCRIPT, ""], ["", SCRIPT], [SCRIPT, SCRIPT]);
     const property = fc.asyncProperty(sides, text, text, async ([start, end], before, after) => {
         const change = edit(start + before + end, start + after + end);
         const sent = overTheWire(await withSplices(change, sha256));
         assert.ok(sent.payload.body.text.length <= after.length);
+        assert.ok(sent.payload.body.text.isWellFormed());
         assert.deepEqual(sent.was, {});
         assert.deepEqual(withWholeTexts(sent, change.was, sha256), change);
     });

@@ -30,9 +30,11 @@ export function createPull({ db, now }) {
         const end = await findPageEnd(records, reached, counter, cursor ? LATER_PAGE : FIRST_PAGE);
         const nextEnd = await findPageEnd(records, end, counter, LATER_PAGE);
         const list = reached < end ? [await records.listBetween(reached, end)] : [];
+        // A write meanwhile may have moved a record out of this page, so it cannot be the last.
+        const latest = reached < end ? (await locateCursor(db, ownerId)).counter : counter;
         const rest = JSON.stringify({
             cursor: toCursor(epoch, end),
-            hasMore: end < counter,
+            hasMore: end < latest,
             nextCursor: nextEnd < counter ? toCursor(epoch, nextEnd) : undefined,
             progress: end / counter,
             serverTime: new Date(now()).toISOString(),

@@ -42,8 +42,8 @@ export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
         gcTime: 60_000,
         retry: false,
         refetchInterval: ({ state }) => Boolean(state.data?.unfinished) && REREAD_AFTER_MS,
-        // With nothing to show, the error screen is truer than an empty list.
-        throwOnError: (_, query) => query.state.data === undefined,
+        // With no whole result to show, the error screen is truer than an empty or a short list.
+        throwOnError: (_, { state }) => state.data === undefined || Boolean(state.data?.unfinished),
         placeholderData: keepShowing ? keepPreviousData : undefined,
         enabled: useIsFocused(),
     });

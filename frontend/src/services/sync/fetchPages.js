@@ -53,9 +53,11 @@ export async function fetchPages(api, now, cursor, onPage) {
     while (page.hasMore) {
         // A write on the server can move a page's end, and then what was asked early does not fit.
         const next = early?.since === page.cursor ? early : request(page.cursor);
-        early = page.nextCursor && request(page.nextCursor);
+        early = page.nextCursor && { ...request(page.nextCursor), isEarly: true };
         await onPage(page);
         page = await next.reply;
+        // It may have been read before the page ahead of it, and so lack a record that left that one.
+        if (next.isEarly) page.hasMore = true;
     }
     await onPage(page);
 }
