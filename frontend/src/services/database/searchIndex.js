@@ -47,13 +47,22 @@ const readBacklog = (db) =>
         FROM searchBacklog WHERE account = ${db.account} GROUP BY kind ORDER BY kind = 'ideas'`,
     );
 
+const MAX_BLOCK = 40 * RECORDS_PER_ROUND;
+
+/** Keeps the order between growing blocks. Within one, ids in order share their index pages. */
+function* roundsOf(ids) {
+    for (let start = 0; start < ids.length;) {
+        const size = Math.min(start + RECORDS_PER_ROUND, MAX_BLOCK);
+        const block = ids.slice(start, start + size).sort();
+        start += size;
+        while (block.length > 0) yield block.splice(0, RECORDS_PER_ROUND);
+    }
+}
+
 async function indexBacklog(workspace) {
     for (const { kind, ids } of await workspace.read(readBacklog)) {
-        const waiting = JSON.parse(ids);
-        for (let start = 0; start < waiting.length; start += RECORDS_PER_ROUND) {
-            const round = waiting.slice(start, start + RECORDS_PER_ROUND);
+        for (const round of roundsOf(JSON.parse(ids)))
             await workspace.transact((db) => indexRecords(db, kind, round));
-        }
     }
 }
 
