@@ -3,7 +3,7 @@ import { typedFields } from "../../../../domain/tables.js";
 import { cutText } from "../../../../domain/text.js";
 import { oneAtATime } from "../taskQueue.js";
 import { IN_LIST } from "./database.js";
-import { listRecords } from "./records.js";
+import { findRecords, listRecords } from "./records.js";
 
 // Small enough that a tap never waits long behind one round.
 const RECORDS_PER_ROUND = 100;
@@ -15,7 +15,9 @@ const typedText = (table, record) =>
 
 async function indexRecords(db, kind, ids) {
     const params = [JSON.stringify(ids)];
-    const records = await listRecords(db, kind, { where: `id ${IN_LIST}`, params });
+    const records = [...(await findRecords(db, kind, ids)).values()].filter(
+        ({ deletedAt }) => !deletedAt,
+    );
     const texts = new Map(records.map((record) => [record.id, typedText(kind, record)]));
     if (kind === "ideas") {
         const versions = await listRecords(db, "versions", { where: `ideaId ${IN_LIST}`, params });
@@ -47,22 +49,13 @@ const readBacklog = (db) =>
         FROM searchBacklog WHERE account = ${db.account} GROUP BY kind ORDER BY kind = 'ideas'`,
     );
 
-const MAX_BLOCK = 40 * RECORDS_PER_ROUND;
-
-/** Keeps the order between growing blocks. Within one, ids in order share their index pages. */
-function* roundsOf(ids) {
-    for (let start = 0; start < ids.length;) {
-        const size = Math.min(start + RECORDS_PER_ROUND, MAX_BLOCK);
-        const block = ids.slice(start, start + size).sort();
-        start += size;
-        while (block.length > 0) yield block.splice(0, RECORDS_PER_ROUND);
-    }
-}
-
 async function indexBacklog(workspace) {
     for (const { kind, ids } of await workspace.read(readBacklog)) {
-        for (const round of roundsOf(JSON.parse(ids)))
+        const waiting = JSON.parse(ids);
+        for (let start = 0; start < waiting.length; start += RECORDS_PER_ROUND) {
+            const round = waiting.slice(start, start + RECORDS_PER_ROUND);
             await workspace.transact((db) => indexRecords(db, kind, round));
+        }
     }
 }
 

@@ -2,7 +2,7 @@ import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js
 import { STAGES } from "../../../../domain/stages.js";
 import { typedFields } from "../../../../domain/tables.js";
 import { IN_LIST } from "../database/database.js";
-import { listRecords, NEWEST_FIRST } from "../database/records.js";
+import { findRecords, listRecords, NEWEST_FIRST } from "../database/records.js";
 import { holdsWords } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
@@ -80,7 +80,7 @@ async function addExcerpts(db, cards, words) {
     })) {
         texts.get(version.ideaId).push(...typedFields("versions").map((field) => version[field]));
     }
-    for (const idea of await listRecords(db, "ideas", { where: `id ${IN_LIST}`, params })) {
+    for (const idea of (await findRecords(db, "ideas", ids)).values()) {
         texts.get(idea.id).push(idea.description);
     }
     return cards.map((card) => ({
