@@ -9,6 +9,7 @@ function project(platform) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     return {
         ...preset,
+        displayName: platform,
         rootDir: __dirname,
         testMatch: ["**/__tests__/**/*.test.js"],
         resolver: "<rootDir>/testing/resolver.js",
