@@ -1,5 +1,12 @@
 import { parse, v7 } from "uuid";
-import { blankRecord, canRevive, tombstone, withPayload } from "./records.js";
+import {
+    addsAgain,
+    blankRecord,
+    canRevive,
+    tombstone,
+    withInitials,
+    withPayload,
+} from "./records.js";
 import { TABLES, typedFields } from "./tables.js";
 
 const later = (a, b) => (a > b ? a : b);
@@ -15,8 +22,9 @@ export const stampAfter = (clock, seenStamps) =>
 
 /** What the user sees of a record (null if there is none) once a queued change is laid over it. */
 export function layOver(record, { table, recordId, op, updatedAt, payload }) {
+    if (record?.purged && op === "upsert" && addsAgain(table, payload)) record = null;
     if (record?.purged || (!record && op !== "upsert")) return record;
-    const before = record ?? blankRecord(table, recordId, updatedAt);
+    const before = withInitials(table, record) ?? blankRecord(table, recordId, updatedAt);
     const after = { ...before, updatedAt: later(before.updatedAt, updatedAt) };
     if (op === "delete") return { ...after, deletedAt: updatedAt };
     if (op === "purge") return tombstone({ ...after, deletedAt: before.deletedAt ?? updatedAt });

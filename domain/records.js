@@ -1,4 +1,4 @@
-import { TABLES } from "./tables.js";
+import { TABLE_NAMES, TABLES } from "./tables.js";
 
 /** Input that breaks a rule. `field` says where to show the message. */
 export class RuleError extends Error {
@@ -37,6 +37,22 @@ export function blankRecord(table, id, createdAt) {
     return record;
 }
 
+const initialsByTable = Object.fromEntries(
+    TABLE_NAMES.map((table) => [
+        table,
+        Object.entries(TABLES[table].fields).filter(([, field]) => "initial" in field),
+    ]),
+);
+
+/** Fills in, in place, the fields that were declared after the record was stored. */
+export function withInitials(table, record) {
+    if (!record || record.purged) return record;
+    for (const [name, { initial }] of initialsByTable[table]) {
+        if (record[name] === undefined) record[name] = initial;
+    }
+    return record;
+}
+
 function flipSwitches(ids, switches) {
     const switchedOn = Object.keys(switches).filter((id) => switches[id]);
     return [...new Set([...ids, ...switchedOn])].filter((id) => switches[id] !== false);
@@ -61,6 +77,11 @@ export const tombstone = ({ id, createdAt, updatedAt, deletedAt }) => ({
     deletedAt,
     purged: true,
 });
+
+/** Whether a payload adds anew a record whose id is derived, and so may be a tombstone's. */
+export const addsAgain = (table, payload) =>
+    Boolean(TABLES[table].derivedId) &&
+    Object.entries(TABLES[table].fields).every(([name, { fixed }]) => !fixed || payload?.[name]);
 
 /** Only a change of priority, which a drag makes for every item, leaves a deleted record deleted. */
 export function canRevive(table, payload) {

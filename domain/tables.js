@@ -33,17 +33,25 @@ const labelFields = (nameLimit) => ({
  * Every synced table, each after the tables that it cannot exist without. All records also have
  * id, createdAt, updatedAt and deletedAt.
  *
- * `parent` names the field that points at the record which this one lives and dies with.
+ * - `parent`: the field that points at the record which this one lives and dies with
+ * - `searchable`: a search finds the record, or its parent, by its typed text
+ * - `derivedId`: the id comes from the fixed fields, so adding the same thing again reuses it
+ * - `unlinksWhenDeleted`: references to a deleted record are cleared
+ * - `uniqueName`: no two live records share a name
+ * - `staysDeleted`: no edit undoes a delete
+ * - `deleteOnly`: the server makes the records, and a device can only delete them
  */
 export const TABLES = {
     categories: {
         noun: "category",
+        unlinksWhenDeleted: true,
         uniqueName: true,
         staysDeleted: true,
         fields: { ...labelFields(40), builtIn: serverOwned(false) },
     },
     statuses: {
         noun: "status",
+        unlinksWhenDeleted: true,
         uniqueName: true,
         staysDeleted: true,
         fields: {
@@ -54,6 +62,7 @@ export const TABLES = {
     },
     ideas: {
         noun: "idea",
+        searchable: true,
         fields: {
             title: typed(requiredText("Title", 120)),
             description: typed(text("Description", LONG_TEXT)),
@@ -70,6 +79,8 @@ export const TABLES = {
     versions: {
         noun: "version",
         parent: "ideaId",
+        searchable: true,
+        unlinksWhenDeleted: true,
         fields: {
             ideaId: fixed(reference("Idea", "ideas")),
             format: choice("Format", Object.keys(FORMATS)),
@@ -92,6 +103,7 @@ export const TABLES = {
     campaignItems: {
         noun: "campaign item",
         parent: "ideaId",
+        derivedId: true,
         fields: {
             campaignId: fixed(reference("Campaign", "campaigns")),
             ideaId: fixed(reference("Idea", "ideas")),
@@ -100,6 +112,7 @@ export const TABLES = {
     },
     notes: {
         noun: "note",
+        searchable: true,
         fields: { text: typed(requiredText("Note", 5000)) },
     },
     todos: {

@@ -30,6 +30,13 @@ export class WorkingSet {
         this.touched.add(entry);
     }
 
+    /** Puts a new entry in the place of a tombstone with the same id. */
+    replace(tombstone, entry) {
+        this.#byId[entry.table].delete(entry.record.id);
+        this.touched.delete(tombstone);
+        this.touch(entry);
+    }
+
     get(table, id) {
         return this.#byId[table].get(id);
     }

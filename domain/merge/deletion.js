@@ -1,15 +1,9 @@
 import { DAYS_UNTIL_PURGE } from "../limits.js";
 import { tombstone } from "../records.js";
+import { childTables, isPurgedAlone } from "../relations.js";
 import { raiseUpdatedAt, toInstant, toTime } from "./entries.js";
 
 export const PURGE_DELAY = DAYS_UNTIL_PURGE * 24 * 60 * 60 * 1000;
-
-/** Adding an idea to a campaign again reuses the item's id, so a removed item must stay usable. */
-export const isPurgedAlone = (table) => table !== "campaignItems";
-
-/** The tables whose records are purged with a record of this one. */
-export const childTables = (table) =>
-    table === "ideas" ? ["versions", "campaignItems", "conflicts"] : ["conflicts"];
 
 export function markDeleted(set, entry, stamp, now) {
     if (stamp > toTime(entry.record.deletedAt)) {

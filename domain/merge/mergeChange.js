@@ -1,23 +1,26 @@
 import { RuleError } from "../records.js";
+import { editedParent, isPurgedAlone, typedChildTables } from "../relations.js";
 import { TABLES } from "../tables.js";
-import { isPurgedAlone, markDeleted, purge } from "./deletion.js";
+import { markDeleted, purge } from "./deletion.js";
 import { raiseUpdatedAt, toTime } from "./entries.js";
 import { dropDeadReferences } from "./references.js";
 import { upsert } from "./upsert.js";
 
 const latest = (times) => times.reduce((a, b) => Math.max(a, b), -Infinity);
 
-const versionsOf = (set, { table, recordId }) =>
-    table === "ideas" ? set.childrenOf(recordId, "versions") : [];
+const typedChildrenOf = (set, { table, recordId }) =>
+    typedChildTables(table).flatMap((child) => set.childrenOf(recordId, child));
 
 /** The latest time that the change's author can have seen, and may therefore exceed. */
 function latestSeen(set, change) {
     const record = set.get(change.table, change.recordId)?.record;
     const seen = [record?.updatedAt];
     if (change.op !== "upsert") {
-        for (const version of versionsOf(set, change)) seen.push(version.record.updatedAt);
-    } else if (change.table === "versions") {
-        seen.push(set.get("ideas", record?.ideaId ?? change.payload.ideaId)?.record.deletedAt);
+        for (const child of typedChildrenOf(set, change)) seen.push(child.record.updatedAt);
+    } else {
+        const parent =
+            editedParent(change.table, record) ?? editedParent(change.table, change.payload);
+        if (parent) seen.push(set.get(...parent)?.record.deletedAt);
     }
     return latest(seen.map(toTime));
 }
@@ -26,7 +29,9 @@ function remove(set, entry, change, stamp, now) {
     if (entry.record.builtInKey) {
         throw new RuleError("invalid", "A built-in status cannot be deleted. Hide it instead.");
     }
-    const edits = [entry, ...versionsOf(set, change)].map(({ editedAt }) => editedAt ?? -Infinity);
+    const edits = [entry, ...typedChildrenOf(set, change)].map(
+        ({ editedAt }) => editedAt ?? -Infinity,
+    );
     if (stamp < latest(edits) && !entry.record.deletedAt) {
         // The delete lost. Its device has hidden the record, so it must be sent again.
         raiseUpdatedAt(entry, stamp);
@@ -35,10 +40,12 @@ function remove(set, entry, change, stamp, now) {
     }
     const wasLive = !entry.record.deletedAt;
     markDeleted(set, entry, stamp, now);
-    if (entry.table !== "versions" || !wasLive) return;
-    const idea = set.get("ideas", entry.record.ideaId);
-    entry.record.wasChosen = idea.record.chosenVersionId === entry.record.id;
-    dropDeadReferences(set, idea);
+    const parentKey = wasLive && editedParent(entry.table, entry.record);
+    if (!parentKey) return;
+    const parent = set.get(...parentKey);
+    if (entry.table === "versions")
+        entry.record.wasChosen = parent.record.chosenVersionId === entry.record.id;
+    dropDeadReferences(set, parent);
 }
 
 function removeForever(set, entry, stamp) {

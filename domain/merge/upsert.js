@@ -1,5 +1,13 @@
 import { instantSchema } from "../fields.js";
-import { blankRecord, canRevive, checkPayload, RuleError, withPayload } from "../records.js";
+import {
+    addsAgain,
+    blankRecord,
+    canRevive,
+    checkPayload,
+    RuleError,
+    withPayload,
+} from "../records.js";
+import { editedParent, referenceFields } from "../relations.js";
 import { TABLES } from "../tables.js";
 import { cutText, formatCount } from "../text.js";
 import { reviveIfOlder } from "./deletion.js";
@@ -17,12 +25,13 @@ function startEntry({ table, recordId, payload }, stamp, now) {
     return newEntry(table, record);
 }
 
-function checkSwitchCount(entry, { statusIds }) {
-    if (!statusIds) return;
-    const switchedOn = withPayload(entry.table, entry.record, { statusIds }).statusIds;
-    if (Math.max(switchedOn.length, Object.keys(statusIds).length) > MAX_SWITCHES) {
-        const message = `An idea can have at most ${formatCount(MAX_SWITCHES)} statuses.`;
-        throw new RuleError("invalid", message, "statusIds");
+function checkSwitchCount({ table, record }, fields) {
+    for (const [name, { switches, refersTo }] of referenceFields(table)) {
+        if (!switches || !fields[name]) continue;
+        const switchedOn = withPayload(table, record, { [name]: fields[name] })[name];
+        if (Math.max(switchedOn.length, Object.keys(fields[name]).length) <= MAX_SWITCHES) continue;
+        const most = `${formatCount(MAX_SWITCHES)} ${refersTo}`;
+        throw new RuleError("invalid", `One ${TABLES[table].noun} can have at most ${most}.`, name);
     }
 }
 
@@ -75,10 +84,11 @@ export function upsert(set, change, stamp, context) {
     if (deleteOnly) throw new RuleError("invalid", "A kept copy can only be deleted.");
 
     const stored = set.get(table, recordId);
-    if (stored?.record.purged) throw purgedError(table);
-    const fields = checkPayload(table, payload, { creating: !stored });
-    if (!stored) requireOwners(set, table, fields);
-    const entry = stored ?? startEntry(change, stamp, context.now);
+    if (stored?.record.purged && !addsAgain(table, payload)) throw purgedError(table);
+    const creating = !stored || Boolean(stored.record.purged);
+    const fields = checkPayload(table, payload, { creating });
+    if (creating) requireOwners(set, table, fields);
+    const entry = creating ? startEntry(change, stamp, context.now) : stored;
     checkSwitchCount(entry, fields);
 
     // Nothing below throws, so a rejected change leaves no trace.
@@ -89,10 +99,10 @@ export function upsert(set, change, stamp, context) {
         reviveIfOlder(entry, stamp);
     }
     if (uniqueName && !entry.record.deletedAt) numberTakenName(set, entry);
-    if (table === "versions") {
-        const idea = set.get("ideas", entry.record.ideaId);
-        if (reviveIfOlder(idea, stamp)) set.touch(idea);
-    }
+    if (creating && stored) set.replace(stored, entry);
+    const parentKey = editedParent(table, entry.record);
+    const parent = parentKey && set.get(...parentKey);
+    if (parent && reviveIfOlder(parent, stamp)) set.touch(parent);
     dropDeadReferences(set, entry);
     set.touch(entry);
 }

@@ -4,7 +4,7 @@ import { TABLE_NAMES } from "../../domain/tables.js";
 import { createApi, errorFor } from "../../frontend/src/services/api/client.js";
 import { countPending } from "../../frontend/src/services/database/changeQueue.js";
 import { openDatabase } from "../../frontend/src/services/database/database.js";
-import { parseRows } from "../../frontend/src/services/database/records.js";
+import { parseRecords } from "../../frontend/src/services/database/records.js";
 import { openWorkspace } from "../../frontend/src/services/database/workspace.js";
 import { createEditors } from "../../frontend/src/services/editing/editors.js";
 import { createSyncEngine } from "../../frontend/src/services/sync/engine.js";
@@ -74,7 +74,7 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
             const contents = {};
             for (const table of TABLE_NAMES) {
                 const sql = `SELECT data FROM ${table} WHERE account = ${db.account} ORDER BY id`;
-                contents[table] = parseRows(await db.all(sql));
+                contents[table] = parseRecords(table, await db.all(sql));
             }
             return contents;
         });

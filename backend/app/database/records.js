@@ -1,5 +1,7 @@
 import { sql } from "kysely";
 import { parentIdOf } from "../../../domain/merge/entries.js";
+import { withInitials } from "../../../domain/records.js";
+import { TABLES } from "../../../domain/tables.js";
 import { batchesOf } from "./batches.js";
 import { isEmbedded } from "./connection.js";
 import { insertRows } from "./insertRows.js";
@@ -18,7 +20,7 @@ const REPLACED_COLUMNS = [
 
 const toEntry = (row) => ({
     table: row.table_name,
-    record: JSON.parse(row.json),
+    record: withInitials(row.table_name, JSON.parse(row.json)),
     stamps: JSON.parse(row.stamps),
     editedAt: row.edited_at,
     purgeAt: row.purge_at,
@@ -75,9 +77,11 @@ export function recordsOf(db, ownerId) {
                     json,
                 };
             });
-            // Only a purge changes a parent, and setting the column rewrites its whole index entry.
-            const purging = entries.some(({ record }) => record.purged);
-            const replaced = [...REPLACED_COLUMNS, ...(purging ? ["parent_id"] : [])];
+            // A parent changes only to or from a tombstone, and setting it rewrites its index entry.
+            const moves = entries.some(
+                ({ table, record }) => record.purged || TABLES[table].derivedId,
+            );
+            const replaced = [...REPLACED_COLUMNS, ...(moves ? ["parent_id"] : [])];
             await insertRows(
                 db,
                 "records",

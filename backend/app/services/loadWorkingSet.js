@@ -1,7 +1,7 @@
 import { idSchema } from "../../../domain/fields.js";
-import { childTables } from "../../../domain/merge/deletion.js";
 import { referencesIn } from "../../../domain/merge/references.js";
 import { WorkingSet } from "../../../domain/merge/WorkingSet.js";
+import { childTables, editedParent, typedChildTables } from "../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../domain/tables.js";
 
 const anyId = idSchema("id");
@@ -18,7 +18,7 @@ function idsByTable(pairs) {
 /** The [table, parent id] pairs of the children that a change looks at. */
 function childrenNeeded({ table, recordId, op }) {
     if (op === "purge") return childTables(table).map((child) => [child, recordId]);
-    if (op === "delete") return table === "ideas" ? [["versions", recordId]] : [];
+    if (op === "delete") return typedChildTables(table).map((child) => [child, recordId]);
     return typedFields(table).length > 0 ? [["conflicts", recordId]] : [];
 }
 
@@ -46,20 +46,20 @@ export async function loadWorkingSet(records, changes) {
     );
     await loadMissing(
         changes.flatMap(({ table, recordId, payload }) => {
-            const pairs = referencesIn(table, payload);
-            if (table === "versions")
-                pairs.push(["ideas", set.get(table, recordId)?.record.ideaId]);
-            return pairs;
+            const parent = editedParent(table, set.get(table, recordId)?.record);
+            return [...referencesIn(table, payload), ...(parent ? [parent] : [])];
         }),
     );
     await load(records.withParents, changes.flatMap(childrenNeeded));
 
-    const purgedVersions = changes
-        .filter(({ table, op }) => table === "ideas" && op === "purge")
-        .flatMap(({ recordId }) => set.childrenOf(recordId, "versions"));
-    await load(
-        records.withParents,
-        purgedVersions.map(({ record }) => ["conflicts", record.id]),
-    );
+    let purged = changes.filter(({ op }) => op === "purge");
+    while (purged.length > 0) {
+        purged = purged.flatMap(({ table, recordId }) =>
+            childTables(table)
+                .flatMap((child) => set.childrenOf(recordId, child))
+                .map((entry) => ({ table: entry.table, recordId: entry.record.id, op: "purge" })),
+        );
+        await load(records.withParents, purged.flatMap(childrenNeeded));
+    }
     return set;
 }

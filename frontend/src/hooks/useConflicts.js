@@ -1,7 +1,8 @@
+import { TYPED_TABLES } from "../../../domain/relations.js";
 import { listConflicts } from "../services/sync/conflicts.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
-const TABLES = ["conflicts", "ideas", "versions", "notes", "todos", "files"];
+const TABLES = ["conflicts", ...TYPED_TABLES];
 
 /** Texts that two devices changed: all of them, or those of one record. */
 export const useConflicts = (id) =>

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { fieldError } from "../../../../domain/records.js";
+import { parentTable } from "../../../../domain/relations.js";
+import { TABLES } from "../../../../domain/tables.js";
 import { cutText } from "../../../../domain/text.js";
 import { useDrafts } from "../../hooks/useDrafts.js";
 import { Card } from "../shared/Card.js";
@@ -15,6 +17,12 @@ const EDITORS = {
     files: "/file",
 };
 
+/** A record with no screen of its own is edited on its parent's. */
+const editorOf = ({ table, id, initial }) =>
+    EDITORS[table]
+        ? `${EDITORS[table]}/${id}`
+        : `${EDITORS[parentTable(table)]}/${initial[TABLES[table].parent]}`;
+
 function reasonFor({ table, texts }) {
     const errors = Object.entries(texts).map(([field, text]) => fieldError(table, field, text));
     return errors.find(Boolean) ?? "It needs a title.";
@@ -26,7 +34,7 @@ export function DraftCards({ tables }) {
         <Card
             key={draft.id}
             className="mb-3 flex-row items-center gap-3 border-dashed border-warning p-3"
-            onPress={() => router.navigate(`${EDITORS[draft.table]}/${draft.id}`)}
+            onPress={() => router.navigate(editorOf(draft))}
         >
             <Icon name="create-outline" tone="warning" />
             <View className="flex-1">

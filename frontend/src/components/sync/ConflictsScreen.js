@@ -61,7 +61,7 @@ function Conflict({ conflict: { copy, record, idea }, onKeep }) {
             </SideBySide>
             <Button label="Keep both" onPress={() => onKeep("both")} />
             <Text variant="meta" className="text-center">
-                Keeping both {BOTH_MEANS[copy.table]}.
+                Keeping both {BOTH_MEANS[copy.table] ?? "puts one text after the other"}.
             </Text>
         </Section>
     );

@@ -1,8 +1,10 @@
 import { nextDate } from "../../../../domain/ideas.js";
+import { withInitials } from "../../../../domain/records.js";
+import { TABLES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
 import { markForIndexing } from "./searchBacklog.js";
 
-/** The fields that queries filter or sort by, which get a column beside the record's JSON. */
+/** What queries filter or sort by, each in a column beside the record's JSON, as is its parent. */
 const QUERY_COLUMNS = {
     ideas: {
         categoryId: (idea) => idea.categoryId,
@@ -12,10 +14,8 @@ const QUERY_COLUMNS = {
         publishDate: (idea) => idea.publishDate,
         nextDate: (idea) => nextDate(idea)?.day,
     },
-    versions: { ideaId: (version) => version.ideaId },
     campaignItems: {
         campaignId: (item) => item.campaignId,
-        ideaId: (item) => item.ideaId,
         priority: (item) => item.priority,
     },
     todos: {
@@ -24,7 +24,6 @@ const QUERY_COLUMNS = {
         done: (todo) => (todo.done ? 1 : 0),
     },
     files: { ideaId: (file) => file.ideaId },
-    conflicts: { recordId: (conflict) => conflict.recordId },
 };
 
 /** The JSON that a pulled record was parsed from, which saves writing it out again. */
@@ -34,6 +33,10 @@ export const NEWEST_FIRST = "createdAt DESC, id DESC";
 
 export const parseRows = (rows) => rows.map((row) => JSON.parse(row.data));
 
+/** The records in rows of a synced table, each with every declared field. */
+export const parseRecords = (table, rows) =>
+    rows.map((row) => withInitials(table, JSON.parse(row.data)));
+
 /** Live records. `where` and `orderBy` are SQL over the table's columns; values go in `params`. */
 export async function listRecords(db, table, { where = "1", params, orderBy, limit = -1 } = {}) {
     const rows = await db.all(
@@ -41,7 +44,7 @@ export async function listRecords(db, table, { where = "1", params, orderBy, lim
         ${orderBy ? `ORDER BY ${orderBy}` : ""} LIMIT ${limit}`,
         params,
     );
-    return parseRows(rows);
+    return parseRecords(table, rows);
 }
 
 /** A Map by id, deleted records included. */
@@ -50,7 +53,7 @@ export async function findRecords(db, table, ids) {
         `SELECT data FROM ${table} WHERE account = ${db.account} AND id ${IN_LIST}`,
         [JSON.stringify(ids)],
     );
-    return new Map(parseRows(rows).map((record) => [record.id, record]));
+    return new Map(parseRecords(table, rows).map((record) => [record.id, record]));
 }
 
 /** The record, deleted or not, or null. */
@@ -61,6 +64,8 @@ export const findRecord = async (db, table, id) =>
 export async function storeRecords(db, table, records) {
     if (records.length === 0) return;
     const columns = Object.entries(QUERY_COLUMNS[table] ?? {});
+    const { parent } = TABLES[table];
+    if (parent) columns.push([parent, (record) => record[parent]]);
     const rows = records.map((record) => {
         const { id, createdAt, updatedAt, deletedAt } = record;
         const row = { account: db.account, id, createdAt, updatedAt, deletedAt };

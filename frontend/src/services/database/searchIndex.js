@@ -1,5 +1,6 @@
+import { searchedChildTables } from "../../../../domain/relations.js";
 import { searchWords } from "../../../../domain/search.js";
-import { typedFields } from "../../../../domain/tables.js";
+import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cutText } from "../../../../domain/text.js";
 import { oneAtATime } from "../taskQueue.js";
 import { IN_LIST } from "./database.js";
@@ -8,26 +9,26 @@ import { findRecords, listRecords } from "./records.js";
 // Small enough that a tap never waits long behind one round.
 const RECORDS_PER_ROUND = 100;
 
-const typedText = (table, record) =>
-    typedFields(table)
-        .map((field) => record[field])
-        .join(" ");
+const typedTexts = (table, record) => typedFields(table).map((field) => record[field]);
+
+/** The texts that each of these live records is found by, its own first: a Map of lists by id. */
+export async function searchedTexts(db, kind, ids) {
+    const params = [JSON.stringify(ids)];
+    const records = await findRecords(db, kind, ids);
+    const texts = new Map();
+    for (const [id, record] of records)
+        if (!record.deletedAt) texts.set(id, typedTexts(kind, record));
+    for (const table of searchedChildTables(kind)) {
+        const { parent } = TABLES[table];
+        for (const child of await listRecords(db, table, { where: `${parent} ${IN_LIST}`, params }))
+            texts.get(child[parent])?.push(...typedTexts(table, child));
+    }
+    return texts;
+}
 
 async function indexRecords(db, kind, ids) {
     const params = [JSON.stringify(ids)];
-    const records = [...(await findRecords(db, kind, ids)).values()].filter(
-        ({ deletedAt }) => !deletedAt,
-    );
-    const texts = new Map(records.map((record) => [record.id, typedText(kind, record)]));
-    if (kind === "ideas") {
-        const versions = await listRecords(db, "versions", { where: `ideaId ${IN_LIST}`, params });
-        for (const version of versions.filter(({ ideaId }) => texts.has(ideaId))) {
-            texts.set(
-                version.ideaId,
-                `${texts.get(version.ideaId)} ${typedText("versions", version)}`,
-            );
-        }
-    }
+    const texts = await searchedTexts(db, kind, ids);
     for (const table of ["searchWords", "searchBacklog"]) {
         await db.run(
             `DELETE FROM ${table} WHERE account = ${db.account} AND kind = ? AND id ${IN_LIST}`,
@@ -37,7 +38,12 @@ async function indexRecords(db, kind, ids) {
     const { account } = db;
     await db.put(
         "searchWords",
-        [...texts].map(([id, text]) => ({ account, kind, id, words: searchWords(text).join(" ") })),
+        [...texts].map(([id, own]) => ({
+            account,
+            kind,
+            id,
+            words: searchWords(own.join(" ")).join(" "),
+        })),
     );
 }
 

@@ -1,5 +1,6 @@
 import { changeId, layOver, stampAfter } from "../../../../domain/changes.js";
-import { checkPayload, RuleError } from "../../../../domain/records.js";
+import { addsAgain, checkPayload, RuleError } from "../../../../domain/records.js";
+import { editedParent, typedChildTables } from "../../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cleanText, nameKey } from "../../../../domain/text.js";
 import { enqueueChanges, lastEntryFor, replaceEntry } from "./changeQueue.js";
@@ -27,20 +28,19 @@ async function checkRules(db, { table, id, op }, before, payload) {
     }
 }
 
-/** An idea's delete competes with its versions' edits, so each must beat the other when seen. */
-async function rivalStamp(db, { table, id, op }, record) {
-    const owned = `WHERE account = ${db.account}`;
-    let row;
-    if (table === "ideas" && op === "delete") {
-        row = await db.get(`SELECT max(updatedAt) AS stamp FROM versions ${owned} AND ideaId = ?`, [
-            id,
-        ]);
-    } else if (table === "versions" && record.ideaId) {
-        row = await db.get(`SELECT deletedAt AS stamp FROM ideas ${owned} AND id = ?`, [
-            record.ideaId,
-        ]);
-    }
-    return row?.stamp;
+/** A delete competes with the edits of its record's children, so each must beat the other when seen. */
+async function rivalStamps(db, { table, id, op }, record) {
+    const find = (what, from, column, value) =>
+        db.get(
+            `SELECT ${what} AS stamp FROM ${from} WHERE account = ${db.account} AND ${column} = ?`,
+            [value],
+        );
+    const rows = [];
+    for (const child of op === "delete" ? typedChildTables(table) : [])
+        rows.push(await find("max(updatedAt)", child, TABLES[child].parent, id));
+    const [parent, parentId] = editedParent(table, record) ?? [];
+    if (parent) rows.push(await find("deletedAt", parent, "id", parentId));
+    return rows.map((row) => row?.stamp);
 }
 
 async function buildChange(db, edit, before) {
@@ -52,8 +52,8 @@ async function buildChange(db, edit, before) {
         if (fixed && edit.payload?.[name]) payload[name] ??= before[name];
     }
     await checkRules(db, edit, before, payload);
-    const rival = await rivalStamp(db, edit, before ?? payload);
-    const updatedAt = stampAfter(edit.at ?? db.clock(), [before?.updatedAt, rival]);
+    const rivals = await rivalStamps(db, edit, before ?? payload);
+    const updatedAt = stampAfter(edit.at ?? db.clock(), [before?.updatedAt, ...rivals]);
     if (!before) payload.createdAt = updatedAt;
     const was = {};
     for (const field of typedFields(table).filter((name) => name in payload)) {
@@ -89,7 +89,8 @@ async function writeRun(db, table, edits) {
     const changes = [];
     const written = new Map();
     for (const edit of edits) {
-        const before = written.get(edit.id) ?? records.get(edit.id) ?? null;
+        const stored = written.get(edit.id) ?? records.get(edit.id) ?? null;
+        const before = stored?.purged && addsAgain(table, edit.payload) ? null : stored;
         if (!before && edit.op !== "upsert") continue;
         const change = await buildChange(db, edit, before);
         const after = layOver(before, change);

@@ -1,12 +1,12 @@
+import { typedChildTables } from "../../../../domain/relations.js";
 import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js";
 import { STAGES } from "../../../../domain/stages.js";
-import { typedFields } from "../../../../domain/tables.js";
-import { IN_LIST } from "../database/database.js";
-import { findRecords, listRecords, NEWEST_FIRST } from "../database/records.js";
-import { holdsWords } from "../database/searchIndex.js";
+import { TABLES } from "../../../../domain/tables.js";
+import { NEWEST_FIRST } from "../database/records.js";
+import { holdsWords, searchedTexts } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
-export const CARD_TABLES = ["ideas", "versions", "conflicts"];
+export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts"];
 
 export const UNCATEGORISED = "uncategorised";
 
@@ -21,14 +21,18 @@ const ORDERS = {
 export async function listCards(db, { where = "1", params = [], orderBy, limit = -1 }) {
     const order = orderBy ?? ORDERS.newest();
     const live = `account = ${db.account} AND deletedAt IS NULL`;
+    const inConflict = `SELECT recordId FROM conflicts WHERE ${live}`;
+    const withConflicts = [
+        inConflict,
+        ...typedChildTables("ideas").map(
+            (table) => `SELECT ${TABLES[table].parent} FROM ${table}
+            WHERE account = ${db.account} AND +deletedAt IS NULL AND id IN (${inConflict})`,
+        ),
+    ];
     const rows = await db.all(
         `SELECT json_set(json_remove(data, '$.description'),
             '$.versionCount', (SELECT count(*) FROM versions WHERE ${live} AND ideaId = ideas.id),
-            '$.hasConflict', ideas.id IN (
-                SELECT coalesce(versions.ideaId, recordId) FROM conflicts LEFT JOIN versions
-                    ON versions.account = conflicts.account AND versions.id = recordId
-                WHERE conflicts.account = ${db.account} AND conflicts.deletedAt IS NULL
-                    AND versions.deletedAt IS NULL)) AS card
+            '$.hasConflict', ideas.id IN (${withConflicts.join(" UNION ALL ")})) AS card
         FROM ideas WHERE rowid IN (
             SELECT rowid FROM ideas WHERE ${live} AND (${where}) ORDER BY ${order} LIMIT ${limit})
         ORDER BY ${order}`,
@@ -72,17 +76,7 @@ async function addExcerpts(db, cards, words) {
     const unexplained = (card) => words.filter((word) => !foldText(card.title).includes(word));
     const ids = cards.filter((card) => unexplained(card).length > 0).map((card) => card.id);
     if (ids.length === 0) return cards;
-    const params = [JSON.stringify(ids)];
-    const texts = new Map(ids.map((id) => [id, []]));
-    for (const version of await listRecords(db, "versions", {
-        where: `ideaId ${IN_LIST}`,
-        params,
-    })) {
-        texts.get(version.ideaId).push(...typedFields("versions").map((field) => version[field]));
-    }
-    for (const idea of (await findRecords(db, "ideas", ids)).values()) {
-        texts.get(idea.id).push(idea.description);
-    }
+    const texts = await searchedTexts(db, "ideas", ids);
     return cards.map((card) => ({
         ...card,
         excerpt: texts.has(card.id)

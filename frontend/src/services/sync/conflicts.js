@@ -1,26 +1,32 @@
 import { fieldError } from "../../../../domain/records.js";
+import { editedParent, parentTable, TYPED_TABLES } from "../../../../domain/relations.js";
+import { TABLES } from "../../../../domain/tables.js";
 import { findRecord, listRecords } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
+const CHILD_TABLES = TYPED_TABLES.filter(parentTable);
+
 /**
  * Kept copies of live records, as { copy, record, idea }. With an id, only those of that record
- * and, for an idea, of its versions.
+ * and, for an idea, of its children.
  */
 export async function listConflicts(db, id) {
     const copies = await listRecords(db, "conflicts", {
         orderBy: "createdAt DESC",
         ...(id && {
-            where: `recordId = ? OR recordId IN
-                (SELECT id FROM versions WHERE account = ${db.account} AND ideaId = ?)`,
-            params: [id, id],
+            where: `recordId IN (SELECT ? ${CHILD_TABLES.map(
+                (table) => `UNION ALL SELECT id FROM ${table}
+                WHERE account = ${db.account} AND ${TABLES[table].parent} = ?`,
+            ).join(" ")})`,
+            params: Array(CHILD_TABLES.length + 1).fill(id),
         }),
     });
     const conflicts = [];
     for (const copy of copies) {
         const record = await findRecord(db, copy.table, copy.recordId);
         if (!record || record.deletedAt) continue;
-        const idea =
-            copy.table === "versions" ? await findRecord(db, "ideas", record.ideaId) : null;
+        const parent = editedParent(copy.table, record);
+        const idea = parent && (await findRecord(db, ...parent));
         if (!idea?.deletedAt) conflicts.push({ copy, record, idea });
     }
     return conflicts;
@@ -40,6 +46,7 @@ function keepBoth(db, { table, field, text }, record) {
         return { table, id: db.newId(), payload: { title, categoryId, [field]: text } };
     }
     if (table === "files") return joined(field, " / ");
+    if (TABLES[table].derivedId) return joined(field, "\n\n");
     return { table, id: db.newId(), payload: { ...record, [field]: text } };
 }
 

@@ -1,6 +1,6 @@
 // `data` is the whole record as JSON. It comes last so that a query on the other columns never
 // reads through a long script.
-const recordTable = (name, columns = "") => `
+export const recordTable = (name, columns = "") => `
     CREATE TABLE ${name} (
         account INTEGER NOT NULL, id TEXT NOT NULL,
         createdAt TEXT, updatedAt TEXT, deletedAt TEXT, ${columns}
