@@ -1,3 +1,4 @@
+import { campaignItemId } from "./campaigns.js";
 import {
     choice,
     color,
@@ -35,7 +36,7 @@ const labelFields = (nameLimit) => ({
  *
  * - `parent`: the field that points at the record which this one lives and dies with
  * - `searchable`: a search finds the record, or its parent, by its typed text
- * - `derivedId`: the id comes from the fixed fields, so adding the same thing again reuses it
+ * - `derivedId`: gives the id from the fixed fields, so that adding the same thing again reuses it
  * - `unlinksWhenDeleted`: references to a deleted record are cleared
  * - `uniqueName`: no two live records share a name
  * - `staysDeleted`: no edit undoes a delete
@@ -103,7 +104,7 @@ export const TABLES = {
     campaignItems: {
         noun: "campaign item",
         parent: "ideaId",
-        derivedId: true,
+        derivedId: ({ campaignId, ideaId }) => campaignItemId(campaignId, ideaId),
         fields: {
             campaignId: fixed(reference("Campaign", "campaigns")),
             ideaId: fixed(reference("Idea", "ideas")),

@@ -45,7 +45,7 @@ function remove(set, entry, change, stamp, now) {
     const parent = set.get(...parentKey);
     if (entry.table === "versions")
         entry.record.wasChosen = parent.record.chosenVersionId === entry.record.id;
-    dropDeadReferences(set, parent);
+    dropDeadReferences(set, parent, [entry.record.id]);
 }
 
 function removeForever(set, entry, stamp) {

@@ -28,12 +28,13 @@ export function requireOwners(set, table, fields) {
     }
 }
 
-/** Clears the entry's references to deleted records, leaving its stamps alone. */
-export function dropDeadReferences(set, entry) {
+/** Clears the entry's references to deleted records, or just to those of `ids`. Stamps stay. */
+export function dropDeadReferences(set, entry, ids) {
     for (const [name, field] of referenceFields(entry.table)) {
         const value = entry.record[name];
         if (!value || !TABLES[field.refersTo].unlinksWhenDeleted) continue;
-        const isDead = (id) => Boolean(set.get(field.refersTo, id)?.record.deletedAt);
+        const isDead = (id) =>
+            (!ids || ids.includes(id)) && set.get(field.refersTo, id)?.record.deletedAt;
         if (!(field.switches ? value.some(isDead) : isDead(value))) continue;
         entry.record[name] = field.switches ? value.filter((id) => !isDead(id)) : null;
         set.touch(entry);

@@ -13,7 +13,7 @@ import { cutText, formatCount } from "../text.js";
 import { reviveIfOlder } from "./deletion.js";
 import { newEntry, raiseUpdatedAt, toInstant, toTime } from "./entries.js";
 import { settleCopies } from "./keptCopies.js";
-import { dropDeadReferences, purgedError, requireOwners } from "./references.js";
+import { dropDeadReferences, purgedError, referencesIn, requireOwners } from "./references.js";
 
 const MAX_SWITCHES = 1000;
 const createdAtSchema = instantSchema("createdAt");
@@ -103,6 +103,10 @@ export function upsert(set, change, stamp, context) {
     const parentKey = editedParent(table, entry.record);
     const parent = parentKey && set.get(...parentKey);
     if (parent && reviveIfOlder(parent, stamp)) set.touch(parent);
-    dropDeadReferences(set, entry);
+    dropDeadReferences(
+        set,
+        entry,
+        referencesIn(table, fields).map(([, id]) => id),
+    );
     set.touch(entry);
 }
