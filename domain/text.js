@@ -6,7 +6,8 @@ const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
 const CHARACTER =
     /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^]?)*/gu;
 
-export const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
+// Word writes a soft line break as \v, and a page break as \f.
+export const LINE_BREAK = /\r\n|[\r\n\v\f\x85\u2028\u2029]/;
 
 /** Removes the two things that a database cannot store; all else stays as typed. */
 export const cleanText = (text) => text.replaceAll("\0", "").replace(LONE_SURROGATE, "\uFFFD");

@@ -28,13 +28,14 @@ function Footer({ wide, children }) {
     );
 }
 
-function ScrollingBody({ wide, footer, children }) {
+function ScrollingBody({ wide, footer, scrollRef, children }) {
     const { bottom } = useSafeAreaInsets();
     const [footerHeight, setFooterHeight] = useState(bottom);
     const covered = footerHeight - bottom;
     return (
         <>
             <KeyboardAwareScrollView
+                ref={scrollRef}
                 style={FILL}
                 bottomOffset={covered + CARET_MARGIN}
                 keyboardShouldPersistTaps="handled"
@@ -70,8 +71,11 @@ function FixedBody({ wide, footer, children }) {
     );
 }
 
-/** A screen above the tabs. With `scroll` its body scrolls and has the gutter; a list omits it. */
-export function InnerScreen({ title, headerRight, onBack = goBack, scroll, ...body }) {
+/**
+ * A screen above the tabs. With `scroll` its body scrolls and has the gutter; a list omits it.
+ * `heading` takes the place of the title.
+ */
+export function InnerScreen({ title, heading, headerRight, onBack = goBack, scroll, ...body }) {
     const Body = scroll ? ScrollingBody : FixedBody;
     useFocusEffect(claimHeaderSurface);
 
@@ -80,9 +84,11 @@ export function InnerScreen({ title, headerRight, onBack = goBack, scroll, ...bo
             <View className="bg-low">
                 <Column wide={body.wide} className="min-h-14 flex-row items-center gap-2 px-1.5">
                     <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} />
-                    <Text heading={1} variant="section" numberOfLines={1} className="flex-1">
-                        {title}
-                    </Text>
+                    {heading ?? (
+                        <Text heading={1} variant="section" numberOfLines={1} className="flex-1">
+                            {title}
+                        </Text>
+                    )}
                     {headerRight && <View className="flex-row items-center">{headerRight}</View>}
                 </Column>
             </View>

@@ -8,18 +8,24 @@ import { Text } from "./Text.js";
 import { ThemedInput } from "./ThemedInput.js";
 
 const BOXED_TEXT = "px-4 py-3 text-[16px] text-primary";
-const PLAIN_TEXT = {
+export const PLAIN_TEXT = {
     title: "px-0 py-1.5 text-[24px] font-bold text-primary",
     body: "px-0 py-2.5 text-[16px] text-secondary",
+    name: "px-0 pb-5 pt-1 text-[18px] font-semibold text-primary",
+    lead: "px-0 pb-3 pt-1 text-[20px] font-bold leading-[26px] text-primary",
+    page: "px-0 pb-3 pt-1 text-[17px] leading-[26px] text-primary",
 };
 
 function frameLook({ plain, error, focused }) {
-    const idle = plain ? "border-transparent" : "border-outline";
-    const border = (error && "border-error") || (focused ? "border-accent" : idle);
+    // A red line under bare text would read as an error.
+    const [idle, active] = plain
+        ? ["border-transparent", "border-secondary"]
+        : ["border-outline", "border-accent"];
+    const border = (error && "border-error") || (focused ? active : idle);
     return `${border} ${plain ? "border-b" : "rounded-xl border bg-raised"}`;
 }
 
-/** A labelled input with its error beneath; `plain` ("title" or "body") drops the box and label. */
+/** A labelled input with its error beneath; `plain`, a key of PLAIN_TEXT, drops the box and label. */
 export function TextField({
     ref,
     label,
@@ -76,7 +82,7 @@ export function TextField({
                         setFocused(false);
                         onBlur?.(event);
                     }}
-                    className={`${PLAIN_TEXT[plain] ?? BOXED_TEXT} ${multiline ? "web:overflow-hidden" : ""} ${multiline && !plain ? "leading-6" : ""}`}
+                    className={`${PLAIN_TEXT[plain] ?? BOXED_TEXT} ${multiline ? "web:overflow-hidden web:[field-sizing:content]" : ""} ${multiline && !plain ? "leading-6" : ""}`}
                     style={{ minHeight }}
                     {...(multiline && growing)}
                     {...(password && {
