@@ -1,6 +1,16 @@
 import { useForm } from "@tanstack/react-form";
 import { useEffect, useState } from "react";
+import { titleFrom } from "../../../domain/ideas.js";
+import { fieldError } from "../../../domain/records.js";
 import { typedFields } from "../../../domain/tables.js";
+import { showToast } from "../context/useToast.js";
+
+function reportEmptied(editor) {
+    for (const [field, kept] of Object.entries(editor.emptied())) {
+        const reason = fieldError(editor.table, field, "");
+        showToast({ tone: "warning", message: `${reason} It stays “${titleFrom(kept)}”.` });
+    }
+}
 
 /** A form over an editor's typed fields, for EditorField. It follows text that the editor takes in. */
 export function useEditorForm(editor) {
@@ -20,6 +30,8 @@ export function useEditorForm(editor) {
         follow();
         return editor.subscribe(follow);
     }, [editor, form]);
+
+    useEffect(() => () => reportEmptied(editor), [editor]);
 
     return form;
 }

@@ -5,6 +5,7 @@ import { createQueue } from "../taskQueue.js";
 import { drafts } from "../database/keyedRows.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
+import { createFallbacks } from "./fallbacks.js";
 
 const PAUSE_MS = 400;
 const LONGEST_UNSAVED_MS = 2000;
@@ -31,6 +32,8 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const texts = {};
     /** Each text as of the last autosave, which is what the next change replaces. */
     const was = {};
+    /** What a required text goes back to while it is empty, in place of the last fragment saved. */
+    const fallbacks = createFallbacks(required);
     /** Texts that must not be replaced by a pull yet: field -> time. */
     const heldUntil = {};
     let taps = [];
@@ -45,6 +48,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
 
     const changedFields = () => fields.filter((field) => texts[field] !== was[field]);
     const isValid = (field) => !fieldError(table, field, texts[field]);
+    const emptied = () => (record && !record.deletedAt ? fallbacks.forEmpty(texts) : {});
 
     function announce(next) {
         state = next;
@@ -78,6 +82,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
                 idleTimer = setTimeout(refresh, IDLE_AFTER_MS);
             } else {
                 texts[field] = was[field] = record[field];
+                fallbacks.settle(pick(record, [field]));
             }
         }
     }
@@ -102,8 +107,12 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
 
     function planEdits() {
         const changed = changedFields();
-        const valid = changed.filter(isValid);
-        const payload = pick(texts, valid);
+        const restored = Object.entries(emptied()).filter(([field, text]) => text !== was[field]);
+        const payload = {
+            ...pick(texts, changed.filter(isValid)),
+            ...Object.fromEntries(restored),
+        };
+        const valid = Object.keys(payload);
         const typing = { table, id, payload, was: pick(was, valid), at: typedAt };
         const tapping = taps.map((tap) => ({ table, id, payload: tap }));
         if (record) return valid.length > 0 ? [typing, ...tapping] : tapping;
@@ -120,7 +129,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         const startedWith = { texts: { ...texts }, taps };
         const edits = planEdits();
         const savedTaps = edits.length > 0 ? taps.length : 0;
-        sending = pick(texts, Object.keys(edits[0]?.was ?? {}));
+        sending = pick(edits[0]?.payload, Object.keys(edits[0]?.was ?? {}));
         const kept = changedFields().filter(
             (field) => !(field in sending) && !isBlank(texts[field]),
         );
@@ -170,6 +179,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
             draft = (await drafts.find(db, table, [id])).get(id);
         });
         for (const field of fields) texts[field] = was[field] = record?.[field] ?? "";
+        fallbacks.settle({ ...texts, ...rescued?.emptied });
         hasDraft = Boolean(draft);
         if (rescued) unsavedSince = workspace.now();
         if (rescued ?? draft) resume(rescued ?? draft);
@@ -188,6 +198,8 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         id,
         flush,
         stop,
+        /** The required texts that are empty now, each with the text that the record keeps. */
+        emptied,
         getState: () => state,
         subscribe(listener) {
             listeners.add(listener);
@@ -197,6 +209,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         type(field, text, { composing = false } = {}) {
             const now = workspace.now();
             texts[field] = text;
+            if (isValid(field)) fallbacks.notice(field, text);
             typedAt = workspace.clock();
             heldUntil[field] = composing ? Infinity : now + IDLE_AFTER_MS;
             unsavedSince ??= now;
@@ -227,7 +240,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         /** What would be lost if the app closed this instant, or null. */
         unsavedWork() {
             if (unsavedSince === null) return null;
-            const draft = { ...draftOf(changedFields(), taps), sending };
+            const draft = { ...draftOf(changedFields(), taps), sending, emptied: emptied() };
             return isEmpty(draft.texts) && taps.length === 0 ? null : draft;
         },
     };
