@@ -1,14 +1,20 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
-import { today } from "../services/days.js";
+import { followDevice, today } from "../services/days.js";
+import { deviceCalendar } from "../services/deviceCalendar";
+
+followDevice(deviceCalendar());
 
 /** The local YYYY-MM-DD day, so that "overdue" moves on in an app that is left open. */
 export const useToday = create(today);
 
 export function useTodayTicker() {
     useEffect(() => {
-        const update = () => useToday.setState(today(), true);
+        function update() {
+            followDevice(deviceCalendar());
+            useToday.setState(today(), true);
+        }
         const timer = setInterval(update, 60_000);
         const subscription = AppState.addEventListener("change", update);
         update();

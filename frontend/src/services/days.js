@@ -4,6 +4,21 @@ import customParseFormat from "dayjs/plugin/customParseFormat.js";
 dayjs.extend(customParseFormat);
 
 const DAY = "YYYY-MM-DD";
+const YEARS = { first: 1900, last: 2199 };
+
+// What holds where a device does not say. As in expo-localization, Sunday is weekday 1.
+const USUAL = { uses24hourClock: true, firstWeekday: 2 };
+let device = USUAL;
+
+/** Takes the device's clock and first weekday, for every time and week shown from now on. */
+export function followDevice({ uses24hourClock, firstWeekday }) {
+    device = {
+        uses24hourClock: uses24hourClock ?? USUAL.uses24hourClock,
+        firstWeekday: firstWeekday ?? USUAL.firstWeekday,
+    };
+}
+
+export const uses24hourClock = () => device.uses24hourClock;
 
 // No all-number form with the year last: 3/4/2027 is March to some and April to others.
 const TYPED_FORMATS = [
@@ -25,14 +40,19 @@ export const today = () => toDay(new Date());
 
 export const addDays = (day, count) => toDay(dayjs(day).add(count, "day"));
 
+/** The first day of the week that a day is in. */
+export const startOfWeek = (day) =>
+    addDays(day, -((dayjs(day).day() + 8 - device.firstWeekday) % 7));
+
 /** "Tue 12 Jan", with the year when it is not this one. */
 export function formatDay(day) {
     const date = dayjs(day);
     return date.format(date.isSame(dayjs(), "year") ? "ddd D MMM" : "ddd D MMM YYYY");
 }
 
-/** The "14:30" of a Date or an instant, in the device's time zone. */
-export const clockTime = (instant) => dayjs(instant).format("HH:mm");
+/** The "14:30" or "2:30 pm" of a Date or an instant, by the device's clock and time zone. */
+export const clockTime = (instant) =>
+    dayjs(instant).format(device.uses24hourClock ? "HH:mm" : "h:mm a");
 
 /** "Tue 12 Jan, 14:30", in the device's time zone. */
 export const formatInstant = (iso) => `${formatDay(iso)}, ${clockTime(iso)}`;
@@ -47,18 +67,36 @@ export function parseDay(typed) {
         .replace(/[./]/g, "-")
         .replace(/[a-z]/, (letter) => letter.toUpperCase());
     const date = dayjs(tidy, TYPED_FORMATS, true);
-    return date.isValid() ? toDay(date) : null;
+    return date.year() >= YEARS.first && date.year() <= YEARS.last ? toDay(date) : null;
 }
 
-/** "09:05" from { hours, minutes }. */
-export const formatTime = ({ hours, minutes }) =>
-    clockTime(dayjs("2000-01-01").hour(hours).minute(minutes));
+/** The local { hours, minutes } of a Date or an instant. */
+export const timeOf = (instant) => ({
+    hours: dayjs(instant).hour(),
+    minutes: dayjs(instant).minute(),
+});
 
-/** { hours, minutes } from a time that someone typed, such as "14:30" or "2.30 pm", or null. */
+/** The instant at which a local day reaches { hours, minutes }. */
+export const instantAt = (day, { hours, minutes }) =>
+    dayjs(day).hour(hours).minute(minutes).toISOString();
+
+// Times of day are worked on a fixed day, since today's clocks may skip the hour.
+const PLAIN_DAY = "2000-01-01";
+
+/** "09:05" or "9:05 am" from { hours, minutes }. */
+export const formatTime = (time) => clockTime(instantAt(PLAIN_DAY, time));
+
+const TYPED_TIMES = ["HH:mm", "H:mm", "HH", "H", "hh:mma", "h:mma", "hha", "ha"];
+
+/** { hours, minutes } from a time that someone typed, such as "930" or "2.30 p.m.", or null. */
 export function parseTime(typed) {
-    const tidy = typed.normalize("NFKC").toLowerCase().replace(/\s/g, "").replace(".", ":");
-    // On a fixed day, since today's clocks may skip the hour that was typed.
-    const formats = ["HH:mm", "H:mm", "HHmm", "H", "h:mma", "ha"].map((time) => `${DAY} ${time}`);
-    const time = dayjs(`2000-01-01 ${tidy}`, formats, true);
-    return time.isValid() ? { hours: time.hour(), minutes: time.minute() } : null;
+    const tidy = typed
+        .normalize("NFKC")
+        .toLowerCase()
+        .replace(/\s/g, "")
+        .replace(/([ap])\.?(?:m\.?)?$/, "$1m")
+        .replace(/^(\d\d?)[.h]?(\d\d)(?!\d)/, "$1:$2");
+    const formats = TYPED_TIMES.map((time) => `${DAY} ${time}`);
+    const time = dayjs(`${PLAIN_DAY} ${tidy}`, formats, true);
+    return time.isValid() ? timeOf(time) : null;
 }

@@ -38,7 +38,7 @@ function Dial({ time, onTurn }) {
 }
 
 /** A dialog that picks { hours, minutes } on a 24-hour clock, or takes a typed time. */
-export function TimePicker({ visible, title, value, onChange, onClose }) {
+export function TimePicker({ visible, title, value, onChange, onCancel, onClose }) {
     const [typed, setTyped] = useState(null);
     const [error, setError] = useState();
     const initial = value ?? MORNING;
@@ -55,15 +55,20 @@ export function TimePicker({ visible, title, value, onChange, onClose }) {
         onClose();
     };
 
+    const cancel = () => {
+        onCancel?.();
+        onClose();
+    };
+
     return (
         <Dialog
             visible={visible}
             title={title}
-            onClose={onClose}
+            onClose={typed === null ? cancel : submit}
             onClosed={() => edit(null)}
             actions={
                 <>
-                    <Button variant="outlined" label="Cancel" onPress={() => onClose()} />
+                    <Button variant="outlined" label="Cancel" onPress={cancel} />
                     <Button label="Done" onPress={submit} />
                 </>
             }

@@ -1,19 +1,21 @@
-import dayjs from "dayjs";
 import { useState } from "react";
-import { clockTime, formatTime, toDay, today } from "../../services/days.js";
+import { clockTime, instantAt, timeOf, toDay, today } from "../../services/days.js";
 import { DayRow } from "../shared/DayRow.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { TimePicker } from "../shared/TimePicker.js";
 
-const timeOf = (instant) => ({ hours: dayjs(instant).hour(), minutes: dayjs(instant).minute() });
+function usualTimeOn(day) {
+    if (day !== today()) return { hours: 9, minutes: 0 };
+    const { hours } = timeOf(new Date());
+    return hours < 23 ? { hours: hours + 1, minutes: 0 } : { hours, minutes: 59 };
+}
 
-const nextHour = () => ({ hours: Math.min(dayjs().hour() + 1, 23), minutes: 0 });
-
-/** The day and time of an optional instant. Picking a day goes on to its time. */
+/** The day and time of an optional instant. A picked day stays, even if its time is cancelled. */
 export function InstantRows({ icon, dayLabel, timeLabel, value, onChange }) {
     const [dayToTime, setDayToTime] = useState(null);
-    const suggested = dayToTime === today() ? nextHour() : undefined;
+    const suggested = value ? timeOf(value) : usualTimeOn(dayToTime);
+    const setTime = (time) => onChange(instantAt(dayToTime, time));
 
     return (
         <>
@@ -36,10 +38,9 @@ export function InstantRows({ icon, dayLabel, timeLabel, value, onChange }) {
             <TimePicker
                 visible={dayToTime !== null}
                 title={timeLabel}
-                value={value ? timeOf(value) : suggested}
-                onChange={(time) =>
-                    onChange(dayjs(`${dayToTime}T${formatTime(time)}`).toISOString())
-                }
+                value={suggested}
+                onChange={setTime}
+                onCancel={() => (!value || toDay(value) !== dayToTime) && setTime(suggested)}
                 onClose={() => setDayToTime(null)}
             />
         </>
