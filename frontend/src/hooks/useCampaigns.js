@@ -2,9 +2,9 @@ import {
     listCampaignCards,
     listCampaigns,
     listCampaignsOfIdea,
+    listEveryCampaign,
 } from "../services/campaigns/campaigns.js";
 import { CARD_TABLES, findCards } from "../services/ideas/cards.js";
-import { NEWEST_FIRST } from "../services/database/records.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePagedQuery } from "./usePagedQuery.js";
 
@@ -18,9 +18,7 @@ export const useCampaignPages = () =>
 
 /** Every campaign, without counts; undefined while loading. */
 export const useCampaigns = () =>
-    useLocalQuery(["campaigns"], ["campaigns"], (workspace) =>
-        workspace.list("campaigns", { orderBy: NEWEST_FIRST }),
-    ).data;
+    useLocalQuery(["campaigns"], ["campaigns"], listEveryCampaign).data;
 
 export const useCampaignsOfIdea = (ideaId) =>
     useLocalQuery(["campaignsOfIdea", ideaId], ["campaigns", "campaignItems"], (workspace) =>

@@ -5,6 +5,7 @@ import { confirm } from "../../context/usePrompts.js";
 import { useCampaigns } from "../../hooks/useCampaigns.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { createCampaign, editCampaign } from "../../services/campaigns/campaigns.js";
 import { Button } from "../shared/Button.js";
 import { ColorField } from "../shared/ColorField.js";
 import { DayRow } from "../shared/DayRow.js";
@@ -26,12 +27,11 @@ function CampaignForm({ campaign, onCreated, onClose }) {
 
     async function store(values) {
         if (!id) {
-            const createdId = await workspace.create("campaigns", values);
+            const createdId = await createCampaign(workspace, values);
             return onCreated?.(createdId);
         }
         const changes = changesIn(values);
-        if (changes.length > 0)
-            await workspace.update("campaigns", id, Object.fromEntries(changes));
+        if (changes.length > 0) await editCampaign(workspace, id, Object.fromEntries(changes));
     }
 
     async function save(values) {

@@ -22,8 +22,8 @@ export function CampaignIdeas({ campaignId, cards: { items, loadMore }, header }
     }
     const remove = (idea) =>
         attempt(async () => {
-            const undoing = await removeFromCampaign(workspace, campaignId, idea.id);
-            offerUndo("Removed from the campaign", () => workspace.write(undoing));
+            const undo = await removeFromCampaign(workspace, campaignId, idea.id);
+            offerUndo("Removed from the campaign", undo);
         });
 
     const renderIdea = ({ item: idea, index, handle, dragging }) => (

@@ -6,7 +6,7 @@ import { confirmDelete } from "../../context/usePrompts.js";
 import { useCampaignCards } from "../../hooks/useCampaigns.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { restoreRecord } from "../../services/ideas/deleted.js";
+import { deleteCampaign } from "../../services/campaigns/campaigns.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { Button } from "../shared/Button.js";
 import { ColorDot } from "../shared/ColorDot.js";
@@ -25,9 +25,7 @@ async function askToDelete(workspace, { id, name }) {
     });
     if (!sure) return;
     goBack();
-    if (await attempt(() => workspace.remove("campaigns", id))) {
-        offerUndo("Campaign deleted", () => restoreRecord(workspace, "campaigns", id));
-    }
+    await attempt(async () => offerUndo("Campaign deleted", await deleteCampaign(workspace, id)));
 }
 
 function Heading({ campaign }) {

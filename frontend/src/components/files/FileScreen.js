@@ -6,6 +6,7 @@ import { showToast } from "../../context/useToast.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useFile, useFiles } from "../../hooks/useFiles.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { deleteFile } from "../../services/files/fileRecords.js";
 import { waysToOpen } from "../../services/files/waysToOpen";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
@@ -54,7 +55,7 @@ function FileForm({ editor }) {
         if (!confirmed) return;
         goBack();
         await editor.discard();
-        await workspace.remove("files", file.id);
+        await deleteFile(workspace, file.id);
         showToast({ message: "File deleted" });
     }
 

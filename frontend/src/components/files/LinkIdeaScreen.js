@@ -4,6 +4,7 @@ import { attempt } from "../../context/attempt.js";
 import { useFile } from "../../hooks/useFiles.js";
 import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { linkFile } from "../../services/files/fileRecords.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { IdeaPicker } from "../ideas/IdeaPicker.js";
 import { Button } from "../shared/Button.js";
@@ -23,7 +24,7 @@ export function LinkIdeaScreen() {
         // A second tap would otherwise go back twice.
         if (leaving.current) return;
         leaving.current = true;
-        if (await attempt(() => workspace.update("files", id, { ideaId }))) goBack();
+        if (await attempt(() => linkFile(workspace, id, ideaId))) goBack();
         else leaving.current = false;
     }
 

@@ -2,17 +2,28 @@ import { useState } from "react";
 import { titleFrom } from "../../../../domain/ideas.js";
 import { isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
+import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { createIdeaFromNote } from "../../services/notes/notes.js";
+import { createIdeaFromNote, findIdeaFromNote } from "../../services/notes/notes.js";
 import { EditorField } from "../editing/EditorField.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { openIdea } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
+
+const askAbout = ({ title }) =>
+    choose({
+        title: "This note is already an idea",
+        message: `It became “${title}”.`,
+        options: [
+            { value: "open", icon: "open-outline", label: "Open that idea" },
+            { value: "another", icon: "add", label: "Make another idea" },
+        ],
+    });
 
 function NoteForm({ editor }) {
     const workspace = useWorkspace();
@@ -26,7 +37,11 @@ function NoteForm({ editor }) {
         if (isBlank(text)) return form.validateField("text", "change");
         setConverting(true);
         await attempt(async () => {
-            await editor.flush();
+            const { record } = await editor.flush();
+            const earlier = record && (await findIdeaFromNote(workspace, record));
+            const wanted = earlier ? await askAbout(earlier) : "another";
+            if (wanted === "open") openIdea(earlier);
+            if (wanted !== "another") return;
             openIdea({ id: await createIdeaFromNote(workspace, text) });
             showToast({ message: "Idea created. The note is kept." });
         });

@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { isOverdue } from "../../../../domain/reminders.js";
 import { attempt, offerUndo } from "../../context/attempt.js";
-import { useToday } from "../../context/useToday.js";
+import { useNow } from "../../context/useToday.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { formatInstant, toDay } from "../../services/days.js";
+import { formatInstant } from "../../services/days.js";
 import { tapFeedback } from "../../services/haptics.js";
+import { setTodoDone } from "../../services/todos/todos.js";
 import { Card } from "../shared/Card.js";
 import { Icon } from "../shared/Icon.js";
 import { IconButton } from "../shared/IconButton.js";
@@ -14,15 +16,14 @@ import { Touchable } from "../shared/Touchable.js";
 /** A to-do that a tap completes or reopens, beside the button that opens its editor. */
 export function TodoCard({ todo: { id, title, dueAt, remindAt, done } }) {
     const workspace = useWorkspace();
-    const today = useToday();
-    const overdue = !done && dueAt && toDay(dueAt) < today;
+    const overdue = useNow((now) => isOverdue({ dueAt, done }, now));
     const due = dueAt && `${overdue ? "Overdue since" : "Due"} ${formatInstant(dueAt)}`;
     const reminder = !done && remindAt && `Reminder ${formatInstant(remindAt)}`;
 
     async function toggle() {
         tapFeedback();
-        await workspace.update("todos", id, { done: !done });
-        if (!done) offerUndo("To-do completed", () => workspace.update("todos", id, { done }));
+        await setTodoDone(workspace, id, !done);
+        if (!done) offerUndo("To-do completed", () => setTodoDone(workspace, id, false));
     }
 
     return (

@@ -2,9 +2,11 @@ import { useState } from "react";
 import { Platform } from "react-native";
 import { reminderError } from "../../../../domain/reminders.js";
 import { attempt } from "../../context/attempt.js";
+import { showToast } from "../../context/useToast.js";
 import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useSession } from "../../hooks/useSession.js";
+import { planDueTime } from "../../services/todos/todos.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { TitleField } from "../editing/TitleField.js";
@@ -49,6 +51,7 @@ function Reminder({ value, onChange }) {
 }
 
 function TodoForm({ editor }) {
+    const { workspace } = useSession();
     const form = useEditorForm(editor);
     const askToDelete = useDeleteWithUndo(editor);
     const startsUnsaved = useStartsUnsaved(editor);
@@ -60,6 +63,11 @@ function TodoForm({ editor }) {
         editor.set(payload);
         // Nothing is stored without a title, so its absence is pointed out at once.
         form.validateField("title", "change");
+    }
+    function setDueTime(value) {
+        const { payload, note } = planDueTime(editor.getState().values, value, workspace.now());
+        set(payload);
+        if (note) showToast({ tone: "info", message: note });
     }
     const remove = () =>
         askToDelete({
@@ -80,7 +88,7 @@ function TodoForm({ editor }) {
                 dayLabel="Due date"
                 timeLabel="Due time"
                 value={dueAt}
-                onChange={(value) => set({ dueAt: value })}
+                onChange={setDueTime}
             />
             <Reminder value={remindAt} onChange={(value) => set({ remindAt: value })} />
             {!startsUnsaved && (

@@ -1,26 +1,17 @@
 import { campaignItemId, renumber } from "../../../../domain/campaigns.js";
 import { IN_LIST } from "../database/database.js";
-import { findRecords, parseRows, NEWEST_FIRST } from "../database/records.js";
+import { findRecords, NEWEST_FIRST, parseRows } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 import { listCards } from "../ideas/cards.js";
+import {
+    closeGaps,
+    itemEdit,
+    listItems,
+    priorityEdit,
+    reclaimPlace,
+    shownItems,
+} from "./priorities.js";
 
-/**
- * The items of a campaign, which is given as SQL, less those whose idea is missing or deleted. As two
- * tests, it reads only indexes.
- */
-const shownItems = (db, campaignId) => `campaignItems AS items
-    WHERE account = ${db.account} AND campaignId = ${campaignId} AND deletedAt IS NULL
-    AND EXISTS (SELECT 1 FROM ideas WHERE ideas.account = items.account AND ideas.id = ideaId)
-    AND ideaId NOT IN (SELECT id FROM ideas WHERE account = ${db.account} AND deletedAt > '')`;
-
-const listItems = (db, campaignId, limit = -1) =>
-    db.all(
-        `SELECT id, ideaId, priority FROM ${shownItems(db, "?")} ORDER BY priority, id LIMIT ${limit}`,
-        [campaignId],
-    );
-
-const itemEdit = (id, payload) => ({ table: "campaignItems", id, payload });
-const priorityEdit = ({ id, priority }) => itemEdit(id, { priority });
 const restoringEdit = (id) => itemEdit(id, {});
 
 /** Campaigns, newest first, each with its `ideaCount`. */
@@ -33,6 +24,9 @@ export async function listCampaigns(db, limit) {
     );
     return parseRows(rows);
 }
+
+export const listEveryCampaign = (workspace) =>
+    workspace.list("campaigns", { orderBy: NEWEST_FIRST });
 
 /** The first `limit` ideas of a campaign as cards, by priority. */
 export async function listCampaignCards(db, campaignId, limit) {
@@ -53,6 +47,17 @@ export const listCampaignsOfIdea = (workspace, ideaId) =>
         params: [ideaId],
         orderBy: NEWEST_FIRST,
     });
+
+/** Resolves with the new campaign's id. */
+export const createCampaign = (workspace, fields) => workspace.create("campaigns", fields);
+
+export const editCampaign = (workspace, id, fields) => workspace.update("campaigns", id, fields);
+
+/** Its ideas stay. Resolves with a function that brings it back. */
+export async function deleteCampaign(workspace, id) {
+    await workspace.remove("campaigns", id);
+    return () => workspace.update("campaigns", id, {});
+}
 
 /** Puts ideas at the end of a campaign. One that is in it already keeps its place. */
 export const addToCampaign = (workspace, campaignId, ideaIds) =>
@@ -76,23 +81,26 @@ export const addToCampaign = (workspace, campaignId, ideaIds) =>
         await writeEdits(db, edits);
     });
 
-/** Takes an idea out of a campaign and closes the gap. Resolves with the edits that undo it. */
-export const removeFromCampaign = (workspace, campaignId, ideaId) =>
-    workspace.transact(async (db) => {
-        const items = await listItems(db, campaignId);
-        const removed = items.find((item) => item.ideaId === ideaId);
-        if (!removed) return [];
-        const moves = renumber(items.filter((item) => item !== removed));
-        await writeEdits(db, [
-            { table: "campaignItems", id: removed.id, op: "delete" },
-            ...moves.map(priorityEdit),
-        ]);
-        const moved = new Set(moves.map(({ id }) => id));
-        return [
-            restoringEdit(removed.id),
-            ...items.filter(({ id }) => moved.has(id)).map(priorityEdit),
-        ];
+/** Takes an idea out of a campaign and closes the gap. Resolves with a function that undoes it. */
+export async function removeFromCampaign(workspace, campaignId, ideaId) {
+    const removed = await workspace.transact(async (db) => {
+        const items = (await listItems(db, campaignId)).filter((item) => item.ideaId === ideaId);
+        await writeEdits(
+            db,
+            items.map(({ id }) => ({ table: "campaignItems", id, op: "delete" })),
+        );
+        await closeGaps(db, campaignId);
+        return items;
     });
+    return () =>
+        workspace.transact(async (db) => {
+            await writeEdits(
+                db,
+                removed.map(({ id }) => restoringEdit(id)),
+            );
+            await reclaimPlace(db, campaignId, ideaId);
+        });
+}
 
 /**
  * Orders a campaign that may be only partly loaded: `ideaIds` come first, and the ideas not named

@@ -18,3 +18,14 @@ export async function findNotes(workspace, search, limit) {
 /** Creates an idea that holds a note's whole text, and gives its id. */
 export const createIdeaFromNote = (workspace, text) =>
     workspace.create("ideas", { title: titleFrom(text), description: text });
+
+/** The newest idea since the note was written that has its text or its title, or null. */
+export async function findIdeaFromNote(workspace, { text, createdAt }) {
+    const [idea] = await workspace.list("ideas", {
+        where: "createdAt >= ? AND (data ->> 'description' = ? OR data ->> 'title' = ?)",
+        params: [createdAt, text, titleFrom(text)],
+        orderBy: NEWEST_FIRST,
+        limit: 1,
+    });
+    return idea ?? null;
+}
