@@ -1,7 +1,7 @@
 import { attempt, offerUndo } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { restoreRecord } from "../../services/ideas/deleted.js";
+import { deleteRecord, restoreRecord } from "../../services/ideas/deleted.js";
 import { goBack } from "../shared/goBack.js";
 
 /** Asks, leaves the screen, deletes what its editor holds, and offers Undo. */
@@ -19,7 +19,7 @@ export function useDeleteWithUndo(editor) {
         if (!(await confirmDelete(question))) return;
         goBack();
         await editor.discard();
-        if (record && (await attempt(() => workspace.remove(table, id)))) {
+        if (record && (await attempt(() => deleteRecord(workspace, table, id)))) {
             offerUndo(done, () => restoreRecord(workspace, table, id));
         }
     };

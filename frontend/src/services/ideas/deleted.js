@@ -1,3 +1,4 @@
+import { renumberAround } from "../campaigns/priorities.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
@@ -22,8 +23,15 @@ async function choiceToRestore(db, versionId) {
     return applies ? [{ table: "ideas", id: ideaId, payload: { chosenVersionId: versionId } }] : [];
 }
 
+export const deleteRecord = (workspace, table, id) =>
+    workspace.transact(async (db) => {
+        await writeEdits(db, [{ table, id, op: "delete" }]);
+        if (table === "ideas") await renumberAround(db, id);
+    });
+
 export const restoreRecord = (workspace, table, id) =>
     workspace.transact(async (db) => {
         const choice = table === "versions" ? await choiceToRestore(db, id) : [];
         await writeEdits(db, [{ table, id, payload: {} }, ...choice]);
+        if (table === "ideas") await renumberAround(db, id);
     });

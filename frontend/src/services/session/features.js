@@ -1,3 +1,4 @@
+import { startPriorities } from "../campaigns/priorities.js";
 import { startSearchIndexing } from "../database/searchIndex.js";
 import { startFiles } from "../files/files.js";
 import { notifier } from "../reminders/notifier";
@@ -19,4 +20,5 @@ export const FEATURES = {
     team: startTeam,
     reminders: ({ workspace }) => startReminders({ workspace, notifier }),
     files: startFiles,
+    priorities: startPriorities,
 };
