@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
+import { env } from "node:process";
 import { test } from "node:test";
 import { isOverdue, withDueTime } from "../reminders.js";
 
-process.env.TZ = "America/New_York";
+env.TZ = "America/New_York";
 
 const at = (local) => new Date(`2027-03-${local}`).toISOString();
 const NOW = Date.parse(at("10T12:00"));
