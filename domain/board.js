@@ -4,14 +4,22 @@ import { STAGES } from "./stages.js";
 const NO_DATE = "~";
 const dayOf = (card) => nextDate(card)?.day ?? NO_DATE;
 
-const comesAfter = (card, other) =>
-    dayOf(card) === dayOf(other) ? card.createdAt < other.createdAt : dayOf(card) > dayOf(other);
+const isOlder = (card, other) => card.createdAt + card.id < other.createdAt + other.id;
+
+/** Published goes by publish date, latest first, and the other stages by the nearest date. */
+function comesAfter(card, other) {
+    const [day, otherDay] =
+        card.stage === "published"
+            ? [other.publishDate ?? "", card.publishDate ?? ""]
+            : [dayOf(card), dayOf(other)];
+    return day === otherDay ? isOlder(card, other) : day > otherDay;
+}
 
 /** Whether a board of { [stage]: { cards, count } } still shows the idea in the stage it left. */
 export const awaitsMove = (board, { idea }) =>
     board[idea.stage].cards.some(({ id }) => id === idea.id);
 
-/** The board as it will be once the move is stored: nearest date first, and then newest. */
+/** The board as it will be once the move is stored. */
 export function withMove(board, { idea, stage }) {
     const moved = { ...idea, stage };
     const columnOf = (columnStage) => {

@@ -29,7 +29,7 @@ export function layOver(record, { table, recordId, op, updatedAt, payload }) {
     if (op === "delete") return { ...after, deletedAt: updatedAt };
     if (op === "purge") return tombstone({ ...after, deletedAt: before.deletedAt ?? updatedAt });
     if (before.deletedAt < updatedAt && canRevive(table, payload)) after.deletedAt = null;
-    return withPayload(table, after, payload);
+    return withPayload(table, after, payload, updatedAt);
 }
 
 /** The payload that turns `theirs` (or nothing) into `ours`. */

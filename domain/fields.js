@@ -97,3 +97,6 @@ export const fixed = (field) => ({ ...field, fixed: true });
 
 /** Ignored in a payload. */
 export const serverOwned = (initial) => ({ initial, serverOwned: true });
+
+/** The server-owned field `name` holds the time at which this one was last set. */
+export const stampedIn = (name, field) => ({ ...field, stampedIn: name });

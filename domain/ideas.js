@@ -4,14 +4,19 @@ import { cutText, fitsLimit, isBlank, LINE_BREAK } from "./text.js";
 
 const TITLE_LIMIT = TABLES.ideas.fields.title.limit;
 
-/** The soonest day on which the idea still needs something: { step, day }, or null. */
-export function nextDate({ stage, recordDate, publishDate }) {
+/**
+ * The soonest day on which the idea still needs something: { step, day }, or null. On a card with
+ * a `postCount`, the `nextPostDay` takes the place of the publish date.
+ */
+export function nextDate({ stage, recordDate, publishDate, postCount, nextPostDay }) {
+    const release = postCount
+        ? { step: "Post", day: nextPostDay }
+        : { step: "Publish", day: stage !== "published" && publishDate };
     const record = recordDate && !hasReached(stage, "recorded");
-    const publish = publishDate && stage !== "published";
-    if (record && !(publish && publishDate < recordDate)) {
+    if (record && !(release.day && release.day < recordDate)) {
         return { step: "Record", day: recordDate };
     }
-    return publish ? { step: "Publish", day: publishDate } : null;
+    return release.day ? release : null;
 }
 
 /** The statuses that an idea shows, given all live statuses in their order. */

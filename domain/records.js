@@ -58,13 +58,13 @@ function flipSwitches(ids, switches) {
     return [...new Set([...ids, ...switchedOn])].filter((id) => switches[id] !== false);
 }
 
-/** A copy of the record with the fields of a checked payload set. */
-export function withPayload(table, record, payload) {
+/** A copy of the record with the fields of a checked payload set, by a change made `at`. */
+export function withPayload(table, record, payload, at) {
     const changed = { ...record, ...payload };
     for (const name of Object.keys(payload)) {
-        if (TABLES[table].fields[name]?.switches) {
-            changed[name] = flipSwitches(record[name], payload[name]);
-        }
+        const { switches, stampedIn } = TABLES[table].fields[name] ?? {};
+        if (switches) changed[name] = flipSwitches(record[name], payload[name]);
+        if (stampedIn && at) changed[stampedIn] = at;
     }
     return changed;
 }

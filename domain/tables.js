@@ -12,6 +12,7 @@ import {
     reference,
     requiredText,
     serverOwned,
+    stampedIn,
     startingAs,
     switches,
     text,
@@ -19,6 +20,7 @@ import {
 } from "./fields.js";
 import { FORMATS } from "./formats.js";
 import { MAX_FILE_BYTES } from "./limits.js";
+import { postId } from "./posts.js";
 import { STAGES } from "./stages.js";
 
 const LONG_TEXT = 20_000;
@@ -69,7 +71,8 @@ export const TABLES = {
             description: typed(text("Description", LONG_TEXT)),
             categoryId: optional(reference("Category", "categories")),
             statusIds: switches("Statuses", "statuses"),
-            stage: startingAs("idea", choice("Stage", STAGES)),
+            stage: stampedIn("stageSince", startingAs("idea", choice("Stage", STAGES))),
+            stageSince: serverOwned(null),
             recordDate: optional(day("Recording date")),
             publishDate: optional(day("Publish date")),
             publishUrl: optional(link("Link")),
@@ -92,6 +95,22 @@ export const TABLES = {
             wasChosen: serverOwned(false),
         },
     },
+    posts: {
+        noun: "post",
+        parent: "ideaId",
+        searchable: true,
+        derivedId: postId,
+        fields: {
+            ideaId: fixed(reference("Idea", "ideas")),
+            platform: fixed(requiredText("Platform", 40)),
+            // The day it is planned for and, once it is posted, the day it went out.
+            publishDate: optional(day("Publish date")),
+            versionId: optional(reference("Version", "versions")),
+            caption: typed(text("Caption", LONG_TEXT)),
+            url: optional(link("Link")),
+            posted: flag("Posted"),
+        },
+    },
     campaigns: {
         noun: "campaign",
         uniqueName: true,
@@ -99,6 +118,8 @@ export const TABLES = {
             name: requiredText("Name", 60),
             color: color(),
             deadline: optional(day("Deadline")),
+            // The deadline that was ticked off, so that a new one is due again.
+            deadlineMet: optional(day("Deadline met")),
         },
     },
     campaignItems: {

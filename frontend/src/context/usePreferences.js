@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { DEFAULT_FORMAT, FORMATS } from "../../../domain/formats.js";
+import { STAGES } from "../../../domain/stages.js";
 
 export const PROMPTER_SPEED = { min: 1, max: 10 };
 export const PROMPTER_SIZE = { min: 24, max: 96 };
@@ -20,6 +21,7 @@ const PREFERENCES = {
     prompterMirror: { initial: false, accepts: isFlag },
     prompterMatchesTime: { initial: true, accepts: isFlag },
     lastFormat: { initial: DEFAULT_FORMAT, accepts: (value) => Object.hasOwn(FORMATS, value) },
+    boardStage: { initial: STAGES[0], accepts: (value) => STAGES.includes(value) },
 };
 
 // Release 1.0 had only the speed slider, and whoever moved it keeps that speed.

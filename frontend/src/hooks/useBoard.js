@@ -1,26 +1,23 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { awaitsMove, withMove } from "../../../domain/board.js";
 import { STAGES } from "../../../domain/stages.js";
-import { attempt } from "../context/attempt.js";
 import { readBoard } from "../services/board/readBoard.js";
 import { CARD_TABLES } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePageLimit } from "./usePageLimit.js";
-import { useWorkspace } from "./useSession.js";
 
 const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 12]));
 
 /**
  * The columns for a filter, each growing by `loadMore(stage)`. `move(idea, stage)` shows at once,
- * and resolves with whether it was stored.
+ * and goes back unless `store(idea, stage)` resolves with true.
  */
-export function useBoard(filter) {
-    const workspace = useWorkspace();
+export function useBoard(filter, store) {
     const [limits, setLimits] = usePageLimit(filter, FIRST_PAGES);
     const { data: stored, isPlaceholderData: isOutdated } = useLocalQuery(
         ["board", filter, limits],
         [...CARD_TABLES, "categories"],
-        () => readBoard(workspace, filter, limits),
+        (workspace) => readBoard(workspace, filter, limits),
         { keepShowing: true },
     );
 
@@ -29,16 +26,13 @@ export function useBoard(filter) {
     if (awaited.length < moves.length) setMoves(awaited);
     const columns = useMemo(() => moves.reduce(withMove, stored), [moves, stored]);
 
-    const move = useCallback(
-        async (idea, stage) => {
-            const pending = { idea, stage };
-            setMoves((current) => [...current, pending]);
-            const saved = await attempt(() => workspace.update("ideas", idea.id, { stage }));
-            if (!saved) setMoves((current) => current.filter((other) => other !== pending));
-            return saved;
-        },
-        [workspace],
-    );
+    async function move(idea, stage) {
+        if (stage === idea.stage) return;
+        const pending = { idea, stage };
+        setMoves((current) => [...current, pending]);
+        if (await store(idea, stage)) return;
+        setMoves((current) => current.filter((other) => other !== pending));
+    }
 
     function loadMore(stage) {
         const { cards, count } = stored[stage];

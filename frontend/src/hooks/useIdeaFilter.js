@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { withoutHidden } from "../../../domain/labels.js";
-import { useToday } from "../context/useToday.js";
 import { UNCATEGORISED } from "../services/ideas/cards.js";
 import { useCategories, useStatuses } from "./useLabels.js";
 
@@ -10,7 +9,6 @@ const NO_FILTER = {
     statusIds: [],
     noStatus: false,
     stage: null,
-    toPublish: false,
 };
 
 /**
@@ -22,7 +20,6 @@ export function useIdeaFilter() {
     const update = (changes) => setChoices((current) => ({ ...current, ...changes }));
     const statusIds = withoutHidden(useStatuses()).map(({ id }) => id);
     const categoryIds = withoutHidden(useCategories()).map(({ id }) => id);
-    const today = useToday();
 
     // A chip that is gone could never be switched off again.
     if (!choices.statusIds.every((id) => statusIds.includes(id))) {
@@ -32,7 +29,7 @@ export function useIdeaFilter() {
         update({ categoryId: null });
     }
 
-    const { noStatus, toPublish, search, ...query } = choices;
+    const { noStatus, search, ...query } = choices;
     return {
         choices,
         update,
@@ -41,15 +38,9 @@ export function useIdeaFilter() {
             ...query,
             search: search.trim(),
             withoutStatusIds: noStatus ? statusIds : [],
-            publishBy: toPublish ? today : null,
         },
         narrows: Boolean(
-            search.trim() ||
-            query.categoryId ||
-            query.statusIds.length ||
-            query.stage ||
-            noStatus ||
-            toPublish,
+            search.trim() || query.categoryId || query.statusIds.length || query.stage || noStatus,
         ),
     };
 }

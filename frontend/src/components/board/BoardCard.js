@@ -1,10 +1,8 @@
 import { STAGE_NAMES, STAGES } from "../../../../domain/stages.js";
 import { choose } from "../../context/usePrompts.js";
-import { Draggable, DRAGGABLE_CARD } from "../drag/Draggable.js";
+import { Draggable } from "../drag/Draggable.js";
 import { IdeaCard } from "../ideas/IdeaCard.js";
 import { openIdea } from "../ideas/openIdea.js";
-
-const CARD = `min-h-20 ${DRAGGABLE_CARD}`;
 
 /** An idea on the board, which a drag or its menu takes to another stage. */
 export function BoardCard({ idea, onMove, onDrop }) {
@@ -24,11 +22,11 @@ export function BoardCard({ idea, onMove, onDrop }) {
     return (
         <Draggable
             id={idea.id}
-            lifted={<IdeaCard compact selected idea={idea} className={CARD} />}
-            onDrop={(stage) => onDrop(idea, stage)}
+            lifted={<IdeaCard hidesStage hasMenu selected idea={idea} />}
+            onDrop={(target) => onDrop(idea, target)}
             menu={{ label: `Move to another stage: ${idea.title}`, onPress: openMenu }}
         >
-            <IdeaCard compact idea={idea} className={CARD} onPress={openIdea} />
+            <IdeaCard hidesStage hasMenu idea={idea} onPress={openIdea} />
         </Draggable>
     );
 }

@@ -7,8 +7,17 @@ import { Text } from "../shared/Text.js";
 
 const PADDING = { paddingHorizontal: 8 };
 
-/** One stage's cards under its name and count, outlined while a drag is over it. */
-export function BoardColumn({ stage, cards, count, width, emptyText, renderCard, onEndReached }) {
+/** One stage's name and count, and its cards once `drawn`. Outlined while a drag is over it. */
+export function BoardColumn({
+    stage,
+    drawn,
+    cards,
+    count,
+    width,
+    emptyText,
+    renderCard,
+    onEndReached,
+}) {
     const name = STAGE_NAMES[stage];
     const content = (
         <>
@@ -28,18 +37,20 @@ export function BoardColumn({ stage, cards, count, width, emptyText, renderCard,
                     </Text>
                 </View>
             </View>
-            <List
-                data={cards}
-                renderItem={renderCard}
-                ListEmptyComponent={
-                    <Text variant="supporting" tone="muted" className="px-4 py-8 text-center">
-                        {emptyText}
-                    </Text>
-                }
-                contentContainerStyle={PADDING}
-                onEndReached={onEndReached}
-                onEndReachedThreshold={0.5}
-            />
+            {count === 0 && (
+                <Text variant="supporting" tone="muted" className="px-4 py-8 text-center">
+                    {emptyText}
+                </Text>
+            )}
+            {count > 0 && drawn && (
+                <List
+                    data={cards}
+                    renderItem={renderCard}
+                    contentContainerStyle={PADDING}
+                    onEndReached={onEndReached}
+                    onEndReachedThreshold={0.5}
+                />
+            )}
         </>
     );
 

@@ -1,27 +1,41 @@
-import { useCallback, useDeferredValue } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useCallback, useDeferredValue, useState } from "react";
+import { ScrollView, View } from "react-native";
 import { STAGES } from "../../../../domain/stages.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { DragArea } from "../drag/DragArea.js";
 import { BoardCard } from "./BoardCard.js";
 import { BoardColumn } from "./BoardColumn.js";
+import { StageStrip, STRIP_TARGETS } from "./StageStrip.js";
 import { useBoardScroll } from "./useBoardScroll.js";
 
-/** The six columns of a board from useBoard, side by side. */
-export function BoardColumns({ board, filtered, onMove }) {
-    const { columnWidth, scrollProps, onDragFrame, reveal } = useBoardScroll();
-    // The columns in view are drawn first, and the others straight after.
-    const inView = Math.ceil(useWindowDimensions().width / columnWidth);
-    const drawn = useDeferredValue(STAGES.length, inView);
+// So few cards cost little, and a search's hits are then all there for a screen reader.
+const DRAWN_WHOLE = 12;
+
+const isOnStrip = (target) => STRIP_TARGETS.has(target);
+
+/** The stages whose cards are drawn: those in view, then their neighbours, and none goes again. */
+function useDrawnStages({ first, inView }, total) {
+    const reach = useDeferredValue(total > DRAWN_WHOLE ? 1 : STAGES.length, 0);
+    const near = STAGES.slice(Math.max(0, first - reach), first + inView + reach);
+    // A column that went would lose its place, and end the drag of one of its cards.
+    const [drawn, setDrawn] = useState(near);
+    if (near.some((stage) => !drawn.includes(stage))) setDrawn([...new Set([...drawn, ...near])]);
+    return drawn;
+}
+
+/** The six columns of a board from useBoard, side by side, beneath a strip if some are out of view. */
+export function BoardColumns({ board, total, filtered }) {
+    const scroll = useBoardScroll();
+    const drawn = useDrawnStages(scroll, total);
 
     // Behind a ref, so that a move draws only the cards that it changed.
-    const latest = useLatest({ onMove, reveal });
+    const latest = useLatest({ move: board.move, reveal: scroll.reveal });
     const renderCard = useCallback(
         ({ item }) => {
-            const move = (idea, stage) => latest.current.onMove(idea, stage);
-            const drop = (idea, stage) => {
-                latest.current.reveal(stage);
-                move(idea, stage);
+            const move = (idea, stage) => latest.current.move(idea, stage);
+            const drop = (idea, target) => {
+                if (!isOnStrip(target)) latest.current.reveal(target);
+                move(idea, STRIP_TARGETS.get(target) ?? target);
             };
             return (
                 <View className="pb-2">
@@ -33,14 +47,18 @@ export function BoardColumns({ board, filtered, onMove }) {
     );
 
     return (
-        <DragArea onDragFrame={onDragFrame}>
-            <ScrollView {...scrollProps}>
-                {STAGES.slice(0, drawn).map((stage) => (
+        <DragArea onDragFrame={scroll.onDragFrame} isSmallTarget={isOnStrip}>
+            {!scroll.fitsAll && (
+                <StageStrip columns={board.columns} current={scroll.stage} onJump={scroll.jump} />
+            )}
+            <ScrollView {...scroll.scrollProps}>
+                {STAGES.map((stage) => (
                     <BoardColumn
                         key={stage}
                         stage={stage}
+                        drawn={drawn.includes(stage)}
                         {...board.columns[stage]}
-                        width={columnWidth}
+                        width={scroll.columnWidth}
                         emptyText={filtered ? "No matches here" : "Drag a card here"}
                         renderCard={renderCard}
                         onEndReached={() => board.loadMore(stage)}

@@ -1,16 +1,13 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
-import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
-import { attempt, offerUndo } from "../../context/attempt.js";
 import { useBoard } from "../../hooks/useBoard.js";
 import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
-import { useWorkspace } from "../../hooks/useSession.js";
 import { FilterBar } from "../ideas/FilterBar.js";
 import { NoIdeas } from "../ideas/NoIdeas.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
-import { useStageOffers } from "../ideas/useStageOffers.js";
+import { useStageMove } from "../ideas/useStageMove.js";
 import { Chip } from "../shared/Chip.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { IconButton } from "../shared/IconButton.js";
@@ -35,19 +32,11 @@ function EmptyBoard({ filtered, onClear }) {
 }
 
 export function BoardScreen() {
-    const workspace = useWorkspace();
     const filter = useIdeaFilter();
-    const board = useBoard(filter.query);
-    const { offerAfterMove, offerDialog } = useStageOffers();
+    const { move, dialog } = useStageMove();
+    const board = useBoard(filter.query, move);
     const [showsFilter, setShowsFilter] = useState(false);
     const total = Object.values(board.columns ?? {}).reduce((sum, { count }) => sum + count, 0);
-
-    async function move(idea, stage) {
-        if (stage === idea.stage || !(await board.move(idea, stage))) return;
-        const save = (payload) => workspace.update("ideas", idea.id, payload);
-        offerUndo(`Moved to ${STAGE_NAMES[stage]}`, () => save({ stage: idea.stage }));
-        offerAfterMove(idea, stage, (payload) => attempt(() => save(payload)));
-    }
 
     return (
         <TabScreen
@@ -77,11 +66,11 @@ export function BoardScreen() {
             }
         >
             {showsFilter && <FilterBar filter={filter} />}
-            {total > 0 && <BoardColumns board={board} filtered={filter.narrows} onMove={move} />}
+            {total > 0 && <BoardColumns board={board} filtered={filter.narrows} total={total} />}
             {total === 0 && board.columns && (
                 <EmptyBoard filtered={filter.narrows || board.isOutdated} onClear={filter.clear} />
             )}
-            {offerDialog}
+            {dialog}
         </TabScreen>
     );
 }

@@ -54,7 +54,7 @@ export function EntryCard({ entry, onMove, onMenu }) {
             {kind === "todo" ? (
                 <TodoEntry todo={record} />
             ) : (
-                <IdeaCard compact idea={record} className={DRAGGABLE_CARD} onPress={openIdea} />
+                <IdeaCard hasMenu idea={record} onPress={openIdea} />
             )}
         </Draggable>
     );

@@ -39,7 +39,7 @@ export function CampaignIdeas({ campaignId, cards: { items, loadMore }, header }
                 {handle}
             </View>
             <View className="flex-1">
-                <IdeaCard compact idea={idea} selected={dragging} onPress={openIdea} />
+                <IdeaCard idea={idea} selected={dragging} onPress={openIdea} />
             </View>
             <IconButton
                 icon="remove-circle-outline"

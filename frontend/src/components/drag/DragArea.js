@@ -14,9 +14,10 @@ function startingPlace({ box, grip, small }, bounds) {
     return { left: left + grip.x - width / 2, top: top + grip.y - ABOVE_FINGER, width };
 }
 
-function LiftedItem({ lifted, area, onDragFrame }) {
+function LiftedItem({ lifted, area, onDragFrame, isSmallTarget }) {
     const { travel } = lifted;
     const aim = useDrag((drag) => drag.aim);
+    const overSmall = useDrag(({ target }) => Boolean(target && isSmallTarget?.(target)));
     const [bounds] = useState(() => area.current.getBoundingClientRect());
     const following = useAnimatedStyle(() => {
         const { x, y } = travel.get();
@@ -29,12 +30,13 @@ function LiftedItem({ lifted, area, onDragFrame }) {
         let frame = requestAnimationFrame(function step(time) {
             const pointer = aim();
             if (!pointer) return;
-            onDragFrame?.({ pointer, bounds, travel: travel.get(), ms: time - (last ?? time) });
+            const ms = time - (last ?? time);
+            if (!overSmall) onDragFrame?.({ pointer, bounds, travel: travel.get(), ms });
             last = time;
             frame = requestAnimationFrame(step);
         });
         return () => cancelAnimationFrame(frame);
-    }, [aim, bounds, onDragFrame, travel]);
+    }, [aim, bounds, onDragFrame, overSmall, travel]);
 
     return (
         <Animated.View
@@ -43,7 +45,11 @@ function LiftedItem({ lifted, area, onDragFrame }) {
             pointerEvents="none"
             style={[{ position: "absolute", ...startingPlace(lifted, bounds) }, following]}
         >
-            <View className="rounded-2xl bg-raised shadow-lg">{lifted.content}</View>
+            <View
+                className={`rounded-2xl bg-raised shadow-lg ${overSmall ? "opacity-30" : "opacity-100"}`}
+            >
+                {lifted.content}
+            </View>
         </Animated.View>
     );
 }
@@ -53,8 +59,11 @@ function Overlay(props) {
     return lifted && <LiftedItem lifted={lifted} {...props} />;
 }
 
-/** Fills its parent, and lets each Draggable in it be carried to any DropTarget in it. */
-export function DragArea({ onDragFrame, children }) {
+/**
+ * Fills its parent, and lets each Draggable in it be carried to any DropTarget in it. Over a target
+ * that `isSmallTarget`, the item fades so as not to hide it, and `onDragFrame` rests.
+ */
+export function DragArea({ children, ...drag }) {
     const area = useRef(null);
     const [store] = useState(createDragStore);
     useBrowserDrag(area, store);
@@ -63,7 +72,7 @@ export function DragArea({ onDragFrame, children }) {
         <DragContext value={store}>
             <View ref={area} collapsable={false} className="flex-1 web:overflow-x-clip">
                 {children}
-                <Overlay area={area} onDragFrame={onDragFrame} />
+                <Overlay area={area} {...drag} />
             </View>
         </DragContext>
     );

@@ -39,7 +39,7 @@ export function Draggable({ id, lifted, small, onDrop, menu, children }) {
             <View ref={source} collapsable={false}>
                 <View collapsable={false} className={away ? "opacity-0" : "opacity-100"}>
                     {children}
-                    <View className="absolute right-0 top-0.5">
+                    <View className="absolute right-0 top-1.5">
                         <IconButton icon="ellipsis-vertical" size={18} tone="muted" {...menu} />
                     </View>
                 </View>

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { withoutHidden } from "../../../../domain/labels.js";
 import { choose } from "../../context/usePrompts.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
@@ -11,7 +10,7 @@ import { Chip } from "../shared/Chip.js";
 
 const NEW = { value: "new", label: "New category", icon: "add" };
 
-export function CategoryPicker({ editor }) {
+export function CategoryPicker({ editor, onLayout }) {
     const categories = useCategories();
     const categoryId = useEditorValue(editor, "categoryId");
     const current = categories.find(({ id }) => id === categoryId);
@@ -30,8 +29,10 @@ export function CategoryPicker({ editor }) {
     }
 
     return (
-        <View className="flex-row pt-1">
+        <>
             <Chip
+                small
+                onLayout={onLayout}
                 label={categoryName(current)}
                 aria-label={`Category, ${categoryName(current)}`}
                 dot={current?.color}
@@ -45,6 +46,6 @@ export function CategoryPicker({ editor }) {
                     onClose={() => setAdding(false)}
                 />
             )}
-        </View>
+        </>
     );
 }

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
+import { View } from "react-native";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useCategories } from "../../hooks/useLabels.js";
@@ -9,8 +10,8 @@ import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
 import { Button } from "../shared/Button.js";
 import { VersionList } from "../versions/VersionList.js";
-import { CategoryPicker } from "./CategoryPicker.js";
 import { IdeaDetails } from "./IdeaDetails.js";
+import { IdeaFiles } from "./IdeaFiles.js";
 import { IdeaFooter } from "./IdeaFooter.js";
 import { IdeaStatuses } from "./IdeaStatuses.js";
 import { IdeaTexts } from "./IdeaTexts.js";
@@ -34,7 +35,7 @@ function IdeaForm({ editor, isNew }) {
     const remove = () =>
         askToDelete({
             title: "Delete this idea?",
-            message: `“${editor.getState().values.title}” and its versions will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
+            message: `“${editor.getState().values.title}”, with its versions and posts, will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
             done: "Idea deleted",
         });
 
@@ -46,11 +47,12 @@ function IdeaForm({ editor, isNew }) {
             onDelete={remove}
             footer={<IdeaFooter editor={editor} ensureStored={ensureStored} />}
         >
-            <IdeaTexts editor={editor} form={form} titleRef={title}>
-                <CategoryPicker editor={editor} />
-            </IdeaTexts>
-            <StageStepper editor={editor} />
-            <IdeaStatuses editor={editor} />
+            <View className="-mb-4">
+                <IdeaTexts editor={editor} form={form} titleRef={title} />
+                <IdeaFiles ideaId={editor.id} />
+                <IdeaStatuses editor={editor} />
+                <StageStepper editor={editor} />
+            </View>
             <VersionList editor={editor} ensureStored={ensureStored} />
             <IdeaDetails editor={editor} ensureStored={ensureStored} />
         </EditorScreen>

@@ -40,7 +40,7 @@ function CategoryChips({ filter: { choices, update } }) {
 }
 
 function StatusChips({ filter: { choices, update } }) {
-    const { statusIds, noStatus, toPublish, stage } = choices;
+    const { statusIds, noStatus, stage } = choices;
     const toggle = (id, on) =>
         update({
             noStatus: false,
@@ -57,14 +57,6 @@ function StatusChips({ filter: { choices, update } }) {
                     onPress={() => update({ stage: null })}
                 />
             )}
-            <Chip
-                small
-                role="checkbox"
-                label="To publish"
-                icon="send-outline"
-                selected={toPublish}
-                onPress={() => update({ toPublish: !toPublish })}
-            />
             <StatusSwitches statusIds={statusIds} onToggle={toggle} />
             <Chip
                 small

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { shownStatuses } from "../../../../domain/ideas.js";
+import { shownStatuses, titleFrom } from "../../../../domain/ideas.js";
+import { describeProgress } from "../../../../domain/posts.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
 import { useToday } from "../../context/useToday.js";
@@ -11,18 +12,22 @@ import { Excerpt } from "../shared/Excerpt.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
 import { categoryName, describeNextDate } from "./describeIdea.js";
-import { StageProgress } from "./StageProgress.js";
+import { StatusNames } from "./StatusNames.js";
 import { StatusStripes } from "./StatusStripes.js";
 
 const CONFLICT = "Changed on two devices";
 
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
 /**
  * An idea wherever it is listed; `idea` comes from listCards. `onPress` and `onLongPress` get the
- * idea. `compact` drops the stage and narrows the stripes. With `checked` it is a checkbox.
+ * idea. `hidesStage` is for the board, and `hasMenu` leaves room for a Draggable's button. With
+ * `checked` it is a checkbox.
  */
 export const IdeaCard = memo(function IdeaCard({
     idea,
-    compact,
+    hidesStage,
+    hasMenu,
     checked,
     onPress,
     onLongPress,
@@ -31,57 +36,78 @@ export const IdeaCard = memo(function IdeaCard({
     const statuses = shownStatuses(idea, useStatuses());
     const category = useCategories().find(({ id }) => id === idea.categoryId);
     const date = describeNextDate(idea, useToday());
-    const statusNames = statuses.map(({ name }) => name);
-    const facts = [categoryName(category), countOf(idea.versionCount, "version")];
+    const posts =
+        idea.postCount > 0 && describeProgress(idea.postedCount, idea.postCount, "posted");
+    const corner = date ?? (posts && { text: posts });
+    const hook = idea.hook && titleFrom(idea.hook);
+    const stage = STAGE_NAMES[idea.stage];
+    const contents = [categoryName(category), countOf(idea.versionCount, "version")];
+    const assignee = idea.assigneeName && `Assigned to ${idea.assigneeName}`;
     const name = [
         idea.title,
-        ...(statusNames.length > 0 ? statusNames : ["No status"]),
-        STAGE_NAMES[idea.stage],
-        ...facts,
+        ...(statuses.length > 0 ? statuses.map((status) => status.name) : ["No status"]),
+        stage,
+        ...contents,
         date?.text,
+        posts,
+        assignee,
         idea.hasConflict && CONFLICT,
-        idea.excerpt?.map(({ text }) => text).join(""),
+        idea.excerpt?.map(({ text }) => text).join("") ?? hook,
     ];
+    const isCheckbox = checked !== undefined;
 
     return (
         <Card
             selected={checked}
-            className="min-h-20 flex-row"
             {...(onPress && {
-                "aria-label": name.filter(Boolean).join(", "),
+                "aria-label": joined(name, ", "),
                 onPress: () => onPress(idea),
                 onLongPress: onLongPress && (() => onLongPress(idea)),
             })}
-            {...(checked !== undefined && { role: "checkbox", "aria-checked": checked })}
+            {...(isCheckbox && { role: "checkbox", "aria-checked": checked })}
             {...props}
         >
-            <StatusStripes statuses={statuses} width={compact ? 44 : 64} />
-            <View className="flex-1 justify-center gap-0.5 px-3.5 py-3">
-                <Text variant="cardTitle" numberOfLines={3}>
-                    {idea.title}
-                </Text>
+            <StatusStripes statuses={statuses} />
+            <View className={`gap-0.5 pb-3 pl-3.5 pt-2 ${isCheckbox ? "pr-12" : "pr-3.5"}`}>
+                <View
+                    className={`flex-row flex-wrap items-baseline justify-between gap-x-3 ${hasMenu ? "pr-5" : ""}`}
+                >
+                    <Text variant="cardTitle" numberOfLines={3} className="max-w-full">
+                        {idea.title}
+                    </Text>
+                    {corner && (
+                        <Text variant="meta" weight={corner.weight} tone={corner.tone}>
+                            {corner.text}
+                        </Text>
+                    )}
+                </View>
+                {idea.excerpt ? (
+                    <Excerpt parts={idea.excerpt} />
+                ) : (
+                    Boolean(hook) && (
+                        <Text variant="supporting" numberOfLines={1}>
+                            {hook}
+                        </Text>
+                    )
+                )}
                 <View className="flex-row items-center gap-1.5">
                     {category && <ColorDot color={category.color} />}
                     <Text variant="meta" className="shrink">
-                        {facts.join(" · ")}
+                        {joined(
+                            [...contents, !hidesStage && stage, date && posts, assignee],
+                            " · ",
+                        )}
                     </Text>
                 </View>
-                {statusNames.length > 0 && <Text variant="meta">{statusNames.join(" · ")}</Text>}
-                {!compact && <StageProgress stage={idea.stage} />}
-                {date && (
-                    <Text variant="meta" weight="medium" tone={date.tone}>
-                        {date.text}
-                    </Text>
-                )}
+                {statuses.length > 0 && <StatusNames statuses={statuses} />}
                 {Boolean(idea.hasConflict) && (
                     <Text variant="meta" weight="medium" tone="warning">
                         {CONFLICT}
                     </Text>
                 )}
-                {idea.excerpt && <Excerpt parts={idea.excerpt} />}
             </View>
-            {checked !== undefined && (
-                <View className="justify-center pr-3">
+            {isCheckbox && (
+                <View className="absolute bottom-0 right-3 top-2 justify-center">
                     <Icon
                         name={checked ? "checkmark-circle" : "ellipse-outline"}
                         size={24}

@@ -9,12 +9,7 @@ export function IdeaPicker({ pickedIds, onPick, empty, noMatch, ...list }) {
             placeholder="Search titles, hooks and scripts"
             extraData={pickedIds}
             renderItem={(idea) => (
-                <IdeaCard
-                    compact
-                    idea={idea}
-                    checked={pickedIds.includes(idea.id)}
-                    onPress={onPick}
-                />
+                <IdeaCard idea={idea} checked={pickedIds.includes(idea.id)} onPress={onPick} />
             )}
             empty={<EmptyState icon="bulb" message={empty} />}
             noMatch={noMatch}

@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { totalOf, useIdeaCounts } from "../../hooks/useIdeaCounts.js";
 import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
+import { useSelection } from "../../hooks/useSelection.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { Button } from "../shared/Button.js";
 import { Fab } from "../shared/Fab.js";
@@ -21,16 +22,10 @@ function summarise(counts) {
 export function IdeasScreen() {
     const filter = useIdeaFilter();
     const counts = useIdeaCounts("stage") ?? {};
-    const [selectedIds, setSelectedIds] = useState(null);
+    const selection = useSelection();
     const [heldCard, setHeldCard] = useState(null);
-    const selecting = selectedIds !== null;
+    const selecting = selection.picked !== null;
 
-    const toggleSelected = useCallback(({ id }) => {
-        setSelectedIds((current) => {
-            const ids = new Set(current);
-            return ids.delete(id) ? ids : ids.add(id);
-        });
-    }, []);
     const hold = useCallback((card) => {
         tapFeedback();
         setHeldCard(card);
@@ -39,13 +34,13 @@ export function IdeasScreen() {
     return (
         <TabScreen
             title="Ideas"
-            subtitle={selecting ? `${formatCount(selectedIds.size)} selected` : summarise(counts)}
+            subtitle={summarise(counts)}
             actions={
                 (selecting || totalOf(counts) > 0) && (
                     <Button
                         variant="text"
                         label={selecting ? "Cancel" : "Select"}
-                        onPress={() => setSelectedIds(selecting ? null : new Set())}
+                        onPress={() => (selecting ? selection.end() : selection.pick([]))}
                     />
                 )
             }
@@ -53,12 +48,12 @@ export function IdeasScreen() {
             <FilterBar sortable filter={filter} />
             <IdeaList
                 filter={filter}
-                selectedIds={selectedIds}
-                onPress={selecting ? toggleSelected : openIdea}
+                selectedIds={selection.picked}
+                onPress={selecting ? selection.toggle : openIdea}
                 onLongPress={selecting ? undefined : hold}
             />
             {selecting ? (
-                <SelectionBar ids={[...selectedIds]} onDone={() => setSelectedIds(null)} />
+                <SelectionBar selection={selection} filter={filter.query} />
             ) : (
                 <Fab
                     label="New idea"
@@ -70,7 +65,7 @@ export function IdeasScreen() {
                     card={heldCard}
                     onClose={() => setHeldCard(null)}
                     onSelect={() => {
-                        toggleSelected(heldCard);
+                        selection.toggle(heldCard);
                         setHeldCard(null);
                     }}
                 />

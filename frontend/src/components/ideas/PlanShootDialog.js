@@ -14,13 +14,17 @@ export function PlanShootDialog({ ideas, onApply, onClose }) {
     const [recordDate, setRecordDate] = useState(null);
     const [stage, setStage] = useState("ready");
     const apply = () =>
-        onApply({ ...(recordDate && { recordDate }), ...(stage && { stage }) }, `${ideas} planned`);
+        onApply(
+            { ...(recordDate && { recordDate }), ...(stage && { stage }) },
+            (changed) => `${changed} planned`,
+        );
 
     return (
         <Dialog
             visible
             title={`Plan a shoot for ${ideas}`}
-            onClose={onClose}
+            // A tap outside keeps a day that was picked; only the button drops it.
+            onClose={recordDate ? apply : onClose}
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={onClose} />

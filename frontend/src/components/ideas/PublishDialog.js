@@ -1,80 +1,60 @@
 import { useState } from "react";
-import { tidyLink } from "../../../../domain/ideas.js";
-import { fieldError } from "../../../../domain/records.js";
-import { today } from "../../services/days.js";
+import { useToday } from "../../context/useToday.js";
+import { formatDay } from "../../services/days.js";
 import { Button } from "../shared/Button.js";
 import { DayRow } from "../shared/DayRow.js";
 import { Dialog } from "../shared/Dialog.js";
+import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Text } from "../shared/Text.js";
 import { TextField } from "../shared/TextField.js";
+import { useLinkField } from "./useLinkField.js";
 
-/** Edits an idea's link. As the `offer` after a move to Published it asks for the date too. */
-export function PublishDialog({ idea, offer, onSave, onClose }) {
-    const [publishDate, setPublishDate] = useState(idea.publishDate ?? (offer ? today() : null));
-    const [link, setLink] = useState(idea.publishUrl ?? "");
-    const [error, setError] = useState();
+/** The offer after a move to Published. It answers with what moveIdeas should bring, if anything. */
+export function PublishDialog({ idea, onAnswer }) {
+    const today = useToday();
+    const [publishDate, setPublishDate] = useState(today);
+    const link = useLinkField(idea.publishUrl);
+    const planned = idea.publishDate;
 
-    function save() {
-        const publishUrl = tidyLink(link);
-        const problem = fieldError("ideas", "publishUrl", publishUrl);
-        if (problem) return setError(problem);
-        const changed = Object.entries({ publishDate, publishUrl }).filter(
-            ([field, value]) => value !== idea[field],
-        );
-        if (changed.length > 0) onSave(Object.fromEntries(changed));
-        onClose();
-    }
+    const save = () => link.submit((publishUrl) => onAnswer({ publishDate, publishUrl }));
+    const decline = () => onAnswer();
 
     return (
         <Dialog
             visible
-            title={offer ? "Published" : "Published link"}
-            icon={offer ? "rocket" : undefined}
+            title="Published"
+            icon="rocket"
             tone="success"
-            // A tap outside keeps a link that was typed; only the button drops it.
-            onClose={link === (idea.publishUrl ?? "") ? onClose : save}
+            // A tap outside keeps whatever was chosen; only the button drops it.
+            onClose={link.changed || publishDate !== today ? save : decline}
             actions={
                 <>
-                    <Button
-                        variant="outlined"
-                        label={offer ? "Not now" : "Cancel"}
-                        onPress={onClose}
-                    />
+                    <Button variant="outlined" label="Not now" onPress={decline} />
                     <Button label="Save" onPress={save} />
                 </>
             }
         >
-            {offer && (
-                <>
-                    <Text tone="secondary" className="text-center">
-                        Add when and where “{idea.title}” went out?
-                    </Text>
-                    <RowGroup>
-                        <DayRow
-                            label="Publish date"
-                            icon="send-outline"
-                            value={publishDate}
-                            onChange={setPublishDate}
-                        />
-                    </RowGroup>
-                </>
-            )}
-            <TextField
-                label="Link"
-                placeholder="https://"
-                value={link}
-                error={error}
-                onChangeText={(text) => {
-                    setLink(text);
-                    setError(undefined);
-                }}
-                onSubmitEditing={save}
-                autoFocus={!offer}
-                inputMode="url"
-                autoCapitalize="none"
-                autoCorrect={false}
-            />
+            <Text tone="secondary" className="text-center">
+                Add when and where “{idea.title}” went out?
+            </Text>
+            <RowGroup>
+                <DayRow
+                    label="Publish date"
+                    icon="send-outline"
+                    value={publishDate}
+                    onChange={setPublishDate}
+                />
+                {planned && planned < today && planned !== publishDate && (
+                    <Row
+                        icon="arrow-undo-outline"
+                        label="Use the planned day"
+                        value={formatDay(planned)}
+                        onPress={() => setPublishDate(planned)}
+                    />
+                )}
+            </RowGroup>
+            <TextField {...link.props} onSubmitEditing={save} />
         </Dialog>
     );
 }

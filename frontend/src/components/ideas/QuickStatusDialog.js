@@ -1,6 +1,7 @@
 import { attempt } from "../../context/attempt.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { setOnIdeas } from "../../services/ideas/bulkEdit.js";
 import { Button } from "../shared/Button.js";
 import { Dialog } from "../shared/Dialog.js";
 import { StatusPicker } from "./StatusPicker.js";
@@ -9,7 +10,7 @@ import { StatusPicker } from "./StatusPicker.js";
 export function QuickStatusDialog({ card, onSelect, onClose }) {
     const workspace = useWorkspace();
     const { statusIds = [] } = useRecord("ideas", card.id) ?? card;
-    const save = (payload) => attempt(() => workspace.update("ideas", card.id, payload));
+    const save = (payload) => attempt(() => setOnIdeas(workspace, [card.id], payload));
     return (
         <Dialog
             visible

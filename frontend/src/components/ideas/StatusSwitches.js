@@ -4,21 +4,33 @@ import { tapFeedback } from "../../services/haptics.js";
 import { Chip } from "../shared/Chip.js";
 import { statusIcon } from "./statusIcon.js";
 
-/** Each visible status as a checkbox, for a ChipRow; `onToggle` gets its id and whether it is now on. */
-export function StatusSwitches({ statusIds, onToggle }) {
-    return withoutHidden(useStatuses()).map((status) => (
+/** A status as a checkbox; `onToggle` gets its id and whether it is now on. */
+export function StatusSwitch({ status, on, onToggle, ...props }) {
+    return (
         <Chip
-            key={status.id}
             small
             role="checkbox"
             label={status.name}
             icon={statusIcon(status)}
             color={status.color}
-            selected={statusIds.includes(status.id)}
+            selected={on}
             onPress={() => {
                 tapFeedback();
-                onToggle(status.id, !statusIds.includes(status.id));
+                onToggle(status.id, !on);
             }}
+            {...props}
+        />
+    );
+}
+
+/** Each visible status as a StatusSwitch, for a ChipRow. */
+export function StatusSwitches({ statusIds, onToggle }) {
+    return withoutHidden(useStatuses()).map((status) => (
+        <StatusSwitch
+            key={status.id}
+            status={status}
+            on={statusIds.includes(status.id)}
+            onToggle={onToggle}
         />
     ));
 }

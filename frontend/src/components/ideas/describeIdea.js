@@ -10,9 +10,10 @@ export function categoryName(category) {
 export function describeNextDate(idea, today) {
     const next = nextDate(idea);
     if (!next) return null;
-    if (next.day === today) return { text: `${next.step} today`, tone: "warning" };
+    if (next.day === today)
+        return { text: `${next.step} today`, tone: "warning", weight: "semibold" };
     const text = `${next.step} ${formatDay(next.day)}`;
     return next.day < today
-        ? { text: `${text} · Overdue`, tone: "error" }
+        ? { text: `${text} · Overdue`, tone: "error", weight: "semibold" }
         : { text, tone: "secondary" };
 }

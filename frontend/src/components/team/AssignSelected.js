@@ -45,7 +45,7 @@ function AssignDialog({ ids, options, ideas, onApply, onClose }) {
                 ...fixes.map(([, fix]) => fix.payload(byId.get(id))),
             );
         };
-        onApply(payloadFor, `${ideas} ${assigneeId ? "assigned" : "unassigned"}`);
+        onApply(payloadFor, (changed) => `${changed} ${assigneeId ? "assigned" : "unassigned"}`);
     }
 
     return (

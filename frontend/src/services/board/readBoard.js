@@ -2,13 +2,15 @@ import { STAGES } from "../../../../domain/stages.js";
 import { updateSearchIndex } from "../database/searchIndex.js";
 import { countIdeasBy, findCards } from "../ideas/cards.js";
 
+const sortOf = (stage) => (stage === "published" ? "published" : "nextDate");
+
 /** Each stage's count and first `limits[stage]` cards, read together so that a card shows once. */
 export async function readBoard(workspace, filter, limits) {
     if (filter.search) await updateSearchIndex(workspace);
     const [counts, ...pages] = await Promise.all([
         countIdeasBy(workspace, "stage", filter),
         ...STAGES.map((stage) =>
-            findCards(workspace, { ...filter, stage, sort: "nextDate" }, limits[stage]),
+            findCards(workspace, { ...filter, stage, sort: sortOf(stage) }, limits[stage]),
         ),
     ]);
     return Object.fromEntries(

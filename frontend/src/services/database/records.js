@@ -2,6 +2,7 @@ import { nextDate } from "../../../../domain/ideas.js";
 import { withInitials } from "../../../../domain/records.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
+import { ideasWithPosts, refreshPostDays } from "./postDays.js";
 import { markForIndexing } from "./searchBacklog.js";
 
 /** What queries filter or sort by, each in a column beside the record's JSON, as is its parent. */
@@ -13,6 +14,13 @@ const QUERY_COLUMNS = {
         recordDate: (idea) => idea.recordDate,
         publishDate: (idea) => idea.publishDate,
         nextDate: (idea) => nextDate(idea)?.day,
+        // Before release 1.1 no time was kept, and the last edit is the latest that it can have been.
+        stageSince: (idea) => idea.stageSince ?? idea.updatedAt,
+    },
+    posts: {
+        platform: (post) => post.platform,
+        publishDate: (post) => post.publishDate,
+        posted: (post) => (post.posted ? 1 : 0),
     },
     campaignItems: {
         campaignId: (item) => item.campaignId,
@@ -75,7 +83,9 @@ export async function storeRecords(db, table, records) {
     });
     const purgedIds = records.filter((record) => record.purged).map((record) => record.id);
     await forgetTraces(db, table, purgedIds);
+    const ideaIds = await ideasWithPosts(db, table, records);
     await db.put(table, rows);
+    await refreshPostDays(db, ideaIds);
     await markForIndexing(db, table, records);
     db.touch(table);
 }
@@ -83,9 +93,15 @@ export async function storeRecords(db, table, records) {
 export async function dropRecords(db, table, ids) {
     if (ids.length === 0) return;
     await forgetTraces(db, table, ids);
+    const ideaIds = await ideasWithPosts(
+        db,
+        table,
+        ids.map((id) => ({ id })),
+    );
     await db.run(`DELETE FROM ${table} WHERE account = ${db.account} AND id ${IN_LIST}`, [
         JSON.stringify(ids),
     ]);
+    await refreshPostDays(db, ideaIds);
     db.touch(table);
 }
 

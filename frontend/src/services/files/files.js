@@ -66,8 +66,8 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
         store,
         retry: uploader.retry,
 
-        /** Stores what a picker gave, then creates its record, and gives the id. */
-        async add(picked) {
+        /** Stores what a picker gave, then creates its record with any other `fields`, and gives the id. */
+        async add(picked, fields) {
             const id = workspace.newId();
             await storing(id, async () => {
                 checkFileSize(picked.name, picked.size ?? 0);
@@ -75,7 +75,11 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
                 checkFileSize(picked.name, size);
                 await workspace.transact(async (db) => {
                     await writeEdits(db, [
-                        { table: "files", id, payload: describeFile(picked, size) },
+                        {
+                            table: "files",
+                            id,
+                            payload: { ...describeFile(picked, size), ...fields },
+                        },
                     ]);
                     await markHeld(db, id);
                 });

@@ -1,29 +1,54 @@
-import { difference } from "../../../../domain/changes.js";
-import { withPayload } from "../../../../domain/records.js";
-import { findRecords } from "../database/records.js";
+import { closeGaps, listItems, priorityEdit } from "../campaigns/priorities.js";
+import { IN_LIST } from "../database/database.js";
+import { writeUndoably } from "../database/undoable.js";
 import { writeEdits } from "../database/writeEdits.js";
 
 /**
- * Sets fields on several ideas, and resolves with a function that puts them back. `payload` is the
- * same for all, or a function of the idea.
+ * Sets fields on several ideas, and resolves with the change (see writeUndoably). `payload` is the
+ * same for all, or a function of each { id }.
  */
-export async function setOnIdeas(workspace, ids, payload) {
+export function setOnIdeas(workspace, ids, payload) {
     const payloadFor = typeof payload === "function" ? payload : () => payload;
-    const undoEdits = await workspace.transact(async (db) => {
-        const ideas = [...(await findRecords(db, "ideas", ids)).values()];
-        const pairs = ideas
-            .filter((idea) => !idea.deletedAt)
-            .map((idea) => [idea, withPayload("ideas", idea, payloadFor(idea))]);
-        const editsBetween = (list) =>
-            list
-                .map(([from, to]) => ({
-                    table: "ideas",
-                    id: from.id,
-                    payload: difference("ideas", to, from),
-                }))
-                .filter((edit) => Object.keys(edit.payload).length > 0);
-        await writeEdits(db, editsBetween(pairs));
-        return editsBetween(pairs.map(([before, after]) => [after, before]));
-    });
-    return () => workspace.write(undoEdits);
+    return writeUndoably(workspace, () =>
+        ids.map((id) => ({ table: "ideas", id, payload: payloadFor({ id }) })),
+    );
 }
+
+/**
+ * Sends ideas to Recently deleted, and resolves with { count, undo }. The Undo also gives their
+ * campaigns the order that they had.
+ */
+export async function deleteIdeas(workspace, ids) {
+    const edits = ids.map((id) => ({ table: "ideas", id }));
+    const orders = new Map();
+    await workspace.transact(async (db) => {
+        const campaigns = await db.all(
+            `SELECT DISTINCT +campaignId AS id FROM campaignItems
+            WHERE account = ${db.account} AND ideaId ${IN_LIST}`,
+            [JSON.stringify(ids)],
+        );
+        for (const { id } of campaigns) orders.set(id, await listItems(db, id));
+        await writeEdits(
+            db,
+            edits.map((edit) => ({ ...edit, op: "delete" })),
+        );
+        for (const id of orders.keys()) await closeGaps(db, id);
+    });
+    const undo = () =>
+        workspace.transact(async (db) => {
+            await writeEdits(db, [...edits, ...[...orders.values()].flat().map(priorityEdit)]);
+            for (const id of orders.keys()) await closeGaps(db, id);
+        });
+    return { count: ids.length, undo };
+}
+
+/** How many of the ideas have each set of statuses, for countsByLabel. */
+export const countStatusSets = (workspace, ids) =>
+    workspace.read(async (db) => {
+        const rows = await db.all(
+            `SELECT statusIds, count(*) AS count FROM ideas
+            WHERE account = ${db.account} AND id ${IN_LIST} GROUP BY +statusIds`,
+            [JSON.stringify(ids)],
+        );
+        return Object.fromEntries(rows.map(({ statusIds, count }) => [statusIds, count]));
+    });

@@ -6,21 +6,36 @@ import { NEWEST_FIRST } from "../database/records.js";
 import { holdsWords, searchedTexts } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
-export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts"];
+export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts", "teamState"];
 
 export const UNCATEGORISED = "uncategorised";
 
 const ORDERS = {
     newest: () => NEWEST_FIRST,
-    nextDate: () => "nextDate IS NULL, nextDate, createdAt DESC",
+    nextDate: () => `nextDate IS NULL, nextDate, ${NEWEST_FIRST}`,
+    published: () => `publishDate DESC, ${NEWEST_FIRST}`,
     edited: (db) => `max(updatedAt, coalesce((SELECT max(updatedAt) FROM versions
-        WHERE account = ${db.account} AND ideaId = ideas.id), '')) DESC`,
+        WHERE account = ${db.account} AND ideaId = ideas.id), '')) DESC, ${NEWEST_FIRST}`,
 };
 
-/** Ideas as cards show them: without the description, and with `versionCount` and `hasConflict`. */
+/** The rowid of the chosen, or else the newest, version of a row of `ideas`. */
+export const VERSION_TO_RECORD = `coalesce(
+    (SELECT rowid FROM versions WHERE account = ideas.account AND +deletedAt IS NULL
+        AND id = ideas.data ->> 'chosenVersionId'),
+    (SELECT rowid FROM versions WHERE account = ideas.account AND deletedAt IS NULL
+        AND ideaId = ideas.id ORDER BY createdAt DESC, id DESC LIMIT 1))`;
+
+// More than a card's one line can show.
+const HOOK_LENGTH = 240;
+
+/**
+ * Ideas as cards show them: without the description, and with `versionCount`, `hasConflict`,
+ * `assigneeName`, `postCount`, `postedCount`, `nextPostDay` and the start of the script's `hook`.
+ */
 export async function listCards(db, { where = "1", params = [], orderBy, limit = -1 }) {
     const order = orderBy ?? ORDERS.newest();
     const live = `account = ${db.account} AND deletedAt IS NULL`;
+    const itsOwn = `${live} AND ideaId = ideas.id`;
     const inConflict = `SELECT recordId FROM conflicts WHERE ${live}`;
     const withConflicts = [
         inConflict,
@@ -31,7 +46,16 @@ export async function listCards(db, { where = "1", params = [], orderBy, limit =
     ];
     const rows = await db.all(
         `SELECT json_set(json_remove(data, '$.description'),
-            '$.versionCount', (SELECT count(*) FROM versions WHERE ${live} AND ideaId = ideas.id),
+            '$.versionCount', (SELECT count(*) FROM versions WHERE ${itsOwn}),
+            '$.postCount', postCount,
+            '$.postedCount', (SELECT count(*) FROM posts WHERE ${itsOwn} AND +posted = 1),
+            '$.nextPostDay', (SELECT min(+day) FROM posts WHERE ${itsOwn} AND +posted = 0),
+            '$.hook', (SELECT substr(data ->> 'hook', 1, ${HOOK_LENGTH}) FROM versions
+                WHERE rowid = ${VERSION_TO_RECORD}),
+            '$.assigneeName', iif(data ->> 'assigneeId' IS NULL, NULL, (
+                SELECT value ->> 'displayName' FROM teamState, json_each(teamState.data, '$.members')
+                WHERE account = ${db.account} AND value ->> 'state' = 'active'
+                    AND value ->> 'memberUserId' = ideas.data ->> 'assigneeId')),
             '$.hasConflict', ideas.id IN (${withConflicts.join(" UNION ALL ")})) AS card
         FROM ideas WHERE rowid IN (
             SELECT rowid FROM ideas WHERE ${live} AND (${where}) ORDER BY ${order} LIMIT ${limit})
@@ -43,7 +67,7 @@ export async function listCards(db, { where = "1", params = [], orderBy, limit =
 
 function conditionFor(
     db,
-    { categoryId, statusIds = [], withoutStatusIds = [], stage, publishBy, outsideCampaignId },
+    { categoryId, statusIds = [], withoutStatusIds = [], stage, outsideCampaignId },
 ) {
     const conditions = [
         ...statusIds.map((id) => ["instr(statusIds, ?)", id]),
@@ -55,9 +79,8 @@ function conditionFor(
             (SELECT id FROM categories WHERE account = ${db.account} AND deletedAt IS NULL)`,
         ]);
     } else if (categoryId) conditions.push(["categoryId = ?", categoryId]);
-    if (stage === "unpublished" || publishBy) conditions.push(["stage != 'published'"]);
+    if (stage === "unpublished") conditions.push(["stage != 'published'"]);
     if (STAGES.includes(stage)) conditions.push(["stage = ?", stage]);
-    if (publishBy) conditions.push(["publishDate <= ?", publishBy]);
     if (outsideCampaignId) {
         conditions.push([
             `id NOT IN (SELECT ideaId FROM campaignItems
@@ -97,7 +120,7 @@ function readFiltered(workspace, { search = "", ...filter }, task) {
 
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
- * stage, publishBy, outsideCampaignId, sort }. `stage` may also be "unpublished"; `publishBy` is a day.
+ * stage, outsideCampaignId, sort }. `stage` may also be "unpublished".
  * A search finds only what the search index holds so far.
  */
 export const findCards = (workspace, filter, limit) =>
@@ -115,4 +138,15 @@ export const countIdeasBy = (workspace, column, filter = {}) =>
             params,
         );
         return Object.fromEntries(rows.map(({ value, count }) => [value, count]));
+    });
+
+/** The ids of all the ideas that pass a filter. */
+export const findIdeaIds = (workspace, filter) =>
+    readFiltered(workspace, filter, async (db, { where, params }) => {
+        const { ids } = await db.get(
+            `SELECT json_group_array(id) AS ids FROM ideas
+            WHERE account = ${db.account} AND deletedAt IS NULL AND ${where}`,
+            params,
+        );
+        return JSON.parse(ids);
     });

@@ -4,7 +4,17 @@ import { queue } from "./queue.js";
 import { records } from "./records.js";
 import { shortChanges } from "./shortChanges.js";
 import { team } from "./team.js";
+import { tracking } from "./tracking.js";
 import { writing } from "./writing.js";
 
 /** SQL scripts, applied in order. A released one never changes: add another at the end. */
-export const migrations = [records, queue, writing, team, heldFiles, shortChanges, campaignCounts];
+export const migrations = [
+    records,
+    queue,
+    writing,
+    team,
+    heldFiles,
+    shortChanges,
+    campaignCounts,
+    tracking,
+];
