@@ -8,7 +8,7 @@ if (global === "true" && fetchedFromGit) {
     // npm passes --global on to the install in its temporary clone, which wrecks the real one.
     console.error(
         "npm cannot build a package from git during a global install. " +
-            "Run `npm pack <git URL>`, then `npm install --global` the file that it makes.",
+            "Run `npm pack --allow-git=all <git URL>`, then install the file that it makes.",
     );
     process.exitCode = 1;
 } else if (global === "true" || path.relative(project, ROOT) !== "") {

@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import { chmod, copyFile, mkdir, readdir, rename, rm } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
-import Database from "better-sqlite3";
 import { databaseFile } from "./database/connection.js";
+import { openSqlite } from "./database/openSqlite.js";
 import { startNewEpoch } from "./epoch.js";
 import { SetupError } from "./errors.js";
 import { filesFolder, syncToDisk, unlessMissing } from "./services/storage.js";
@@ -16,7 +16,7 @@ function requireEmbedded({ databaseUrl }) {
 }
 
 async function withDatabase(file, options, work) {
-    const database = new Database(file, { timeout: 10_000, ...options });
+    const database = openSqlite(file, { timeout: 10_000, ...options });
     try {
         return await work(database);
     } finally {

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { existsSync, rmSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { npm, succeeds, TaskError } from "../lib/commands.js";
-import { installPackages } from "../lib/dependencies.js";
+import { npm, readJson, succeeds, TaskError } from "../lib/commands.js";
+import { installPackages, installSqlite } from "../lib/dependencies.js";
+import { ROOT } from "../lib/paths.js";
 import { temporaryFolder, writeFiles } from "./folders.js";
 
 process.env.npm_config_loglevel = "silent";
@@ -56,4 +57,26 @@ test("a failed install is reported, and is tried again the next time", async (t)
     const folder = temporaryFolder(t, { "package.json": "{", "package-lock.json": "{}" });
     await assert.rejects(installPackages(folder, "Installing"), TaskError);
     await assert.rejects(installPackages(folder, "Installing"), /Installing failed/);
+});
+
+test("a missing SQLite binding is built by the next run, and only once", async (t) => {
+    const folder = temporaryFolder(t, {
+        "package.json": JSON.stringify({
+            dependencies: { "better-sqlite3": "1.0.0" },
+            allowScripts: readJson(path.join(ROOT, "package.json")).allowScripts,
+        }),
+        "node_modules/better-sqlite3/package.json": JSON.stringify({
+            name: "better-sqlite3",
+            version: "1.0.0",
+            scripts: { install: "node build.js" },
+        }),
+        "node_modules/better-sqlite3/build.js":
+            "require('fs').writeFileSync('index.js', 'module.exports = class {};');",
+    });
+    const progress = t.mock.method(console, "error", () => {}).mock;
+
+    await installSqlite(folder);
+    await installSqlite(folder);
+    assert.ok(existsSync(path.join(folder, "node_modules/better-sqlite3/index.js")));
+    assert.equal(progress.callCount(), 1);
 });

@@ -1,10 +1,11 @@
-import { installServer } from "./dependencies.js";
+import { installServer, installSqlite } from "./dependencies.js";
 
 // The server's modules are imported late, because a fresh clone lacks the packages that they need.
 
 /** Installs the server, and gives its checked settings with the function that starts it. */
 export async function loadServer() {
     await installServer();
+    await installSqlite();
     const { loadEnvFiles, readSettings } = await import("../../backend/app/settings.js");
     const { startServer } = await import("../../backend/app/server.js");
     loadEnvFiles();
@@ -14,6 +15,7 @@ export async function loadServer() {
 /** Runs the product's command in this process, so that it receives our signals. */
 export async function runCommand(words) {
     await installServer();
+    await installSqlite();
     process.argv.splice(2, Infinity, ...words);
     await import("../../bin/video-script-planner.js");
 }

@@ -1,5 +1,4 @@
 import { join } from "node:path";
-import Database from "better-sqlite3";
 import {
     CompiledQuery,
     Kysely,
@@ -11,6 +10,7 @@ import {
 } from "kysely";
 import pg from "pg";
 import { MIGRATIONS } from "../../migrations/index.js";
+import { openSqlite } from "./openSqlite.js";
 
 export const IN_MEMORY = ":memory:";
 
@@ -58,7 +58,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 function sqliteDialect(file) {
-    const database = new Database(file, { timeout: 10_000 });
+    const database = openSqlite(file, { timeout: 10_000 });
     database.pragma("journal_mode = WAL");
     // better-sqlite3's default for WAL does not sync a commit to disk.
     database.pragma("synchronous = FULL");

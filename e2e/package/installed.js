@@ -2,29 +2,34 @@ import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { describe, test } from "node:test";
-import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 import { temporaryFolder } from "../../scripts/__tests__/folders.js";
 import { npm, readJson } from "../../scripts/lib/commands.js";
+import { COMPILING } from "../../scripts/lib/dependencies.js";
 import { listFiles, ROOT } from "../../scripts/lib/paths.js";
 import { createAccount } from "../support/account.js";
 import { startServerProcess } from "../support/serverProcess.js";
 
-const { name, version } = readJson(path.join(ROOT, "package.json"));
+const { name, version, bin } = readJson(path.join(ROOT, "package.json"));
 
 // Where SQLite has no ready-made binary, compiling it unoptimised saves minutes.
-const QUICK_COMPILE = { CFLAGS: "-O0", CXXFLAGS: "-O0", JOBS: "max" };
+const QUICK_COMPILE = { CFLAGS: "-O0", CXXFLAGS: "-O0", ...COMPILING };
 
-async function output([program, ...args], cwd) {
-    const env = { ...process.env, ...QUICK_COMPILE };
+export async function output([program, ...args], cwd, settings) {
+    const env = { ...process.env, ...QUICK_COMPILE, ...settings };
     return (await promisify(execFile)(program, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }
 
-async function install(t, source) {
-    const project = temporaryFolder(t, { "package.json": "{}" });
-    await output(npm("install", "--no-audit", "--prefer-offline", source), project);
-    return project;
+/** Packs a folder or a git URL and installs the file as the README does, under a new prefix. */
+export async function packAndInstall(t, packArgs, installArgs) {
+    const folder = temporaryFolder(t);
+    await output(npm("pack", ...packArgs), folder);
+    const prefix = temporaryFolder(t);
+    const global = ["--global", "--prefix", prefix];
+    const file = `./${readdirSync(folder)[0]}`;
+    await output(npm("install", ...global, "--prefer-offline", ...installArgs, file), folder);
+    const installed = path.join((await output(npm("root", ...global))).trim(), name);
+    return { installed, script: path.join(installed, bin[name]) };
 }
 
 async function assertServesWholeApp(url) {
@@ -43,12 +48,12 @@ async function assertServesWholeApp(url) {
     }
 }
 
-async function assertRunsCoreJob(t, project) {
-    const command = (...args) => output(npm("exec", "--no", "--", name, ...args), project);
+export async function assertRunsCoreJob(t, { installed, script }) {
+    const cwd = temporaryFolder(t);
+    const command = (...args) => output([process.execPath, script, ...args], cwd);
     assert.equal((await command("--version")).trim(), version);
     assert.match(await command("--help"), /DATA_DIR/);
 
-    const installed = path.join(project, "node_modules", name);
     const filesBefore = listFiles(installed);
     assert.deepEqual(
         filesBefore.filter((file) => /tests?(?:__)?\/|\.env$|^frontend\/(?!dist\/)/.test(file)),
@@ -56,9 +61,8 @@ async function assertRunsCoreJob(t, project) {
     );
 
     const home = temporaryFolder(t);
-    const script = path.join(installed, readJson(path.join(installed, "package.json")).bin[name]);
     const server = await startServerProcess(script, {
-        cwd: project,
+        cwd,
         env: { HOME: home, LOCALAPPDATA: home, XDG_DATA_HOME: home, DATA_DIR: "" },
     });
     try {
@@ -83,25 +87,3 @@ async function assertRunsCoreJob(t, project) {
     assert.ok(listFiles(home).some(holdsIdea), "the data is in the user's data folder");
     assert.deepEqual(listFiles(installed), filesBefore);
 }
-
-describe("installed outside the checkout", { concurrency: true }, () => {
-    test("from the packed tarball, it runs the core job", async (t) => {
-        const folder = temporaryFolder(t);
-        await output(npm("pack", "--pack-destination", folder), ROOT);
-        await assertRunsCoreJob(t, await install(t, path.join(folder, readdirSync(folder)[0])));
-    });
-
-    test("from a git URL, it runs the core job", async (t) => {
-        // A repository of its own, so that uncommitted work is what gets tested.
-        const repository = temporaryFolder(t);
-        const git = (...args) =>
-            output(["git", `--git-dir=${repository}`, `--work-tree=${ROOT}`, ...args], ROOT);
-        await output(["git", "init", "--bare"], repository);
-        await git("add", "--all");
-        await git(
-            ...["-c", "user.name=Test", "-c", "user.email=test@example.com"],
-            ...["commit", "--no-gpg-sign", "--no-verify", "--message=Snapshot"],
-        );
-        await assertRunsCoreJob(t, await install(t, `git+${pathToFileURL(repository)}`));
-    });
-});
