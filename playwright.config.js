@@ -7,6 +7,7 @@ export default defineConfig({
     outputDir: "test-results/browser",
     globalSetup: "./e2e/support/globalSetup.js",
     fullyParallel: true,
+    workers: "100%",
     forbidOnly: Boolean(process.env.CI),
     reporter: "list",
     timeout: 120_000,

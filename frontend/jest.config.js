@@ -5,6 +5,15 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 const ES_MODULES = ["color", "uuid"];
 
+// These reach no code that differs between the phones, so iOS speaks for both.
+const SAME_ON_BOTH = [
+    "src/constants/",
+    "src/context/",
+    "src/components/(?:board|calendar|campaigns|drag|labels|prompter)/",
+    "src/components/ideas/__tests__/search",
+    "src/services/billing/",
+].map((pattern) => `<rootDir>/${pattern}`);
+
 function project(platform) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     return {
@@ -12,6 +21,7 @@ function project(platform) {
         displayName: platform,
         rootDir: __dirname,
         testMatch: ["**/__tests__/**/*.test.js"],
+        testPathIgnorePatterns: ["/node_modules/", ...(platform === "android" ? SAME_ON_BOTH : [])],
         resolver: "<rootDir>/testing/resolver.js",
         modulePaths: ["<rootDir>/node_modules"],
         modulePathIgnorePatterns: ["<rootDir>/dist/"],

@@ -1,14 +1,19 @@
-import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import axe from "axe-core";
 import { button, dialog } from "./screens.js";
 
 const WCAG_A_AND_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
-async function findViolations(page) {
-    await page.evaluate(
-        () => new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted))),
-    );
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_A_AND_AA).analyze();
+// A theme changes only colours, so the second one needs only the rules about them.
+const RULES_BY_THEME = {
+    dark: { type: "tag", values: WCAG_A_AND_AA },
+    light: { type: "rule", values: ["color-contrast", "link-in-text-block"] },
+};
+
+async function findViolations(runOnly) {
+    await new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted)));
+    const options = { runOnly, resultTypes: ["violations"], preload: false };
+    const { violations } = await window.axe.run(options);
     return violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
@@ -16,10 +21,13 @@ async function findViolations(page) {
 
 /** Checks the screen against WCAG 2 A and AA in both themes. The app must follow the system's. */
 export async function expectAccessible(page) {
-    for (const colorScheme of ["dark", "light"]) {
+    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+    for (const [colorScheme, rules] of Object.entries(RULES_BY_THEME)) {
         await page.emulateMedia({ colorScheme });
         // Polled, because a dialog that is still fading in has too little contrast.
-        await expect.poll(() => findViolations(page), `in the ${colorScheme} theme`).toEqual([]);
+        await expect
+            .poll(() => page.evaluate(findViolations, rules), `in the ${colorScheme} theme`)
+            .toEqual([]);
     }
 }
 

@@ -4,8 +4,19 @@ import { createAccount } from "./account.js";
 
 export const tab = (page, name) => page.getByRole("tab", { name });
 
-/** Goes through the sign-in screen and waits for the tab that the account lands on. */
+/** Opens the app with a new session already saved, and waits for the tab that it lands on. */
 export async function signIn(page, { email, password }, landingTab = "Ideas") {
+    const login = await page.request.post("/auth/login", { data: { email, password } });
+    await expect(login).toBeOK();
+    // Any small file of the app's origin will do, to reach its storage.
+    await page.goto("/manifest.json");
+    await page.evaluate((value) => localStorage.setItem("signIn", value), await login.text());
+    await page.goto("/");
+    await expect(tab(page, landingTab)).toBeVisible();
+}
+
+/** The same through the sign-in screen. */
+export async function signInByForm(page, { email, password }, landingTab = "Ideas") {
     await page.goto("/");
     await page.getByLabel("Email", { exact: true }).fill(email);
     await page.getByLabel("Password", { exact: true }).fill(password);

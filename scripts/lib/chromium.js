@@ -4,7 +4,14 @@ import { chromium } from "@playwright/test";
 import { announce, runStep, succeeds, TaskError, tool } from "./commands.js";
 import { ROOT } from "./paths.js";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+// The shell draws no window around each test's pages, so it is the quickest.
+const NAMES = [
+    "chromium-headless-shell",
+    "chromium",
+    "chromium-browser",
+    "google-chrome",
+    "chrome.exe",
+];
 
 const onPath = (name) =>
     (process.env.PATH ?? "").split(path.delimiter).map((folder) => path.join(folder, name));

@@ -1,13 +1,22 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
-import { expo, expoOptions, readJson, succeeds, TaskError, tool } from "./commands.js";
-import { installApp } from "./dependencies.js";
+import { expo, expoOptions, readJson, TaskError, tool } from "./commands.js";
+import { installSqlite } from "./dependencies.js";
 import { FRONTEND, listFiles, ROOT } from "./paths.js";
 import { buildWeb } from "./webBuild.js";
 
 const PACKAGE_TESTS = "e2e/package/";
 
-function freshOutput(name) {
+function once(task) {
+    let result;
+    return () => (result ??= task());
+}
+
+// Stages that run side by side share these.
+const sqlite = once(installSqlite);
+const webBuild = once(buildWeb);
+
+export function freshOutput(name) {
     const file = path.join(ROOT, "test-results", name);
     rmSync(file, { recursive: true, force: true });
     mkdirSync(path.dirname(file), { recursive: true });
@@ -33,7 +42,7 @@ function readTap(report) {
 }
 
 /** Flags go to Node's test runner, and other arguments pick the files whose path holds them. */
-async function runNodeTests(belongs, args) {
+async function runNodeTests(belongs, args, { name, run }) {
     const flags = args.filter((arg) => arg.startsWith("-"));
     const parts = args.filter((arg) => !flags.includes(arg)).map((a) => a.replaceAll("\\", "/"));
     const files = listFiles(ROOT, (file) => /^(?:\.|frontend$|test-results$)/.test(file))
@@ -41,8 +50,9 @@ async function runNodeTests(belongs, args) {
         .filter((file) => parts.length === 0 || parts.some((part) => file.includes(part)));
     if (files.length === 0) throw new TaskError(`No test file matches "${parts.join(" ")}".`);
 
-    const report = freshOutput("node.tap");
-    const ok = await succeeds([
+    await sqlite();
+    const report = freshOutput(`${name}.tap`);
+    const ok = await run([
         process.execPath,
         "--test",
         ...["--test-reporter=spec", "--test-reporter-destination=stdout"],
@@ -53,26 +63,22 @@ async function runNodeTests(belongs, args) {
     return countResults(ok, report, readTap);
 }
 
-/** The stages of `npm test`, quickest first. Each takes its runner's arguments and gives counts. */
+/** Each stage takes its runner's arguments and a way to `run` commands, and gives counts. */
 export const STAGES = {
-    async lint(args) {
-        await installApp();
+    async lint(args, { run }) {
         const targets = args.length > 0 ? args : ["."];
-        const linted = await succeeds(tool(ROOT, "eslint", "--max-warnings=0", ...targets));
-        const formatted = await succeeds(tool(ROOT, "prettier", "--check", ...targets));
+        const linted = await run(tool(ROOT, "eslint", "--max-warnings=0", ...targets));
+        const formatted = await run(tool(ROOT, "prettier", "--check", ...targets));
         return asOneTest(linted && formatted);
     },
 
-    async unit(args) {
-        await installApp();
-        return runNodeTests((file) => !file.startsWith(PACKAGE_TESTS), args);
-    },
+    unit: (args, stage) => runNodeTests((file) => !file.startsWith(PACKAGE_TESTS), args, stage),
 
-    async phone(args) {
-        await installApp();
+    async phone(args, { run }) {
+        await sqlite();
         const report = freshOutput("jest.json");
         const command = tool(FRONTEND, "jest", "--json", `--outputFile=${report}`, ...args);
-        const ok = await succeeds(command, { cwd: FRONTEND, env: { NODE_ENV: "test" } });
+        const ok = await run(command, { cwd: FRONTEND, env: { NODE_ENV: "test" } });
         return countResults(ok, report, (file) => {
             const totals = readJson(file);
             return {
@@ -83,8 +89,7 @@ export const STAGES = {
         });
     },
 
-    async export(args) {
-        await installApp();
+    async export(args, { run }) {
         const output = path.join(FRONTEND, ".expo", "phone-bundles");
         // Hermes ships no compiler for Linux on Arm.
         const noCompiler = process.platform === "linux" && process.arch !== "x64";
@@ -94,30 +99,32 @@ export const STAGES = {
             ...(noCompiler ? ["--no-bytecode"] : []),
             ...args,
         );
-        const ok = await succeeds(command, expoOptions({ NODE_ENV: "production" }));
+        const ok = await run(command, expoOptions({ NODE_ENV: "production" }));
         rmSync(output, { recursive: true, force: true });
         return asOneTest(ok);
     },
 
-    async browser(args) {
+    async browser(args, { run }) {
         const { installChromium } = await import("./chromium.js");
-        await installChromium();
-        await buildWeb();
+        await Promise.all([installChromium(), webBuild(), sqlite()]);
         const report = freshOutput("playwright.json");
-        const ok = await succeeds(
-            tool(ROOT, "playwright", "test", "--reporter=list,json", ...args),
-            {
-                env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
-            },
-        );
+        const ok = await run(tool(ROOT, "playwright", "test", "--reporter=list,json", ...args), {
+            env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+        });
         return countResults(ok, report, (file) => {
             const { expected, unexpected, flaky, skipped } = readJson(file).stats;
             return { passed: expected, failed: unexpected + flaky, skipped };
         });
     },
 
-    async package(args) {
-        await buildWeb();
-        return runNodeTests((file) => file.startsWith(PACKAGE_TESTS), args);
+    async package(args, stage) {
+        await webBuild();
+        return runNodeTests((file) => file === `${PACKAGE_TESTS}tarball.test.js`, args, stage);
     },
+
+    git: (args, stage) =>
+        runNodeTests((file) => file === `${PACKAGE_TESTS}git.test.js`, args, stage),
 };
+
+/** What `npm test` runs: the lanes side by side, and each lane's stages in turn. */
+export const LANES = [["browser"], ["lint", "unit", "export", "phone", "package"]];
