@@ -58,7 +58,7 @@ export default defineConfig([
         "playwright-report/",
     ]),
     {
-        ignores: ["frontend/**"],
+        ignores: ["frontend/**", "bench/floor/**"],
         extends: [js.configs.recommended],
         rules: {
             eqeqeq: ["error", "smart"],
@@ -82,7 +82,7 @@ export default defineConfig([
         rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
     },
     {
-        files: ["frontend/**/*.js"],
+        files: ["frontend/**/*.js", "bench/floor/**/*.js"],
         extends: [expo],
         languageOptions: { ecmaVersion: "latest" },
         settings: { react: { version: "19.2" } },
@@ -90,7 +90,7 @@ export default defineConfig([
     },
     {
         files: [
-            "frontend/*.config.js",
+            "{frontend,bench/floor}/*.config.js",
             "frontend/testing/**/*.js",
             "frontend/**/__tests__/**/*.js",
         ],
@@ -109,6 +109,8 @@ export default defineConfig([
             ],
         },
     },
+    // The bare app gets its packages only when the benchmark links them in.
+    { files: ["bench/floor/**/*.js"], rules: { "import/no-unresolved": "off" } },
     forbidImports(["domain/**/*.js"], ONLY_PURE, ONLY_DOMAIN),
     forbidImports(["backend/**/*.js", "bin/**/*.js"], NO_FRONTEND),
     forbidImports(["frontend/**/*.js"], NO_BACKEND, NO_DIRECT_IO),
