@@ -1,4 +1,4 @@
-import { typedFields } from "./tables.js";
+import { SCRIPT_FIELDS } from "./versions.js";
 
 const QUIET_MILLISECONDS = 5 * 60_000;
 const LARGE_DELETION = 60;
@@ -14,7 +14,7 @@ function removedLength(before, after) {
 
 /** Whether an edit takes out a sentence's worth of a version, or most of a short field. */
 export const isLargeDeletion = (before, after) =>
-    typedFields("versions").some((field) => {
+    SCRIPT_FIELDS.some((field) => {
         const removed = removedLength(before[field], after[field]);
         return removed >= LARGE_DELETION || (removed >= 10 && removed * 2 >= before[field].length);
     });

@@ -1,17 +1,13 @@
-import { cutText, isBlank, LINE_BREAK } from "./text.js";
-
-// A phone cannot draw one very tall piece of text, so a long paragraph is shown in several.
-const LONGEST_PASSAGE = 240;
-const UP_TO_A_BREAK = [/^[^]{60,}(?:[.!?…؟।]["'”’»)]*\s+|[。！？][」』”）]*)/u, /^[^]+\s/u];
-
-const FIRST_STRONG = /[\p{L}\u200E\u200F]/u;
-const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC\u{1E800}-\u{1EFFF}]/u;
-const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };
+import { isBlank } from "./text.js";
 
 const LINE_SPACING = 1.3;
 const AVERAGE_LETTER_WIDTH = 0.56;
 const DRAWN_AHEAD = 5000;
 const DRAWN_BEHIND = 1500;
+
+// The pace is even within a run of speech, and changes little from one run to the next.
+const RUN_SECONDS = 12;
+const SHORTEST_RUN_SECONDS = 3;
 
 const SPEED_PERIOD_MS = 10_000;
 const SMOOTH_STEP_MS = 50;
@@ -21,41 +17,6 @@ export const NO_SCRIPT = "Add a script first";
 
 /** Whether there is anything to read out or share. */
 export const hasScript = (script) => Boolean(script) && !isBlank(script.hook + script.body);
-
-const directionOf = (text) =>
-    RIGHT_TO_LEFT.test(text.match(FIRST_STRONG)?.[0] ?? "") ? "rtl" : "ltr";
-
-function firstPiece(text) {
-    if (text.length <= LONGEST_PASSAGE) return text;
-    const head = text.slice(0, LONGEST_PASSAGE + 1);
-    const tidy = UP_TO_A_BREAK.map((pattern) => head.match(pattern)?.[0]).find(Boolean);
-    // The head may end in half a code point.
-    const whole = [...head].slice(0, -2);
-    return tidy ?? (cutText(head, whole.length) || whole.join(""));
-}
-
-function splitParagraph(paragraph, isHook) {
-    const direction = directionOf(paragraph);
-    const passages = [];
-    let rest = paragraph.trim();
-    do {
-        const piece = firstPiece(rest);
-        // Android takes the direction from a text's first letter, whatever its style says.
-        const mark = directionOf(piece) === direction ? "" : DIRECTION_MARKS[direction];
-        passages.push({ text: mark + piece.trimEnd(), direction, isHook });
-        rest = rest.slice(piece.length).trimStart();
-    } while (rest);
-    return passages;
-}
-
-/** The hook and then the script as { text, direction, isHook }. A run of blank lines is one. */
-export function splitScript({ hook, body }) {
-    const passagesOf = (text, isHook) =>
-        text.split(LINE_BREAK).flatMap((paragraph) => splitParagraph(paragraph, isHook));
-    return [...passagesOf(`${hook}\n`, true), ...passagesOf(body, false)]
-        .filter(({ text }, index, all) => text || all[index - 1]?.text)
-        .filter(({ text }, index, all) => text || index < all.length - 1);
-}
 
 export const lineHeightFor = (size) => Math.round(size * LINE_SPACING);
 
@@ -100,8 +61,39 @@ export function movePlace(stretch, place, distance) {
     return first + next - 1 + (offset - tops[next - 1]) / (tops[next] - tops[next - 1]);
 }
 
-/** Distance per millisecond, at a speed in lines per ten seconds. */
-export const paceOf = (speed, size) => (speed * lineHeightFor(size)) / SPEED_PERIOD_MS;
+/** The millisecond at which each of the tops is reached, at a speed in lines per ten seconds. */
+export const timesAtSpeed = (tops, { speed, size }) =>
+    tops.map((top) => (top * SPEED_PERIOD_MS) / (speed * lineHeightFor(size)));
+
+/**
+ * The millisecond at which each of the tops is reached when the text keeps pace with speech, or
+ * null if nothing is said. Blank lines and cues take no time to say, so each run of speech shares
+ * its time evenly over its whole height.
+ */
+export function timesOfSpeech(tops, passages) {
+    let unsaid = passages.reduce((sum, { seconds }) => sum + seconds, 0);
+    if (unsaid === 0) return null;
+    const times = [0];
+    let run = 0;
+    passages.forEach(({ seconds }, index) => {
+        run += seconds;
+        unsaid -= seconds;
+        const next = passages[index + 1];
+        const enough = next?.startsSection ? SHORTEST_RUN_SECONDS : RUN_SECONDS;
+        const endsHere =
+            (next?.startsSection || next?.seconds > 0) &&
+            run >= enough &&
+            unsaid >= SHORTEST_RUN_SECONDS;
+        if (next && !endsHere) return;
+        const first = times.length - 1;
+        const perPoint = (run * 1000) / (tops[index + 1] - tops[first]);
+        for (let top = first + 1; top <= index + 1; top++) {
+            times.push(times[first] + (tops[top] - tops[first]) * perPoint);
+        }
+        run = 0;
+    });
+    return times;
+}
 
 /**
  * The milliseconds that a frame should `spend` scrolling, and those still `owed` after it. A stall

@@ -1,30 +1,17 @@
 import { FORMATS } from "./formats.js";
+import { readScript } from "./script/reader.js";
+import { WORDS_PER_SECOND } from "./script/speech.js";
 import { countOf } from "./text.js";
 
-const WORDS_PER_SECOND = 150 / 60;
-
-// Scripts written without spaces go by characters. The rates are our own estimates.
-const UNSPACED_SCRIPTS = [
-    { perSecond: 4, letters: /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u30FC]/gu },
-    { perSecond: 12, letters: /(?!\p{P})[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu },
-];
-const CUE = /[[［][^[\]［］]*[\]］]/g;
-const EMOJI = /\d\uFE0F?\u20E3|\p{Extended_Pictographic}/gu;
-const WORD = /[\p{L}\p{N}][^\s—…，。、！？]*/gu;
-
-/** How long the hook and script take to say, and what was counted. */
-export function measureScript({ hook, body }) {
-    let spoken = `${hook.replace(CUE, " ")}\n${body.replace(CUE, " ")}`.replace(EMOJI, " ");
-    let characters = 0;
-    let characterSeconds = 0;
-    for (const { perSecond, letters } of UNSPACED_SCRIPTS) {
-        spoken = spoken.replace(letters, () => {
-            characters += 1;
-            characterSeconds += 1 / perSecond;
-            return " ";
-        });
+/** How long a script that has been read takes to say, and what was counted. */
+export function measureLines({ hook, body }) {
+    const lines = hook.concat(body);
+    let [words, characters, characterSeconds] = [0, 0, 0];
+    for (const line of lines) {
+        words += line.words;
+        characters += line.characters;
+        characterSeconds += line.characterSeconds;
     }
-    const words = spoken.match(WORD)?.length ?? 0;
     const wordSeconds = words / WORDS_PER_SECOND;
     const unit =
         characterSeconds > wordSeconds
@@ -32,6 +19,8 @@ export function measureScript({ hook, body }) {
             : { name: "word", perSecond: WORDS_PER_SECOND };
     return { words, characters, seconds: wordSeconds + characterSeconds, unit };
 }
+
+export const measureScript = (script) => measureLines(readScript(script));
 
 /** m:ss */
 export function formatDuration(seconds) {

@@ -91,6 +91,7 @@ export const TABLES = {
             hook: typed(text("Hook", LONG_TEXT)),
             body: typed(text("Script", 200_000)),
             whyItWorks: typed(text("Why it works", LONG_TEXT)),
+            name: typed(text("Name", 60)),
             // Whether its latest delete cleared the idea's choice, which a restore then brings back.
             wasChosen: serverOwned(false),
         },

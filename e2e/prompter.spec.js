@@ -5,6 +5,7 @@ import {
     expect,
     field,
     goBack,
+    heading,
     radio,
     syncNow,
     test,
@@ -22,6 +23,7 @@ const script = (page) => page.getByTestId("script");
 const passage = (page, text) => script(page).getByText(text);
 const slider = (page, name) => page.getByRole("slider", { name });
 const mirror = (page) => page.getByRole("switch", { name: "Mirror" });
+const matchTime = (page) => page.getByRole("switch", { name: "Match read time" });
 const timeLeft = (page) => page.getByRole("timer");
 
 /** How far a passage's top has risen above the reading line. */
@@ -41,6 +43,12 @@ const isFlipped = (locator) =>
         }
         return scale < 0;
     });
+
+// Without Playwright's wait for a frame, since some tests hand those out themselves.
+async function skipCountdown(page) {
+    await button(page, "Skip countdown").dispatchEvent("click");
+    await expect(button(page, "Skip countdown")).toBeHidden();
+}
 
 async function stepDown(page, lines) {
     for (let line = 0; line < lines; line++) await button(page, "Next line").click();
@@ -124,10 +132,11 @@ for (const [display, speed, gaps] of [
 ]) {
     test(`speed ${speed} covers as many lines in 10 s at ${display}`, async ({ app, account }) => {
         await openPrompterOn(app, account, STEPS);
+        await matchTime(app).click();
         await slider(app, "Speed").fill(String(speed));
         const show = await takeOverFrames(app);
         await button(app, "Play").press("Enter");
-        await expect(button(app, "Pause")).toBeVisible();
+        await skipCountdown(app);
         await show([0, 0, ...gaps]);
         await button(app, "Pause").press("Enter");
         await expect(button(app, "Play")).toBeVisible();
@@ -136,15 +145,74 @@ for (const [display, speed, gaps] of [
     });
 }
 
+test("matched to read time, 150 words take a minute at any size", async ({ app, account }) => {
+    const part = "Move the lamp a bit. ".repeat(5);
+    await openPrompterOn(app, account, { body: `${part}\n\n[cut]\n`.repeat(6) });
+    await expect(matchTime(app)).toBeChecked();
+    await expect(timeLeft(app)).toHaveText("1:00 left");
+    await slider(app, "Text size").fill("72");
+    await expect(passage(app, part).first()).toHaveCSS("font-size", "72px");
+    await expect(timeLeft(app)).toHaveText("1:00 left");
+
+    const show = await takeOverFrames(app);
+    await button(app, "Play").press("Enter");
+    await skipCountdown(app);
+    await show([0, 0]);
+    for (let second = 0; second < 59; second++) await show(frames(20, 1));
+    await show(frames(20, 0.5));
+    await expect(timeLeft(app)).toHaveText("0:01 left");
+    await show(frames(20, 0.7));
+    await expect(button(app, "Again")).toBeVisible();
+});
+
+test("a tap, a clicker and Sections move through a take", async ({ app, account }) => {
+    const body = `# Intro\n[wave] ${STEPS.body}\n# Sponsor\nGrab [my guide](https://example.com/g)\n${STEPS.body}`;
+    await openPrompterOn(app, account, { hook: "Start", body });
+    const colorOf = (text) =>
+        passage(app, text)
+            .last()
+            .evaluate((node) => getComputedStyle(node).color);
+    expect(await colorOf("[wave]")).toBe(await colorOf("Intro"));
+    expect(await colorOf("[wave]")).not.toBe(await colorOf("Start"));
+
+    await button(app, "Sections").click();
+    await button(dialog(app), "Sponsor, starts at 2:00, lasts 2:01").click();
+    await expectOnReadingLine(app, "Sponsor");
+    await expect(timeLeft(app)).toHaveText("2:02 left");
+    await expect(script(app)).toContainText("Grab my guideStep 1");
+
+    await mirror(app).click();
+    await app.keyboard.press("PageDown");
+    await expect.poll(() => risen(app, "Sponsor")).toBeCloseTo(2 * LINE, 0);
+    await app.keyboard.press("PageUp");
+    await app.keyboard.press("ArrowUp");
+    await expect(timeLeft(app)).toHaveText("1:51 left");
+
+    const title = heading(app, "Lighting tips");
+    await app.keyboard.press("Space");
+    await expect(title).toBeHidden();
+    await expect(mirror(app).locator("..")).toHaveCSS("opacity", "0.15");
+    await expect(mirror(app)).toBeChecked();
+    await script(app).tap();
+    await expect(title).toBeVisible();
+    await script(app).click();
+    await expect(button(app, "Pause")).toBeVisible();
+    await expect(button(app, "Skip countdown")).toBeHidden();
+});
+
 test("it counts down, stops at the end and plays again from the top", async ({ app, account }) => {
     await openPrompterOn(app, account, { hook: "Go", body: "Now" });
-    await expect(timeLeft(app)).toHaveText("0:06 left");
+    await expect(timeLeft(app)).toHaveText("0:01 left");
     await slider(app, "Speed").fill("10");
+    await expect(matchTime(app)).not.toBeChecked();
     await expect(timeLeft(app)).toHaveText("0:03 left");
     await button(app, "Play").click();
+    await expect(button(app, "Skip countdown")).toHaveText("1");
+    await expect(timeLeft(app)).toHaveText("0:03 left");
     await expect(timeLeft(app)).toHaveText("0:00 left");
     await slider(app, "Speed").fill("1");
-    await button(app, "Play").click();
+    await button(app, "Again").click();
+    await skipCountdown(app);
     await expect(timeLeft(app)).toHaveText(/0:2\d left/);
     await button(app, "Restart").click();
     await expect(timeLeft(app)).toHaveText("0:30 left");
@@ -200,6 +268,7 @@ test("a sync changes the text only after the take", async ({ app, account }) => 
     const { versionIds } = await openPrompterOn(app, account, STEPS);
     await slider(app, "Speed").fill("1");
     await button(app, "Play").click();
+    await skipCountdown(app);
     await account.update("versions", versionIds[0], { hook: "Rewritten" }, { hook: "Start" });
     const pulled = app.waitForResponse(
         async (reply) =>

@@ -24,7 +24,14 @@ test("a collaborator gets the assigned idea, its chosen version and nothing else
         create("versions", { ideaId: id, format: "ad", body: "Private" }),
     );
     const { chosenVersionId } = await owner.find("ideas", id);
-    const version = { format: "s60", hook: "Look", body: "One lamp.", whyItWorks: "" };
+    await owner.apply(change("upsert", "versions", chosenVersionId, { name: "Approved" }));
+    const version = {
+        name: "Approved",
+        format: "s60",
+        hook: "Look",
+        body: "One lamp.",
+        whyItWorks: "",
+    };
     assert.deepEqual(await assignedTo(member), [
         {
             id,

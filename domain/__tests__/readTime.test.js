@@ -20,6 +20,16 @@ for (const [text, expected] of [
     ["مرحبا بكم جميعا", 3],
     ["नमस्ते दोस्तों", 2],
     ["one\r\ntwo\u00A0three", 3],
+    ["Grab [my free lighting guide](https://example.com/guide) today", 6],
+    ["See [the lamp](https://example.com/Lamp_(light)) ![a photo](https://example.com/a.png)", 3],
+    ["[pause](really)", 1],
+    ["## Intro\nHello there\n---\nhttps://example.com/x", 2],
+    ["#ad for you", 3],
+    ["Go to www.example.com/shop, now", 3],
+    ["wait...what...really...now", 4],
+    ["one\vtwo\fthree", 3],
+    ["\uF0B7\tFirst\no\tSecond", 2],
+    ["Say [a cue\non three\n\nlines] this [and\nmore] too", 3],
 ]) {
     test(`${JSON.stringify(text)} has ${expected} words`, () => {
         assert.equal(measure(text).words, expected);

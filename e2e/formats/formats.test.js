@@ -19,6 +19,8 @@ for (const format of FORMATS) {
         const folder = await mkdtemp(join(tmpdir(), "planner-format-"));
         await cp(join(import.meta.dirname, format), folder, { recursive: true });
         const expected = JSON.parse(await readFile(join(folder, "expected.json"), "utf8"));
+        // The tag is a digest of the reply, so it changes whenever the reply gains a field.
+        delete expected.server.assigned.tag;
         // The day after, so that the deleted idea is not yet due to be purged.
         const now = () => expected.writtenAt + 86_400_000;
         const server = await startServer({ port: 0, dataDir: join(folder, "server"), now });

@@ -13,6 +13,7 @@ const ideaSchema = z.object({
     version: z
         .object({
             id: z.string(),
+            name: z.string(),
             format: z.string(),
             hook: z.string(),
             body: z.string(),

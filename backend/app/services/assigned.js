@@ -16,8 +16,9 @@ async function recordedStatusId(records) {
 }
 
 // Fields are named one by one, so that one added later stays with the owner.
-const shareVersion = ({ id, format, hook, body, whyItWorks }) => ({
+const shareVersion = ({ id, name, format, hook, body, whyItWorks }) => ({
     id,
+    name,
     format,
     hook,
     body,

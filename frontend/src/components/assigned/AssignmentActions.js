@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { hasScript } from "../../../../domain/prompter.js";
+import { RecordedMark } from "../prompter/RecordedMark.js";
 import { Button } from "../shared/Button.js";
-import { Icon } from "../shared/Icon.js";
-import { Text } from "../shared/Text.js";
 import { MarkRecorded } from "./MarkRecorded.js";
 
 /** The two things that a collaborator can do with an idea. */
@@ -19,12 +18,7 @@ export function AssignmentActions({ idea, asks }) {
                 />
             )}
             {idea.recorded ? (
-                <View className="min-h-12 grow flex-row items-center justify-center gap-2 px-4">
-                    <Icon name="checkmark-circle" tone="success" />
-                    <Text tone="success" weight="semibold">
-                        Recorded
-                    </Text>
-                </View>
+                <RecordedMark />
             ) : (
                 <MarkRecorded idea={idea} asks={asks} className="grow" />
             )}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useOpenedAssignment } from "../../hooks/useAssigned.js";
+import { LinkChips } from "../capture/LinkChips.js";
 import { StoredTexts } from "../editing/StoredTexts.js";
 import { Card } from "../shared/Card.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
@@ -21,9 +22,12 @@ export function AssignmentScreen() {
                 <AssignmentFacts idea={idea} />
             </View>
             {Boolean(idea.description) && (
-                <Text selectable tone="secondary">
-                    {idea.description}
-                </Text>
+                <View>
+                    <Text selectable tone="secondary">
+                        {idea.description}
+                    </Text>
+                    <LinkChips text={idea.description} />
+                </View>
             )}
             {idea.version && (
                 <Card className="gap-4 p-4">

@@ -3,6 +3,7 @@ import { versionToRecord } from "../../../../domain/ideas.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useVersions } from "../../hooks/useVersions.js";
 import { FullScreenPrompter } from "./FullScreenPrompter.js";
+import { ShootSteps } from "./ShootSteps.js";
 
 function pickScript(idea, versions, versionId) {
     if (!idea || idea.deletedAt) return null;
@@ -16,6 +17,11 @@ export function PrompterScreen() {
     const versions = useVersions(ideaId);
     const loaded = idea !== undefined && versions;
     return (
-        <FullScreenPrompter script={loaded ? pickScript(idea, versions, versionId) : undefined} />
+        <FullScreenPrompter
+            key={ideaId}
+            script={loaded ? pickScript(idea, versions, versionId) : undefined}
+            title={idea?.title}
+            ending={idea && <ShootSteps idea={idea} />}
+        />
     );
 }

@@ -2,14 +2,14 @@ import { memo, useImperativeHandle, useState } from "react";
 import { Text, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
-import { lineHeightFor, paceOf } from "../../../../domain/prompter.js";
+import { lineHeightFor } from "../../../../domain/prompter.js";
 import { usePreferences } from "../../context/usePreferences.js";
 import { Icon } from "../shared/Icon.js";
 import { useScriptLayout } from "./useScriptLayout.js";
 import { useScrolling } from "./useScrolling.js";
 
 const MARGIN = 24;
-const MIRRORED = { transform: [{ scaleX: -1 }] };
+export const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 const Passage = memo(function Passage({ passage, index, size, onMeasure }) {
     const lineHeight = lineHeightFor(size);
@@ -27,34 +27,44 @@ const Passage = memo(function Passage({ passage, index, size, onMeasure }) {
                 textAlign: passage.direction === "rtl" ? "right" : "left",
             }}
         >
-            {passage.text}
+            {passage.parts.map(({ text, spoken }, part) =>
+                spoken ? (
+                    text
+                ) : (
+                    <Text key={part} className="font-normal italic text-muted">
+                        {text}
+                    </Text>
+                ),
+            )}
         </Text>
     );
 });
 
-/** The moving text and the mark at the line to read. Its ref has `moveLines(count)`. */
-export function ScrollingScript({ ref, script, playing, onProgress }) {
-    const { prompterSize: size, prompterSpeed: speed, prompterMirror } = usePreferences();
+/** The moving text and the mark at the line to read. Its ref has `moveLines` and `jumpTo`. */
+export function ScrollingScript({ ref, passages, pace, playing, onProgress, onTap }) {
+    const { prompterSize: size, prompterMirror } = usePreferences();
     const [width, setWidth] = useState(0);
     const [current, setCurrent] = useState(0);
     const lineHeight = lineHeightFor(size);
-    const { fit, drawn, stretch, length, measure } = useScriptLayout(script, {
+    const { fit, drawn, stretch, clock, duration, measure } = useScriptLayout(passages, {
         size,
         width,
         current,
+        pace,
     });
-    const { drag, style, moveBy } = useScrolling({
+    const { gesture, style, moveBy, jumpTo } = useScrolling({
         stretch,
-        length,
-        pace: paceOf(speed, size),
+        clock,
+        duration,
         playing,
         onPassage: setCurrent,
         onProgress,
+        onTap,
     });
-    useImperativeHandle(ref, () => ({ moveLines: (count) => moveBy(count * lineHeight) }));
+    useImperativeHandle(ref, () => ({ jumpTo, moveLines: (count) => moveBy(count * lineHeight) }));
 
     return (
-        <GestureDetector gesture={drag}>
+        <GestureDetector gesture={gesture}>
             <View
                 testID="script"
                 collapsable={false}

@@ -10,12 +10,15 @@ import { scheduleOnRN } from "react-native-worklets";
 import { movePlace, offsetOf, spendTime } from "../../../../domain/prompter.js";
 
 /** Moves the script by the clock and by dragging, both on the UI thread. */
-export function useScrolling({ stretch, length, pace, playing, onPassage, onProgress }) {
-    const track = useSharedValue({ stretch, length, pace });
+export function useScrolling({ stretch, clock, duration, playing, onPassage, onProgress, onTap }) {
+    const track = useSharedValue({ stretch, clock, duration });
     const place = useSharedValue(0);
     const owed = useSharedValue(0);
     const held = useSharedValue(false);
-    useLayoutEffect(() => track.set({ stretch, length, pace }), [track, stretch, length, pace]);
+    useLayoutEffect(
+        () => track.set({ stretch, clock, duration }),
+        [track, stretch, clock, duration],
+    );
 
     const moveBy = useCallback(
         (distance) => {
@@ -31,12 +34,12 @@ export function useScrolling({ stretch, length, pace, playing, onPassage, onProg
             if (elapsed === null || held.get()) return owed.set(0);
             const time = spendTime(owed.get(), elapsed);
             owed.set(time.owed);
-            moveBy(time.spend * track.get().pace);
+            place.set(movePlace(track.get().clock, place.get(), time.spend));
         },
-        [held, moveBy, owed, track],
+        [held, place, owed, track],
     );
-    const clock = useFrameCallback(onFrame, false);
-    useEffect(() => clock.setActive(playing), [clock, playing]);
+    const frames = useFrameCallback(onFrame, false);
+    useEffect(() => frames.setActive(playing), [frames, playing]);
 
     useAnimatedReaction(
         () => Math.floor(place.get()),
@@ -48,30 +51,39 @@ export function useScrolling({ stretch, length, pace, playing, onPassage, onProg
     useAnimatedReaction(
         () => {
             const now = track.get();
-            const left = now.length - offsetOf(now.stretch, place.get());
+            const left = now.duration - offsetOf(now.clock, place.get());
             return {
-                seconds: Math.max(0, Math.ceil(left / now.pace / 1000 - 1e-6)),
+                seconds: Math.max(0, Math.ceil(left / 1000 - 1e-6)),
                 at: place.get(),
             };
         },
         ({ seconds, at }, before) => {
             const moved = before !== null && at !== before.at;
-            if (seconds !== before?.seconds) scheduleOnRN(onProgress, seconds, moved);
+            const atTop = at === 0;
+            if (seconds !== before?.seconds || atTop !== (before.at === 0)) {
+                scheduleOnRN(onProgress, { seconds, atTop, moved });
+            }
         },
         [onProgress],
     );
 
-    const drag = useMemo(
+    const gesture = useMemo(
         () =>
-            Gesture.Pan()
-                .onStart(() => held.set(true))
-                .onChange(({ changeY }) => moveBy(-changeY))
-                .onFinalize(() => held.set(false)),
-        [held, moveBy],
+            Gesture.Race(
+                Gesture.Pan()
+                    .onStart(() => held.set(true))
+                    .onChange(({ changeY }) => moveBy(-changeY))
+                    .onFinalize(() => held.set(false)),
+                Gesture.Tap()
+                    .withTestId("tap-script")
+                    .runOnJS(true)
+                    .onEnd((_, tapped) => tapped && onTap()),
+            ),
+        [held, moveBy, onTap],
     );
     const style = useAnimatedStyle(() => ({
         transform: [{ translateY: -offsetOf(track.get().stretch, place.get()) }],
     }));
 
-    return { drag, style, moveBy };
+    return { gesture, style, moveBy, jumpTo: (passage) => place.set(passage) };
 }

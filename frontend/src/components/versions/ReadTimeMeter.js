@@ -1,23 +1,26 @@
-import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { FORMATS } from "../../../../domain/formats.js";
 import {
     describeLength,
     formatDuration,
     judgeLength,
-    measureScript,
+    measureLines,
 } from "../../../../domain/readTime.js";
+import { countSlides } from "../../../../domain/script/outline.js";
+import { countOf } from "../../../../domain/text.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
 import { Text } from "../shared/Text.js";
 import { FIT_TONES } from "./VersionTime.js";
 
-/** The live read time of a version against its format's target. */
-export function ReadTimeMeter({ editor }) {
+/** The live read time of a version against its format's target. `read` is a script reader. */
+export function ReadTimeMeter({ editor, read }) {
     const format = useEditorValue(editor, "format");
-    // Counting a long script waits until the keystroke has been drawn.
-    const hook = useDeferredValue(useEditorValue(editor, "hook"));
-    const body = useDeferredValue(useEditorValue(editor, "body"));
-    const measured = useMemo(() => measureScript({ hook, body }), [hook, body]);
+    const lines = read({
+        hook: useEditorValue(editor, "hook"),
+        body: useEditorValue(editor, "body"),
+    });
+    const measured = measureLines(lines);
+    const slides = format === "carousel" ? ` · ${countOf(countSlides(lines), "slide")}` : "";
 
     const { seconds } = measured;
     const { min, max } = FORMATS[format];
@@ -25,11 +28,12 @@ export function ReadTimeMeter({ editor }) {
     const scale = Math.max(seconds, max);
 
     return (
-        <View role="group" aria-label="Read time" className="gap-2">
+        <View role="group" aria-label="Read time" className="flex-1 gap-1.5">
             <View className="flex-row flex-wrap items-baseline gap-x-2">
                 <Text weight="bold">{formatDuration(seconds)} </Text>
-                <Text variant="meta" className="grow">
-                    of {formatDuration(min)}–{formatDuration(max)} · {describeLength(measured)}{" "}
+                <Text variant="meta" className="shrink grow">
+                    of {formatDuration(min)}–{formatDuration(max)} · {describeLength(measured)}
+                    {slides}{" "}
                 </Text>
                 <Text variant="meta" tone={FIT_TONES[fit]}>
                     {advice}

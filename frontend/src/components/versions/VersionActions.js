@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
+import { versionName } from "../../../../domain/versions.js";
 import { attempt } from "../../context/attempt.js";
+import { usePreferences } from "../../context/usePreferences.js";
 import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
-import { branchIdea } from "../../services/versions/versions.js";
+import { branchIdea, duplicateVersion } from "../../services/versions/versions.js";
 import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
-import { copyText } from "../shared/copyText.js";
 import { IconButton } from "../shared/IconButton.js";
 import { shareScript } from "./shareScript.js";
 
@@ -22,20 +23,17 @@ async function duplicate(workspace, version) {
         })),
     });
     if (!format) return;
-    router.replace(`/version/${await workspace.create("versions", { ...version, format })}`);
+    router.replace(`/version/${await duplicateVersion(workspace, version, format)}`);
+    usePreferences.getState().update({ lastFormat: format });
     showToast({ message: "Now editing the copy" });
 }
 
-/** Copy, history and the menu in the Version Editor's header, once the version is stored. */
+/** The menu in the Version Editor's header, once the version is stored. */
 export function VersionActions({ editor }) {
     const workspace = useWorkspace();
     const askToDelete = useDeleteWithUndo(editor);
     if (!useEditorState(editor, ({ record }) => record !== null)) return null;
 
-    function copy() {
-        const { hook, body } = editor.getState().values;
-        copyText([hook, body].filter(Boolean).join("\n\n"), "Script");
-    }
     async function openMenu() {
         const { values: version } = await editor.flush();
         const idea = await workspace.find("ideas", version.ideaId);
@@ -63,7 +61,7 @@ export function VersionActions({ editor }) {
                 value: () =>
                     askToDelete({
                         title: "Delete this version?",
-                        message: `“${FORMATS[version.format].name}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
+                        message: `“${versionName(version)}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
                         done: "Version deleted",
                     }),
             },
@@ -73,20 +71,6 @@ export function VersionActions({ editor }) {
     }
 
     return (
-        <>
-            <IconButton icon="copy-outline" label="Copy script" size={22} onPress={copy} />
-            <IconButton
-                icon="time-outline"
-                label="History"
-                size={22}
-                onPress={() => router.push(`/history/${editor.id}`)}
-            />
-            <IconButton
-                icon="ellipsis-vertical"
-                label="More actions"
-                size={22}
-                onPress={openMenu}
-            />
-        </>
+        <IconButton icon="ellipsis-vertical" label="More actions" size={22} onPress={openMenu} />
     );
 }

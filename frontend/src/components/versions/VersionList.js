@@ -1,21 +1,24 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { FORMATS } from "../../../../domain/formats.js";
 import { titleFrom } from "../../../../domain/ideas.js";
+import { versionName, versionNames } from "../../../../domain/versions.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
 import { useVersions } from "../../hooks/useVersions.js";
 import { Button } from "../shared/Button.js";
-import { Card } from "../shared/Card.js";
 import { Icon } from "../shared/Icon.js";
+import { RowGroup } from "../shared/RowGroup.js";
 import { Section } from "../shared/Section.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
 import { addVersion } from "./addVersion.js";
-import { versionNames } from "./versionNames.js";
 import { VersionTime } from "./VersionTime.js";
 
 function VersionRow({ version, name, chosen, onChoose }) {
+    const opening = titleFrom(version.hook) || titleFrom(version.body) || "No text yet";
+    const format = FORMATS[version.format].name;
     return (
-        <Card selected={chosen} className="flex-row">
+        <View className="flex-row">
             <Touchable
                 role="radio"
                 aria-label={`Chosen: ${name}`}
@@ -30,21 +33,23 @@ function VersionRow({ version, name, chosen, onChoose }) {
                 />
             </Touchable>
             <Touchable
-                className="flex-1 py-3 pr-4"
+                className="min-h-14 flex-1 justify-center py-2.5 pr-4"
                 onPress={() => router.navigate(`/version/${version.id}`)}
             >
-                <View className="flex-row flex-wrap items-center gap-x-2">
-                    <Text variant="cardTitle">{name}</Text>
+                <View className="flex-row flex-wrap items-baseline gap-x-2">
+                    <Text weight="medium" className="shrink">
+                        {name}
+                    </Text>
                     <Text variant="meta" tone="accent" weight="semibold" className="grow">
                         {chosen ? "Chosen" : ""}
                     </Text>
                     <VersionTime version={version} />
                 </View>
-                <Text variant="supporting" numberOfLines={1}>
-                    {titleFrom(version.hook) || titleFrom(version.body) || "No text yet"}
+                <Text variant="meta" numberOfLines={1}>
+                    {versionName(version) === format ? opening : `${format} · ${opening}`}
                 </Text>
             </Touchable>
-        </Card>
+        </View>
     );
 }
 
@@ -81,17 +86,22 @@ export function VersionList({ editor, ensureStored }) {
                     No script yet. Write one for each format you want to try.
                 </Text>
             )}
-            {versions?.map((version) => (
-                <VersionRow
-                    key={version.id}
-                    version={version}
-                    name={names[version.id]}
-                    chosen={version.id === chosenId}
-                    onChoose={() =>
-                        version.id !== chosenId && editor.set({ chosenVersionId: version.id })
-                    }
-                />
-            ))}
+            {versions?.length > 0 && (
+                <RowGroup>
+                    {versions.map((version) => (
+                        <VersionRow
+                            key={version.id}
+                            version={version}
+                            name={names[version.id]}
+                            chosen={version.id === chosenId}
+                            onChoose={() =>
+                                version.id !== chosenId &&
+                                editor.set({ chosenVersionId: version.id })
+                            }
+                        />
+                    ))}
+                </RowGroup>
+            )}
         </Section>
     );
 }

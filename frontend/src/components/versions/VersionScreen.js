@@ -1,52 +1,64 @@
 import { useLocalSearchParams } from "expo-router";
-import { DEFAULT_FORMAT, FORMATS } from "../../../../domain/formats.js";
+import { useRef, useState } from "react";
+import { FORMATS } from "../../../../domain/formats.js";
 import { fieldError } from "../../../../domain/records.js";
-import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
+import { sectionsOf } from "../../../../domain/script/outline.js";
+import { createScriptReader } from "../../../../domain/script/reader.js";
+import { usePreferences } from "../../context/usePreferences.js";
+import { useEditorValue } from "../../hooks/useEditor.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
-import { EditorField } from "../editing/EditorField.js";
 import { EditorRoute } from "../editing/EditorRoute.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { ChoiceChips } from "../shared/ChoiceChips.js";
-import { ReadTimeMeter } from "./ReadTimeMeter.js";
+import { SectionsButton } from "./SectionsButton.js";
 import { VersionActions } from "./VersionActions.js";
+import { VersionFooter } from "./VersionFooter.js";
+import { VersionHeading } from "./VersionHeading.js";
+import { VersionPage } from "./VersionPage.js";
 
 const FORMAT_OPTIONS = Object.entries(FORMATS).map(([format, { name }]) => [format, name]);
 
+function FormatChips({ editor }) {
+    function pick(format) {
+        editor.set({ format });
+        usePreferences.getState().update({ lastFormat: format });
+    }
+    return (
+        <ChoiceChips
+            label="Format"
+            options={FORMAT_OPTIONS}
+            value={useEditorValue(editor, "format")}
+            onChange={pick}
+        />
+    );
+}
+
 function VersionForm({ editor }) {
     const form = useEditorForm(editor);
-    const format = useEditorValue(editor, "format");
-    const startsUnsaved = useStartsUnsaved(editor);
-    const field = { editor, form };
+    const [read] = useState(createScriptReader);
+    const scroll = useRef(null);
+    const page = useRef(null);
 
     return (
         <EditorScreen
-            title="Version"
             editor={editor}
-            actions={<VersionActions editor={editor} />}
-            footer={<ReadTimeMeter editor={editor} />}
+            scrollRef={scroll}
+            heading={<VersionHeading editor={editor} form={form} />}
+            actions={
+                <>
+                    <SectionsButton
+                        list={() => sectionsOf(read(editor.getState().values))}
+                        onJump={({ offset }) => page.current.jumpTo(offset)}
+                    />
+                    <VersionActions editor={editor} />
+                </>
+            }
+            footer={<VersionFooter editor={editor} read={read} />}
         >
-            <ChoiceChips
-                label="Format"
-                options={FORMAT_OPTIONS}
-                value={format}
-                onChange={(value) => editor.set({ format: value })}
-            />
-            <EditorField
-                {...field}
-                name="hook"
-                label="Hook"
-                placeholder="The first line they hear"
-                autoFocus={startsUnsaved}
-            />
-            <EditorField
-                {...field}
-                name="body"
-                label="Script"
-                placeholder="Cues in [square brackets] are not timed"
-                minHeight={300}
-            />
-            <EditorField {...field} name="whyItWorks" label="Why it works" minHeight={72} />
+            <VersionPage ref={page} editor={editor} form={form} scrollRef={scroll}>
+                <FormatChips editor={editor} />
+            </VersionPage>
         </EditorScreen>
     );
 }
@@ -55,8 +67,9 @@ const hasIdea = (editor) => !fieldError("versions", "ideaId", editor.getState().
 
 export function VersionScreen() {
     const { ideaId } = useLocalSearchParams();
+    const initial = { ideaId, format: usePreferences.getState().lastFormat };
     return (
-        <EditorRoute table="versions" title="Version" initial={{ ideaId, format: DEFAULT_FORMAT }}>
+        <EditorRoute table="versions" title="Version" initial={initial}>
             {(editor) =>
                 hasIdea(editor) ? (
                     <VersionForm editor={editor} />

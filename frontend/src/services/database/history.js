@@ -1,11 +1,11 @@
 import { isDueForSnapshot, isLargeDeletion } from "../../../../domain/history.js";
-import { typedFields } from "../../../../domain/tables.js";
+import { SCRIPT_FIELDS } from "../../../../domain/versions.js";
 
 export const TEXTS_PER_VERSION = 30;
 const CHARACTERS_PER_ACCOUNT = 10_000_000;
 
 const textsOf = (version) =>
-    Object.fromEntries(typedFields("versions").map((field) => [field, version[field]]));
+    Object.fromEntries(SCRIPT_FIELDS.map((field) => [field, version[field]]));
 
 /** Keeps a version's text before an edit, when the moment calls for it or `always` is set. */
 export async function keepEarlierText(db, before, after, { always }) {

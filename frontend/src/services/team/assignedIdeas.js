@@ -31,6 +31,15 @@ export async function nextToRecord(db, heldId) {
     return (await select(db, clauses, [heldId]))[0] ?? null;
 }
 
+/** The next script to record for the same owner on the same day, going round that day's ideas. */
+export async function nextOnSameDay(db, { id, recordDate, ownerName }) {
+    const clauses = `AND hasScript AND ${isAwaited(db)} AND id != ?
+        AND data ->> 'recordDate' = ? AND data ->> 'ownerName' = ?
+        ORDER BY position < (SELECT position FROM assignedIdeas
+            WHERE account = ${db.account} AND id = ?), position LIMIT 1`;
+    return (await select(db, clauses, [id, recordDate, ownerName, id]))[0] ?? null;
+}
+
 export const countAssigned = (db) =>
     db.get(
         `SELECT count(*) AS total, count(*) FILTER (WHERE ${isAwaited(db)}) AS awaited
