@@ -44,8 +44,6 @@ export const titleFrom = (text) => cutText(linesOf(text)[0].trim(), TITLE_LIMIT)
 export const titleWithSuffix = (title, suffix) =>
     cutText(title, TITLE_LIMIT - suffix.length) + suffix;
 
-export const hasLineBreak = (text) => LINE_BREAK.test(text);
-
 /** Shares text that was put into the title between title and description, dropping none. */
 export function splitTitle(text, description) {
     const [first, ...rest] = linesOf(text);

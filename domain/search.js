@@ -1,4 +1,4 @@
-import { cleanText } from "./text.js";
+import { cleanText, cutText } from "./text.js";
 
 const NON_ASCII_RUN = /[^\0-\x7F]+/g;
 // Accents, Hebrew and Arabic vowel points, and invisible marks. Vowel signs that spell a word, as
@@ -40,51 +40,75 @@ const foldRun = (run) =>
 /** Text without case or accents, as search compares it. */
 export const foldText = (text) => text.toLowerCase().replace(NON_ASCII_RUN, foldRun);
 
-/** The distinct folded words of a query or a text. No match spans a space, so these are enough. */
-export const searchWords = (text) => [...new Set(foldText(cleanText(text)).match(/\S+/g))];
+const fold = (text) => foldText(cleanText(text));
 
-const LEAD_IN = 30;
-const EXCERPT_LENGTH = 140;
-const MARKED_CHARACTER = /[^][\p{M}\u1160-\u11FF\uFF9E\uFF9F]*/gu;
+// Curly quotes and dashes have been folded by the time that these apply.
+const PUNCTUATION = `.,;:!?¿¡"'()«»‹›。、「」『』،؛؟*-`;
+const WORD_EDGES = new RegExp(`^[${PUNCTUATION}]+|[${PUNCTUATION}]+$`, "g");
+const GAP = `[\\s[\\]${PUNCTUATION}]`;
+// Anything between two words but the single space that most have.
+const ODD_GAPS = new RegExp(`${GAP}{2,}|(?! )${GAP}`, "g");
+const QUOTED = /["«「]([^"«»「」]*)["»」]/g;
+const BETWEEN_TEXTS = "\n";
+// SQLite limits expressions and patterns, and a pasted page is found by its start anyway.
+const MAX_TERMS = 64;
+const MAX_TERM_LENGTH = 1000;
 
-function splitAtHits(line, words) {
-    const characters = line.match(MARKED_CHARACTER);
-    const sources = [];
-    let folded = "";
-    characters.forEach((character, index) => {
-        folded += foldText(character);
-        while (sources.length < folded.length) sources.push(index);
+/** Folded text with one space for all that stands between words, as phrases are compared. */
+const phraseForm = (folded) => folded.replace(ODD_GAPS, " ").trim();
+
+const bareWord = (word) => word.replace(WORD_EDGES, "").replace(/^\[(.+)\]$/, "$1") || word;
+
+const isPhrase = (term) => term.includes(" ");
+
+/**
+ * What a query looks for, folded: its words without the punctuation around them, and any phrases
+ * in quotes. A phrase is a term with a space in it. Punctuation that stands alone is looked for.
+ */
+export function searchTerms(query) {
+    const phrases = [];
+    const rest = fold(query).replace(QUOTED, (quoted, inside) => {
+        if (!isPhrase(inside.trim()) || !phraseForm(inside)) return quoted;
+        phrases.push(phraseForm(inside));
+        return " ";
     });
-    const hits = new Set();
-    for (const word of words) {
-        for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + word.length)) {
-            sources.slice(at, at + word.length).forEach((index) => hits.add(index));
-        }
-    }
-    const firstHit = characters.findIndex((_, index) => hits.has(index));
-    const start = Math.max(0, firstHit - LEAD_IN);
-    const parts = start > 0 ? [{ text: "…", hit: false }] : [];
-    characters.slice(start, start + EXCERPT_LENGTH).forEach((character, offset) => {
-        const hit = hits.has(start + offset);
-        if (parts.at(-1)?.hit === hit) parts.at(-1).text += character;
-        else parts.push({ text: character, hit });
-    });
-    return parts;
+    const terms = new Set([...phrases, ...(rest.match(/\S+/g) ?? []).map(bareWord)]);
+    return [...terms].slice(0, MAX_TERMS).map((term) => cutText(term, MAX_TERM_LENGTH).trim());
 }
 
-const WORDS_AROUND_HIT = { before: 4, after: 24 };
+/** The single `words` that a match must hold, and the `phrases` that it must hold too. */
+export const splitTerms = (terms) => ({
+    words: [...new Set(terms.flatMap((term) => term.split(" ")))].slice(0, MAX_TERMS),
+    phrases: terms.filter(isPhrase),
+});
 
-/** The passage around the first of the words in the text, as [{ text, hit }], or null. */
-export function findExcerpt(text, words) {
-    const holdsWord = (piece) => {
-        const folded = foldText(piece);
-        return words.some((word) => folded.includes(word));
+/**
+ * What search keeps of a record's texts: its distinct `words`, which are quick to scan, and its
+ * whole `text`, in which no phrase runs from one of them into the next.
+ */
+export function searchEntry(texts) {
+    const folded = texts.filter(Boolean).map(fold);
+    return {
+        words: [...new Set(folded.join(" ").match(/\S+/g))].join(" "),
+        text: folded.map(phraseForm).join(BETWEEN_TEXTS),
     };
-    const line = text.split("\n").find(holdsWord);
-    if (line === undefined) return null;
-    const pieces = line.trim().split(/\s+/);
-    const at = pieces.findIndex(holdsWord);
-    const start = Math.max(0, at - WORDS_AROUND_HIT.before);
-    const passage = pieces.slice(start, at + WORDS_AROUND_HIT.after).join(" ");
-    return splitAtHits(start > 0 ? `…${passage}` : passage, words);
+}
+
+const patternOf = (term) => term.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replaceAll(" ", `${GAP}+`);
+
+/** Matches any of the terms in folded text, the longest first. */
+export const hitPattern = (terms) =>
+    new RegExp(
+        [...terms]
+            .sort((a, b) => b.length - a.length)
+            .map(patternOf)
+            .join("|"),
+        "g",
+    );
+
+/** The terms that none of the texts holds. */
+export function missingTerms(texts, terms) {
+    if (terms.length === 0) return terms;
+    const { words, text } = searchEntry(texts);
+    return terms.filter((term) => !(isPhrase(term) ? text : words).includes(term));
 }

@@ -43,6 +43,13 @@ module.exports = {
         "expo-web-browser",
         ["expo-navigation-bar", { enforceContrast: false }],
         ["expo-secure-store", { faceIDPermission: false }],
+        [
+            "expo-sharing",
+            {
+                ios: { enabled: true, appGroupId: `group.${APP_ID}` },
+                android: { enabled: true, singleShareMimeTypes: ["text/plain"] },
+            },
+        ],
         ["expo-notifications", { icon: "./assets/notification-icon.png", color: brand }],
         [
             "expo-image-picker",

@@ -1,6 +1,5 @@
-import { awaitSearchIndex } from "../services/database/searchIndex.js";
-import { useLocalQuery } from "./useLocalQuery.js";
 import { usePageLimit } from "./usePageLimit.js";
+import { useSearchQuery } from "./useSearchQuery.js";
 
 const FIRST_PAGE = 20;
 
@@ -11,15 +10,11 @@ const FIRST_PAGE = 20;
  */
 export function usePagedQuery(key, tables, read, { search } = {}) {
     const [limit, setLimit] = usePageLimit(key, FIRST_PAGE);
-    const { data: { items, unfinished } = {}, isPlaceholderData: isOutdated } = useLocalQuery(
-        [...key, limit],
-        tables,
-        async (workspace) => ({
-            unfinished: Boolean(search) && !(await awaitSearchIndex(workspace)),
-            items: await read(workspace, limit),
-        }),
-        { keepShowing: true },
-    );
+    const {
+        result: items,
+        unfinished,
+        isOutdated,
+    } = useSearchQuery([...key, limit], tables, search, (workspace) => read(workspace, limit));
     const loadMore = () => {
         if (!isOutdated && items?.length === limit) setLimit(limit * 2);
     };

@@ -28,9 +28,9 @@ function reasonFor({ table, texts }) {
     return errors.find(Boolean) ?? "It needs a title.";
 }
 
-/** A card for each draft of some tables, which opens its editor. */
-export function DraftCards({ tables }) {
-    return useDrafts(tables).map((draft) => (
+/** A card for each draft of some tables that any `search` finds, which opens its editor. */
+export function DraftCards({ tables, search }) {
+    return useDrafts(tables, search).map((draft) => (
         <Card
             key={draft.id}
             className="mb-3 flex-row items-center gap-3 border-dashed border-warning p-3"

@@ -1,23 +1,43 @@
-import { useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { hasLineBreak, splitTitle } from "../../../../domain/ideas.js";
-import { useStartsUnsaved } from "../../hooks/useEditor.js";
+import { ideaFrom, isPasted, listedIdeas, withoutMarker } from "../../../../domain/capture.js";
+import { isBlank } from "../../../../domain/text.js";
+import { noteCaptured } from "../../context/useCaptured.js";
+import { useEditorValue, useStartsUnsaved } from "../../hooks/useEditor.js";
+import { LinkChips } from "../capture/LinkChips.js";
+import { ListOffer } from "../capture/ListOffer.js";
 import { EditorField } from "../editing/EditorField.js";
 
-/** The title and description, with any children beneath them. */
-export function IdeaTexts({ editor, form, titleRef, children }) {
+function DescriptionLinks({ editor }) {
+    return <LinkChips text={useEditorValue(editor, "description")} />;
+}
+
+/** The title and description. Links in the description show as chips beneath it. */
+export function IdeaTexts({ editor, form, titleRef }) {
     const description = useRef(null);
     const startsUnsaved = useStartsUnsaved(editor);
+    const [list, setList] = useState(null);
+
+    useEffect(() => {
+        if (startsUnsaved) noteCaptured(editor.id);
+    }, [editor, startsUnsaved]);
 
     function typeTitle(text, type) {
-        if (!hasLineBreak(text)) return type(text);
-        const parts = splitTitle(text, editor.getState().values.description);
-        editor.type("description", parts.description);
-        type(parts.title);
+        const { values } = editor.getState();
+        if (!isPasted(values.title, text)) return type(text);
+        const items = startsUnsaved ? listedIdeas(text) : null;
+        const pasted = ideaFrom(items ? withoutMarker(text) : text, values.description);
+        editor.type("description", pasted.description);
+        type(pasted.title);
+        if (items && !isBlank(values.description)) {
+            items[0].description = `${items[0].description}\n\n${values.description}`.trim();
+        }
+        setList(items && { items, pasted });
     }
 
     return (
         <View className="-mt-1">
+            {list && <ListOffer editor={editor} list={list} />}
             <EditorField
                 ref={titleRef}
                 editor={editor}
@@ -41,7 +61,7 @@ export function IdeaTexts({ editor, form, titleRef, children }) {
                 label="Description"
                 plain="body"
             />
-            {children}
+            <DescriptionLinks editor={editor} />
         </View>
     );
 }

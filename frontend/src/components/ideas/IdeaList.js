@@ -5,6 +5,7 @@ import { DraftCards } from "../editing/DraftCards.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
 import { IdeaCard } from "./IdeaCard.js";
+import { MatchingNotes } from "./MatchingNotes.js";
 import { NoIdeas } from "./NoIdeas.js";
 
 const JOIN_A_TEAM = {
@@ -16,6 +17,7 @@ const JOIN_A_TEAM = {
 /** The cards that pass the filter. With `selectedIds`, a Set, they are checkboxes. */
 export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
     const { isOutdated, ...page } = useIdeaCards(filter.query);
+    const { search } = filter.query;
     const list = useRef(null);
     const queryKey = JSON.stringify(filter.query);
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
@@ -34,7 +36,12 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
                     onLongPress={onLongPress}
                 />
             )}
-            header={<DraftCards tables={["ideas", "versions"]} />}
+            header={
+                <>
+                    {Boolean(search) && <MatchingNotes search={search} />}
+                    <DraftCards tables={["ideas", "versions"]} search={search} />
+                </>
+            }
             empty={
                 <NoIdeas
                     filtered={filter.narrows || isOutdated}

@@ -3,8 +3,10 @@ import { useCallback, useState } from "react";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { totalOf, useIdeaCounts } from "../../hooks/useIdeaCounts.js";
 import { useIdeaFilter } from "../../hooks/useIdeaFilter.js";
+import { useMatchCount } from "../../hooks/useMatchCount.js";
 import { useSelection } from "../../hooks/useSelection.js";
 import { tapFeedback } from "../../services/haptics.js";
+import { HiddenCaptures } from "../capture/HiddenCaptures.js";
 import { Button } from "../shared/Button.js";
 import { Fab } from "../shared/Fab.js";
 import { TabScreen } from "../shared/TabScreen.js";
@@ -14,7 +16,8 @@ import { newIdeaHref, openIdea } from "./openIdea.js";
 import { QuickStatusDialog } from "./QuickStatusDialog.js";
 import { SelectionBar } from "./SelectionBar.js";
 
-function summarise(counts) {
+function summarise(counts, matches) {
+    if (matches !== null) return `${formatCount(matches)} of ${countOf(totalOf(counts), "idea")}`;
     const ready = counts.ready ? ` · ${formatCount(counts.ready)} ready to record` : "";
     return countOf(totalOf(counts), "idea") + ready;
 }
@@ -22,6 +25,7 @@ function summarise(counts) {
 export function IdeasScreen() {
     const filter = useIdeaFilter();
     const counts = useIdeaCounts("stage") ?? {};
+    const matches = useMatchCount(filter);
     const selection = useSelection();
     const [heldCard, setHeldCard] = useState(null);
     const selecting = selection.picked !== null;
@@ -34,7 +38,7 @@ export function IdeasScreen() {
     return (
         <TabScreen
             title="Ideas"
-            subtitle={summarise(counts)}
+            subtitle={summarise(counts, matches)}
             actions={
                 (selecting || totalOf(counts) > 0) && (
                     <Button
@@ -46,6 +50,7 @@ export function IdeasScreen() {
             }
         >
             <FilterBar sortable filter={filter} />
+            <HiddenCaptures filter={filter} />
             <IdeaList
                 filter={filter}
                 selectedIds={selection.picked}

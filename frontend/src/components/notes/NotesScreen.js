@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useRoute } from "expo-router";
 import { useState } from "react";
 import { titleFrom } from "../../../../domain/ideas.js";
 import { cutText } from "../../../../domain/text.js";
@@ -35,7 +35,7 @@ function NoteCard({ note: { id, text, excerpt, createdAt } }) {
 }
 
 export function NotesScreen() {
-    const [typed, setTyped] = useState("");
+    const [typed, setTyped] = useState(String(useRoute().params?.search ?? ""));
     const search = typed.trim();
     const results = usePagedQuery(
         ["notes", search],
@@ -52,7 +52,7 @@ export function NotesScreen() {
                 onSearch={setTyped}
                 results={results}
                 renderItem={(note) => <NoteCard note={note} />}
-                header={<DraftCards tables={["notes"]} />}
+                header={<DraftCards tables={["notes"]} search={search} />}
                 empty={<EmptyState icon="reader" message="No notes yet. Tap + to jot one down." />}
                 noMatch="No notes match."
             />

@@ -1,7 +1,6 @@
 import { searchedChildTables } from "../../../../domain/relations.js";
-import { searchWords } from "../../../../domain/search.js";
+import { searchEntry, splitTerms } from "../../../../domain/search.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
-import { cutText } from "../../../../domain/text.js";
 import { oneAtATime } from "../taskQueue.js";
 import { IN_LIST } from "./database.js";
 import { findRecords, listRecords } from "./records.js";
@@ -29,21 +28,21 @@ export async function searchedTexts(db, kind, ids) {
 async function indexRecords(db, kind, ids) {
     const params = [JSON.stringify(ids)];
     const texts = await searchedTexts(db, kind, ids);
-    for (const table of ["searchWords", "searchBacklog"]) {
+    for (const table of ["searchWords", "searchTexts", "searchBacklog"]) {
         await db.run(
             `DELETE FROM ${table} WHERE account = ${db.account} AND kind = ? AND id ${IN_LIST}`,
             [kind, ...params],
         );
     }
     const { account } = db;
+    const entries = [...texts].map(([id, own]) => ({ id, ...searchEntry(own) }));
     await db.put(
         "searchWords",
-        [...texts].map(([id, own]) => ({
-            account,
-            kind,
-            id,
-            words: searchWords(own.join(" ")).join(" "),
-        })),
+        entries.map(({ id, words }) => ({ account, kind, id, words })),
+    );
+    await db.put(
+        "searchTexts",
+        entries.map(({ id, text }) => ({ account, kind, id, text })),
     );
 }
 
@@ -88,22 +87,23 @@ export function awaitSearchIndex(workspace) {
     ]).finally(() => clearTimeout(timer));
 }
 
-// SQLite limits expressions and patterns, and a pasted page is found by its start anyway.
-const MAX_WORDS = 64;
-const MAX_WORD_LENGTH = 1000;
-
 // GLOB scans about twice as fast as instr. Brackets make its own symbols plain text.
-const patternFor = (word) => `*${cutText(word, MAX_WORD_LENGTH).replace(/[*?[]/g, "[$&]")}*`;
+const patternFor = (term) => `*${term.replace(/[*?[]/g, "[$&]")}*`;
 
-/** The condition that a row of "ideas" or "notes" holds all the words. Update the index first. */
-export function holdsWords(kind, allWords) {
-    const words = allWords.slice(0, MAX_WORDS);
-    if (words.length === 0) return { where: "1", params: [] };
+const entryHolds = (kind, table, column, terms) =>
+    terms.length === 0
+        ? "1"
+        : `EXISTS (SELECT 1 FROM ${table} AS entry
+        WHERE entry.account = ${kind}.account AND entry.kind = '${kind}' AND entry.id = ${kind}.id
+        AND ${terms.map(() => `entry.${column} GLOB ?`).join(" AND ")})`;
+
+/** The condition that a row of "ideas" or "notes" holds all the searchTerms. Update the index first. */
+export function holdsTerms(kind, terms) {
+    const { words, phrases } = splitTerms(terms);
     return {
-        where: `EXISTS (SELECT 1 FROM searchWords AS entry
-            WHERE entry.account = ${kind}.account AND entry.kind = '${kind}' AND entry.id = ${kind}.id
-            AND ${words.map(() => "entry.words GLOB ?").join(" AND ")})`,
-        params: words.map(patternFor),
+        where: `${entryHolds(kind, "searchWords", "words", words)}
+            AND ${entryHolds(kind, "searchTexts", "text", phrases)}`,
+        params: [...words, ...phrases].map(patternFor),
     };
 }
 

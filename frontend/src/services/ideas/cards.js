@@ -1,9 +1,11 @@
 import { typedChildTables } from "../../../../domain/relations.js";
-import { findExcerpt, foldText, searchWords } from "../../../../domain/search.js";
+import { findExcerpt } from "../../../../domain/excerpt.js";
+import { missingTerms, searchTerms } from "../../../../domain/search.js";
 import { STAGES } from "../../../../domain/stages.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { NEWEST_FIRST } from "../database/records.js";
-import { holdsWords, searchedTexts } from "../database/searchIndex.js";
+import { IN_LIST } from "../database/database.js";
+import { holdsTerms, searchedTexts } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
 export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts", "teamState"];
@@ -67,7 +69,7 @@ export async function listCards(db, { where = "1", params = [], orderBy, limit =
 
 function conditionFor(
     db,
-    { categoryId, statusIds = [], withoutStatusIds = [], stage, outsideCampaignId },
+    { categoryId, statusIds = [], withoutStatusIds = [], stage, outsideCampaignId, ids },
 ) {
     const conditions = [
         ...statusIds.map((id) => ["instr(statusIds, ?)", id]),
@@ -81,6 +83,7 @@ function conditionFor(
     } else if (categoryId) conditions.push(["categoryId = ?", categoryId]);
     if (stage === "unpublished") conditions.push(["stage != 'published'"]);
     if (STAGES.includes(stage)) conditions.push(["stage = ?", stage]);
+    if (ids) conditions.push([`id ${IN_LIST}`, JSON.stringify(ids)]);
     if (outsideCampaignId) {
         conditions.push([
             `id NOT IN (SELECT ideaId FROM campaignItems
@@ -95,8 +98,8 @@ function conditionFor(
 }
 
 /** Gives each card whose title does not explain the hit the passage that does. */
-async function addExcerpts(db, cards, words) {
-    const unexplained = (card) => words.filter((word) => !foldText(card.title).includes(word));
+async function addExcerpts(db, cards, terms) {
+    const unexplained = (card) => missingTerms([card.title], terms);
     const ids = cards.filter((card) => unexplained(card).length > 0).map((card) => card.id);
     if (ids.length === 0) return cards;
     const texts = await searchedTexts(db, "ideas", ids);
@@ -108,25 +111,25 @@ async function addExcerpts(db, cards, words) {
     }));
 }
 
-/** Runs `task` with the SQL condition for a filter, and the words that it searches for. */
+/** Runs `task` with the SQL condition for a filter, and the terms that it searches for. */
 function readFiltered(workspace, { search = "", ...filter }, task) {
-    const words = searchWords(search);
+    const terms = searchTerms(search);
     return workspace.read((db) => {
-        const conditions = [conditionFor(db, filter), holdsWords("ideas", words)];
+        const conditions = [conditionFor(db, filter), holdsTerms("ideas", terms)];
         const where = conditions.map((condition) => condition.where).join(" AND ");
-        return task(db, { where, params: conditions.flatMap(({ params }) => params) }, words);
+        return task(db, { where, params: conditions.flatMap(({ params }) => params) }, terms);
     });
 }
 
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
- * stage, outsideCampaignId, sort }. `stage` may also be "unpublished".
+ * stage, outsideCampaignId, ids, sort }. `stage` may also be "unpublished".
  * A search finds only what the search index holds so far.
  */
 export const findCards = (workspace, filter, limit) =>
-    readFiltered(workspace, filter, async (db, condition, words) => {
+    readFiltered(workspace, filter, async (db, condition, terms) => {
         const orderBy = ORDERS[filter.sort ?? "newest"](db);
-        return addExcerpts(db, await listCards(db, { ...condition, orderBy, limit }), words);
+        return addExcerpts(db, await listCards(db, { ...condition, orderBy, limit }), terms);
     });
 
 /** How many ideas pass a filter, for each value of a column: { value: count }. */

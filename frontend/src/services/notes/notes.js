@@ -1,19 +1,31 @@
+import { findExcerpt } from "../../../../domain/excerpt.js";
 import { titleFrom } from "../../../../domain/ideas.js";
-import { findExcerpt, searchWords } from "../../../../domain/search.js";
+import { searchTerms } from "../../../../domain/search.js";
 import { NEWEST_FIRST } from "../database/records.js";
-import { holdsWords } from "../database/searchIndex.js";
+import { holdsTerms } from "../database/searchIndex.js";
 
 /** The newest notes that hold every word of `search`, each with the `excerpt` that shows a hit. */
 export async function findNotes(workspace, search, limit) {
-    const words = searchWords(search);
+    const terms = searchTerms(search);
     const notes = await workspace.list("notes", {
-        ...holdsWords("notes", words),
+        ...holdsTerms("notes", terms),
         orderBy: NEWEST_FIRST,
         limit,
     });
-    if (words.length === 0) return notes;
-    return notes.map((note) => ({ ...note, excerpt: findExcerpt(note.text, words) }));
+    if (terms.length === 0) return notes;
+    return notes.map((note) => ({ ...note, excerpt: findExcerpt(note.text, terms) }));
 }
+
+export const countNotes = (workspace, search) =>
+    workspace.read(async (db) => {
+        const { where, params } = holdsTerms("notes", searchTerms(search));
+        const { count } = await db.get(
+            `SELECT count(*) AS count FROM notes
+            WHERE account = ${db.account} AND deletedAt IS NULL AND ${where}`,
+            params,
+        );
+        return count;
+    });
 
 /** Creates an idea that holds a note's whole text, and gives its id. */
 export const createIdeaFromNote = (workspace, text) =>

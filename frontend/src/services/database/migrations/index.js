@@ -1,5 +1,6 @@
 import { campaignCounts } from "./campaignCounts.js";
 import { heldFiles } from "./heldFiles.js";
+import { phrases } from "./phrases.js";
 import { queue } from "./queue.js";
 import { records } from "./records.js";
 import { shortChanges } from "./shortChanges.js";
@@ -17,4 +18,5 @@ export const migrations = [
     shortChanges,
     campaignCounts,
     tracking,
+    phrases,
 ];

@@ -1,0 +1,1 @@
+export { ShareSheetLink as default } from "../src/components/capture/IncomingLinks.js";

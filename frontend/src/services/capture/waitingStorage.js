@@ -1,0 +1,1 @@
+export { default as waitingStorage } from "@react-native-async-storage/async-storage";
