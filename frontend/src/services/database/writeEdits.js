@@ -1,9 +1,10 @@
 import { changeId, layOver, stampAfter } from "../../../../domain/changes.js";
 import { addsAgain, checkPayload, RuleError } from "../../../../domain/records.js";
-import { editedParent, typedChildTables } from "../../../../domain/relations.js";
+import { editedParent, parentTable, typedChildTables } from "../../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cleanText, nameKey } from "../../../../domain/text.js";
 import { enqueueChanges, lastEntryFor, replaceEntry } from "./changeQueue.js";
+import { IN_LIST } from "./database.js";
 import { keepEarlierText } from "./history.js";
 import { findRecords, listRecords, storeRecords } from "./records.js";
 
@@ -28,22 +29,35 @@ async function checkRules(db, { table, id, op }, before, payload) {
     }
 }
 
-/** A delete competes with the edits of its record's children, so each must beat the other when seen. */
-async function rivalStamps(db, { table, id, op }, record) {
-    const find = (what, from, column, value) =>
-        db.get(
-            `SELECT ${what} AS stamp FROM ${from} WHERE account = ${db.account} AND ${column} = ?`,
-            [value],
+/**
+ * A delete competes with the edits of its record's children, so each must beat the other when seen.
+ * Reads them for a whole run, and gives the function from an edit to its rivals' stamps.
+ */
+async function readRivals(db, table, edits, records) {
+    async function latest(from, key, column, ids) {
+        if (ids.length === 0) return new Map();
+        const rows = await db.all(
+            `SELECT ${key} AS id, max(${column}) AS stamp FROM ${from}
+            WHERE account = ${db.account} AND ${key} ${IN_LIST} GROUP BY ${key}`,
+            [JSON.stringify([...new Set(ids)])],
         );
-    const rows = [];
-    for (const child of op === "delete" ? typedChildTables(table) : [])
-        rows.push(await find("max(updatedAt)", child, TABLES[child].parent, id));
-    const [parent, parentId] = editedParent(table, record) ?? [];
-    if (parent) rows.push(await find("deletedAt", parent, "id", parentId));
-    return rows.map((row) => row?.stamp);
+        return new Map(rows.map(({ id, stamp }) => [id, stamp]));
+    }
+    const deletedIds = edits.filter(({ op }) => op === "delete").map(({ id }) => id);
+    const childEdits = [];
+    for (const child of typedChildTables(table))
+        childEdits.push(await latest(child, TABLES[child].parent, "updatedAt", deletedIds));
+    const parentOf = (record) => editedParent(table, record)?.[1];
+    const known = [...records.values(), ...edits.map(({ payload }) => payload)];
+    const parentIds = known.map(parentOf).filter(Boolean);
+    const parentDeletes = await latest(parentTable(table), "id", "deletedAt", parentIds);
+    return ({ id, op }, record) => [
+        ...(op === "delete" ? childEdits.map((stamps) => stamps.get(id)) : []),
+        parentDeletes.get(parentOf(record)),
+    ];
 }
 
-async function buildChange(db, edit, before) {
+async function buildChange(db, edit, before, rivalsOf) {
     const { table, id, op } = edit;
     const payload =
         op === "upsert" ? checkPayload(table, edit.payload ?? {}, { creating: !before }) : {};
@@ -52,9 +66,9 @@ async function buildChange(db, edit, before) {
         if (fixed && edit.payload?.[name]) payload[name] ??= before[name];
     }
     await checkRules(db, edit, before, payload);
-    const rivals = await rivalStamps(db, edit, before ?? payload);
+    const rivals = rivalsOf(edit, before ?? payload);
     const updatedAt = stampAfter(edit.at ?? db.clock(), [before?.updatedAt, ...rivals]);
-    if (!before) payload.createdAt = updatedAt;
+    if (!before) payload.createdAt = edit.createdAt ?? updatedAt;
     const was = {};
     for (const field of typedFields(table).filter((name) => name in payload)) {
         was[field] = cleanText(edit.was?.[field] ?? before?.[field] ?? "");
@@ -86,13 +100,14 @@ async function joinLastChange(db, change) {
 async function writeRun(db, table, edits) {
     const ids = edits.map((edit) => edit.id);
     const records = await findRecords(db, table, ids);
+    const rivalsOf = await readRivals(db, table, edits, records);
     const changes = [];
     const written = new Map();
     for (const edit of edits) {
         const stored = written.get(edit.id) ?? records.get(edit.id) ?? null;
         const before = stored?.purged && addsAgain(table, edit.payload) ? null : stored;
         if (!before && edit.op !== "upsert") continue;
-        const change = await buildChange(db, edit, before);
+        const change = await buildChange(db, edit, before, rivalsOf);
         const after = layOver(before, change);
         if (table === "versions" && before && !after.purged) {
             await keepEarlierText(db, before, after, { always: edit.keepEarlierText });
@@ -114,7 +129,7 @@ async function writeRun(db, table, edits) {
 /**
  * The one write path: stores edits and queues their changes, inside the caller's transaction.
  * An edit is { table, id, op = "upsert", payload }; an editor adds `was` and `at`, the time of the
- * last keystroke. Throws a RuleError for one that breaks a rule.
+ * last keystroke, and an import `createdAt`. Throws a RuleError for one that breaks a rule.
  */
 export async function writeEdits(db, edits) {
     let run = [];
