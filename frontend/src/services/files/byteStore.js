@@ -11,6 +11,10 @@ function made(directory) {
     return directory;
 }
 
+/** Where an account's copies for other apps lie. Signing out removes it. */
+export const copiesFolder = (userId, ...path) =>
+    new Directory(Paths.cache, "shared-files", userId, ...path);
+
 /** Drops the copy that a picker left in the cache. */
 export function releasePicked({ uri }) {
     if (uri.startsWith(Paths.cache.uri)) discard(new File(uri));
@@ -19,7 +23,7 @@ export function releasePicked({ uri }) {
 /** One account's file bytes, by record id. No path is stored: iOS moves them on an update. */
 export function openByteStore(userId) {
     const folder = () => new Directory(Paths.document, "files", userId);
-    const copies = (...id) => new Directory(Paths.cache, "shared-files", userId, ...id);
+    const copies = (...id) => copiesFolder(userId, ...id);
     const fileOf = (id) => new File(folder(), id + EXTENSION);
 
     return {

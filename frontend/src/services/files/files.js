@@ -58,12 +58,23 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
         if (held.some(({ live }) => !live)) await removeLeftovers();
     }
 
+    /** Stores a file's bytes, and then runs `write`, if given, in the transaction that marks them held. */
+    const keep = (id, bytes, write) =>
+        storing(id, async () => {
+            await store.write(id, bytes).catch(explainFailure);
+            await workspace.transact(async (db) => {
+                await write?.(db);
+                await markHeld(db, id);
+            });
+        });
+
     tidy(removeLeftovers);
     const unsubscribe = workspace.subscribe((tables) => tables.has("files") && tidy(removeDeleted));
 
     return {
         state,
         store,
+        keep,
         retry: uploader.retry,
 
         /** Stores what a picker gave, then creates its record with any other `fields`, and gives the id. */
@@ -89,11 +100,7 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
 
         /** Fetches an uploaded file, and keeps the copy. */
         async download(id) {
-            const bytes = await transfers.download(id);
-            await storing(id, async () => {
-                await store.write(id, bytes).catch(explainFailure);
-                await workspace.transact((db) => markHeld(db, id));
-            });
+            await keep(id, await transfers.download(id));
             // The record may have been deleted while its bytes were on their way.
             tidy(removeDeleted);
         },
