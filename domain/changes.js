@@ -28,7 +28,10 @@ export function layOver(record, { table, recordId, op, updatedAt, payload }) {
     const after = { ...before, updatedAt: later(before.updatedAt, updatedAt) };
     if (op === "delete") return { ...after, deletedAt: updatedAt };
     if (op === "purge") return tombstone({ ...after, deletedAt: before.deletedAt ?? updatedAt });
-    if (before.deletedAt < updatedAt && canRevive(table, payload)) after.deletedAt = null;
+    if (before.deletedAt < updatedAt && canRevive(table, payload)) {
+        after.deletedAt = null;
+        delete after.unseenTextAt;
+    }
     return withPayload(table, after, payload, updatedAt);
 }
 

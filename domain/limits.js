@@ -4,3 +4,4 @@ export const MAX_PUSH_CHANGES = 1000;
 export const MAX_PUSH_BYTES = 8 * MIB;
 export const MAX_FILE_BYTES = 25 * MIB;
 export const DAYS_UNTIL_PURGE = 30;
+export const MAX_KEPT_COPIES = 10;

@@ -73,5 +73,5 @@ test("splices cannot stand for more text than a push may carry", async (t) => {
     const refusal = await owner.post("/sync/push", { changes: losers(42) });
     assertRefused(refusal, 413, "too_large", /8 MiB/);
     assert.deepEqual(await texts(), [body]);
-    await owner.apply(...losers(41));
+    assert.equal((await owner.push(...losers(41))).length, 41);
 });

@@ -1,5 +1,7 @@
+import { createTextMerger } from "../diff/threeWay.js";
 import { TABLE_NAMES, TABLES } from "../tables.js";
 import { nameKey } from "../text.js";
+import { writtenText } from "../writtenText.js";
 import { parentIdOf } from "./entries.js";
 
 const mapPerTable = () => Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()]));
@@ -10,6 +12,14 @@ export class WorkingSet {
     #byParent = mapPerTable();
     #byName = mapPerTable();
     touched = new Set();
+    mergeTexts = createTextMerger();
+    /** How far the search for a free number has come for each name, so that it never starts over. */
+    numbersTried = new Map();
+
+    /** `fingerprint` shortens a text. A set with no outlines can compare the texts themselves. */
+    constructor(fingerprint = (text) => text) {
+        this.fingerprint = fingerprint;
+    }
 
     /** Makes a stored entry visible, unless it already is. */
     add(entry) {
@@ -43,6 +53,13 @@ export class WorkingSet {
 
     childrenOf(parentId, table) {
         return this.#byParent[table].get(parentId) ?? [];
+    }
+
+    /** The fingerprint of all an entry's text, or "" if it has none. */
+    fingerprintOf({ table, record, fingerprint }) {
+        if (record.purged || (table === "conflicts" && record.deletedAt)) return "";
+        const text = writtenText(table, record);
+        return fingerprint ?? (text && this.fingerprint(text));
     }
 
     /** Whether another live record of the entry's table has this name. */

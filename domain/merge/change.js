@@ -18,6 +18,8 @@ export const changeSchema = z.object(
         updatedAt: timeSchema("updatedAt"),
         payload: fieldsOf("payload", z.unknown()),
         was: fieldsOf("was", z.string("was holds only text.").overwrite(cleanText).nullish()),
+        device: idSchema("device").nullish(),
+        seen: z.string("seen must be fingerprints with spaces between them.").nullish(),
     },
     "A change must be an object.",
 );
@@ -29,7 +31,7 @@ export function readChange(sent) {
         const id = typeof sent?.id === "string" ? sent.id : null;
         return { id, error: new RuleError("invalid", error.issues[0].message) };
     }
-    const { id, table, recordId, op, updatedAt, payload, was } = data;
+    const { id, table, recordId, op, updatedAt, payload, was, device = null, seen = null } = data;
     const stamp = Date.parse(updatedAt);
-    return { id, table, recordId, op, stamp, payload: payload ?? {}, was: was ?? {} };
+    return { id, table, recordId, op, stamp, payload: payload ?? {}, was: was ?? {}, device, seen };
 }

@@ -15,11 +15,16 @@ export function markDeleted(set, entry, stamp, now) {
     set.touch(entry);
 }
 
+export function markLive(entry) {
+    entry.record.deletedAt = null;
+    delete entry.record.unseenTextAt;
+    entry.purgeAt = null;
+}
+
 /** Undoes a delete that is older than the stamp, and says whether there was one. */
 export function reviveIfOlder(entry, stamp) {
     if (!entry.record.deletedAt || toTime(entry.record.deletedAt) >= stamp) return false;
-    entry.record.deletedAt = null;
-    entry.purgeAt = null;
+    markLive(entry);
     raiseUpdatedAt(entry, stamp);
     return true;
 }
@@ -29,6 +34,7 @@ export function purge(set, entry, deletedAt) {
     if (entry.record.purged) return;
     entry.record = tombstone({ ...entry.record, deletedAt: entry.record.deletedAt ?? deletedAt });
     entry.stamps = {};
+    entry.writers = {};
     entry.purgeAt = null;
     raiseUpdatedAt(entry, toTime(entry.record.deletedAt));
     set.touch(entry);

@@ -2,13 +2,16 @@ import { TABLES } from "../tables.js";
 
 // An entry is a record with what the server alone knows about it. Times are in milliseconds.
 //   stamps    when each field, and each switch, was last set
+//   writers   the device that last wrote each typed field
 //   editedAt  the latest edit that outweighs an older delete
 //   purgeAt   when a deleted record is emptied
+// An outline is an entry whose record was loaded without its text, and has a `fingerprint` of it.
 
 export const newEntry = (table, record) => ({
     table,
     record,
     stamps: {},
+    writers: {},
     editedAt: null,
     purgeAt: null,
 });

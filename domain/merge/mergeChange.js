@@ -4,6 +4,7 @@ import { TABLES } from "../tables.js";
 import { markDeleted, purge } from "./deletion.js";
 import { raiseUpdatedAt, toTime } from "./entries.js";
 import { dropDeadReferences } from "./references.js";
+import { markUnseenText, reachesUnseenText } from "./unseenText.js";
 import { upsert } from "./upsert.js";
 
 const latest = (times) => times.reduce((a, b) => Math.max(a, b), -Infinity);
@@ -40,6 +41,7 @@ function remove(set, entry, change, stamp, now) {
     }
     const wasLive = !entry.record.deletedAt;
     markDeleted(set, entry, stamp, now);
+    if (wasLive && reachesUnseenText(set, entry, change)) markUnseenText(set, entry, now);
     const parentKey = wasLive && editedParent(entry.table, entry.record);
     if (!parentKey) return;
     const parent = set.get(...parentKey);
@@ -48,7 +50,7 @@ function remove(set, entry, change, stamp, now) {
     dropDeadReferences(set, parent, [entry.record.id]);
 }
 
-function removeForever(set, entry, stamp) {
+function removeForever(set, entry, change, stamp, now) {
     const { deletedAt } = entry.record;
     if (!deletedAt) {
         const { noun } = TABLES[entry.table];
@@ -57,7 +59,8 @@ function removeForever(set, entry, stamp) {
     }
     if (!isPurgedAlone(entry.table)) return;
     raiseUpdatedAt(entry, stamp);
-    purge(set, entry, deletedAt);
+    if (reachesUnseenText(set, entry, change)) markUnseenText(set, entry, now);
+    else purge(set, entry, deletedAt);
 }
 
 /**
@@ -71,5 +74,5 @@ export function mergeChange(set, change, context) {
     const entry = set.get(change.table, change.recordId);
     if (!entry || entry.record.purged) return;
     if (change.op === "delete") remove(set, entry, change, stamp, context.now);
-    else removeForever(set, entry, stamp);
+    else removeForever(set, entry, change, stamp, context.now);
 }

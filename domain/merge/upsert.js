@@ -9,13 +9,19 @@ import {
 } from "../records.js";
 import { editedParent, referenceFields } from "../relations.js";
 import { TABLES } from "../tables.js";
-import { cutText, formatCount } from "../text.js";
+import { formatCount } from "../text.js";
+import { writtenFields } from "../writtenText.js";
 import { reviveIfOlder } from "./deletion.js";
 import { newEntry, raiseUpdatedAt, toInstant, toTime } from "./entries.js";
-import { settleCopies } from "./keptCopies.js";
+import { putCopyBack } from "./keptCopies.js";
+import { numberTakenName } from "./names.js";
 import { dropDeadReferences, purgedError, referencesIn, requireOwners } from "./references.js";
+import { applyTexts, planTexts } from "./typedTexts.js";
+import { markUnseenText } from "./unseenText.js";
 
 const MAX_SWITCHES = 1000;
+// A switch that is off keeps its stamp, so that an older change cannot switch it on again.
+const MAX_STAMPS = 6000;
 const createdAtSchema = instantSchema("createdAt");
 
 function startEntry({ table, recordId, payload }, stamp, now) {
@@ -25,11 +31,14 @@ function startEntry({ table, recordId, payload }, stamp, now) {
     return newEntry(table, record);
 }
 
-function checkSwitchCount({ table, record }, fields) {
+function checkSwitchCount({ table, record, stamps }, fields) {
     for (const [name, { switches, refersTo }] of referenceFields(table)) {
         if (!switches || !fields[name]) continue;
         const switchedOn = withPayload(table, record, { [name]: fields[name] })[name];
-        if (Math.max(switchedOn.length, Object.keys(fields[name]).length) <= MAX_SWITCHES) continue;
+        const ids = Object.keys(fields[name]);
+        const unstamped = ids.filter((id) => !(id in stamps)).length;
+        const hasRoom = unstamped === 0 || Object.keys(stamps).length + unstamped <= MAX_STAMPS;
+        if (hasRoom && Math.max(switchedOn.length, ids.length) <= MAX_SWITCHES) continue;
         const most = `${formatCount(MAX_SWITCHES)} ${refersTo}`;
         throw new RuleError("invalid", `One ${TABLES[table].noun} can have at most ${most}.`, name);
     }
@@ -42,46 +51,27 @@ function claim({ stamps }, key, stamp) {
     return true;
 }
 
-function mergeTypedField(set, entry, { field, text, was, stamp }, context) {
-    const previous = { text: entry.record[field], stamp: entry.stamps[field] };
-    let displaced = { text, stamp };
-    if (claim(entry, field, stamp)) {
-        entry.record[field] = text;
-        displaced = previous.text === was ? null : previous;
-    }
-    settleCopies(set, entry, { field, was, displaced }, context);
-}
-
-function mergeFields(set, entry, { fields, was, stamp }, context) {
+function mergeUntypedFields(entry, fields, stamp) {
     const taken = {};
     for (const [name, value] of Object.entries(fields)) {
         const field = TABLES[entry.table].fields[name];
-        if (field.typed) {
-            const edit = { field: name, text: value, was: was[name] ?? "", stamp };
-            mergeTypedField(set, entry, edit, context);
-        } else if (field.switches) {
+        if (field.switches) {
             const won = Object.entries(value).filter(([id]) => claim(entry, id, stamp));
             taken[name] = Object.fromEntries(won);
-        } else if (claim(entry, name, stamp)) {
+        } else if (!field.typed && claim(entry, name, stamp)) {
             taken[name] = value;
         }
     }
     entry.record = withPayload(entry.table, entry.record, taken);
 }
 
-function numberTakenName(set, entry) {
-    const { limit } = TABLES[entry.table].fields.name;
-    const wanted = entry.record.name.trim();
-    for (let number = 2; set.isNameTaken(entry, entry.record.name); number++) {
-        const suffix = ` (${number})`;
-        entry.record.name = cutText(wanted, limit - suffix.length).trimEnd() + suffix;
-    }
-}
+const bringsWords = ({ table, record }, fields) =>
+    writtenFields(table).some((name) => fields[name] && fields[name] !== record[name]);
 
 export function upsert(set, change, stamp, context) {
-    const { table, recordId, payload, was } = change;
+    const { table, recordId, payload, was, device } = change;
     const { deleteOnly, uniqueName } = TABLES[table];
-    if (deleteOnly) throw new RuleError("invalid", "A kept copy can only be deleted.");
+    if (deleteOnly) return putCopyBack(set, change, stamp);
 
     const stored = set.get(table, recordId);
     if (stored?.record.purged && !addsAgain(table, payload)) throw purgedError(table);
@@ -90,9 +80,12 @@ export function upsert(set, change, stamp, context) {
     if (creating) requireOwners(set, table, fields);
     const entry = creating ? startEntry(change, stamp, context.now) : stored;
     checkSwitchCount(entry, fields);
+    const texts = planTexts(set, entry, { fields, was, stamp, device });
+    const hasNewWords = bringsWords(entry, fields);
 
     // Nothing below throws, so a rejected change leaves no trace.
-    mergeFields(set, entry, { fields, was, stamp }, context);
+    applyTexts(set, entry, texts, context);
+    mergeUntypedFields(entry, fields, stamp);
     raiseUpdatedAt(entry, stamp);
     if (canRevive(table, payload)) {
         entry.editedAt = Math.max(entry.editedAt ?? stamp, stamp);
@@ -103,6 +96,10 @@ export function upsert(set, change, stamp, context) {
     const parentKey = editedParent(table, entry.record);
     const parent = parentKey && set.get(...parentKey);
     if (parent && reviveIfOlder(parent, stamp)) set.touch(parent);
+    // What is still deleted was deleted later than this was written, and so without sight of it.
+    for (const holder of hasNewWords ? [entry, parent].filter(Boolean) : []) {
+        markUnseenText(set, holder, context.now);
+    }
     dropDeadReferences(
         set,
         entry,

@@ -5,9 +5,11 @@ import { TABLES } from "../../../domain/tables.js";
 import { batchesOf } from "./batches.js";
 import { isEmbedded } from "./connection.js";
 import { insertRows } from "./insertRows.js";
+import { hasOutline, outlineOf } from "./outlines.js";
 
 const PAGE_SIZE = 500;
 const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
+const OUTLINE_COLUMNS = ["id", "table_name", "stamps", "edited_at", "purge_at"];
 const REPLACED_COLUMNS = [
     "number",
     "size",
@@ -18,33 +20,93 @@ const REPLACED_COLUMNS = [
     "json",
 ];
 
-const toEntry = (row) => ({
-    table: row.table_name,
-    record: withInitials(row.table_name, JSON.parse(row.json)),
-    stamps: JSON.parse(row.stamps),
-    editedAt: row.edited_at,
-    purgeAt: row.purge_at,
-});
+// Rows from before outlines were stored have to be read whole, so only a few at a time.
+const WHOLE_ROWS_AT_ONCE = 8;
+
+/** What the server alone knows of a record shares one column. No field's name starts with $. */
+function packStamps(entry) {
+    const lacksText = "fingerprint" in entry && entry.record.text !== "" && !entry.record.purged;
+    if (lacksText) throw new Error(`An outline from ${entry.table} cannot be stored.`);
+    const $outline = hasOutline(entry.table) ? outlineOf(entry) : undefined;
+    return JSON.stringify({ ...entry.stamps, $writers: entry.writers, $outline });
+}
+
+/** The entry of a row; without its `json`, the outline, if one is stored. */
+function toEntry(row) {
+    const { $writers = {}, $outline, ...stamps } = JSON.parse(row.stamps);
+    const table = row.table_name;
+    return {
+        table,
+        ...(row.json ? { record: withInitials(table, JSON.parse(row.json)) } : $outline),
+        stamps,
+        writers: $writers,
+        editedAt: row.edited_at,
+        purgeAt: row.purge_at,
+    };
+}
 
 /** One owner's stored records, read and written as the entries of domain/merge. */
 export function recordsOf(db, ownerId) {
     const owned = db.selectFrom("records").where("owner_id", "=", ownerId);
-    const inTable = (table) => owned.where("table_name", "=", table).select(ENTRY_COLUMNS);
+    const rowsOf = (table) => owned.where("table_name", "=", table);
+    const inTable = (table) => rowsOf(table).select(ENTRY_COLUMNS);
     const entriesOf = async (query) => (await query.execute()).map(toEntry);
 
-    async function matching(table, column, values) {
+    async function rowsMatching(query, column, values) {
         const found = [];
         for (const batch of batchesOf([...values])) {
-            found.push(await entriesOf(inTable(table).where(column, "in", batch)));
+            found.push(await query.where(column, "in", batch).execute());
         }
         return found.flat();
+    }
+    const matching = async (table, column, values) =>
+        (await rowsMatching(inTable(table), column, values)).map(toEntry);
+
+    async function outlinesMatching(table, column, values, { liveOnly } = {}) {
+        if (!hasOutline(table)) return matching(table, column, values);
+        let query = rowsOf(table).select(OUTLINE_COLUMNS);
+        if (liveOnly) query = query.where("purge_at", "is", null);
+        const outlines = [];
+        const lacking = [];
+        for (const row of await rowsMatching(query, column, values)) {
+            const entry = toEntry(row);
+            if (entry.record) outlines.push(entry);
+            else lacking.push(row.id);
+        }
+        for (const ids of batchesOf(lacking, WHOLE_ROWS_AT_ONCE)) {
+            for (const entry of await matching(table, "id", ids)) {
+                outlines.push({ ...entry, ...outlineOf(entry) });
+            }
+        }
+        return outlines;
     }
 
     return {
         all: (table) => entriesOf(inTable(table)),
+        /** The records of a table that is purged 30 days after a delete, less the deleted ones. */
+        live: (table) =>
+            entriesOf(
+                inTable(table)
+                    .where("purge_at", "is", null)
+                    .where("json", "not like", '%"purged":true}'),
+            ),
         find: async (table, id) => (await matching(table, "id", [id]))[0],
         withIds: (table, ids) => matching(table, "id", ids),
         withParents: (table, parentIds) => matching(table, "parent_id", parentIds),
+        outlinesWithIds: (table, ids) => outlinesMatching(table, "id", ids),
+        outlinesWithParents: (table, parentIds, options) =>
+            outlinesMatching(table, "parent_id", parentIds, options),
+
+        /** The stored bytes of the records that some changes name, as a Map by id. */
+        async sizesOf(changes) {
+            const sizes = new Map();
+            for (const table of new Set(changes.map((change) => change.table))) {
+                const ids = changes.filter((c) => c.table === table).map((c) => c.recordId);
+                const rows = await rowsMatching(rowsOf(table).select(["id", "size"]), "id", ids);
+                for (const { id, size } of rows) sizes.set(id, (sizes.get(id) ?? 0) + size);
+            }
+            return sizes;
+        },
         assignedTo: (userId) =>
             entriesOf(owned.where("assignee_id", "=", userId).select(ENTRY_COLUMNS)),
 
@@ -73,7 +135,7 @@ export function recordsOf(db, ownerId) {
                     assignee_id: entry.record.assigneeId ?? null,
                     purge_at: entry.purgeAt,
                     edited_at: entry.editedAt,
-                    stamps: JSON.stringify(entry.stamps),
+                    stamps: packStamps(entry),
                     json,
                 };
             });

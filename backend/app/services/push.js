@@ -2,14 +2,11 @@ import { randomUUID } from "node:crypto";
 import { readChange } from "../../../domain/merge/change.js";
 import { mergeChange } from "../../../domain/merge/mergeChange.js";
 import { RuleError } from "../../../domain/records.js";
-import { batchesOf } from "../database/batches.js";
 import { findApplied, rememberApplied } from "../database/syncState.js";
 import { locateCursor } from "./cursor.js";
 import { createExpander } from "./expandSplices.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
-
-// Small changes can name very long scripts, so only this many are in memory at once.
-const CHANGES_PER_BATCH = 200;
+import { pushBatches } from "./pushBatches.js";
 
 const rejected = (id, { code, message }) => ({ id, status: "rejected", error: { code, message } });
 
@@ -47,11 +44,9 @@ export function createPush({ workspaces, now }) {
             if (cursor) await locateCursor(writer.trx, ownerId, cursor);
             const expand = createExpander();
             const results = [];
-            for (const batch of batchesOf(changes, CHANGES_PER_BATCH)) {
+            for await (const batch of pushBatches(writer.records, changes.map(readChange))) {
                 const context = { now: now(), expand };
-                results.push(
-                    ...(await mergeBatch(writer, ownerId, batch.map(readChange), context)),
-                );
+                results.push(...(await mergeBatch(writer, ownerId, batch, context)));
             }
             return results;
         });

@@ -91,6 +91,16 @@ test("an idea cannot collect statuses without end", () => {
     assert.throws(() => w.edit("ideas", w.idea, 3, { statusIds: switches() }), /at most 1,000/);
 });
 
+test("nor can it collect the stamps of statuses that are off", () => {
+    const w = newScript();
+    const switchOff = () => {
+        const switches = Array.from({ length: 1000 }, () => [randomUUID(), false]);
+        w.edit("ideas", w.idea, 2, { statusIds: Object.fromEntries(switches) });
+    };
+    for (let round = 0; round < 5; round++) switchOff();
+    assert.throws(switchOff, /at most/);
+});
+
 test("createdAt is taken from a first upsert unless it is invalid or in the future", () => {
     const w = newWorkspace();
     const createdAt = (sent) =>
