@@ -1,6 +1,7 @@
 import { campaignCounts } from "./campaignCounts.js";
 import { heldFiles } from "./heldFiles.js";
 import { phrases } from "./phrases.js";
+import { importReceipt } from "./importReceipt.js";
 import { queue } from "./queue.js";
 import { records } from "./records.js";
 import { shortChanges } from "./shortChanges.js";
@@ -19,4 +20,5 @@ export const migrations = [
     campaignCounts,
     tracking,
     phrases,
+    importReceipt,
 ];
