@@ -2,6 +2,7 @@ import { useState } from "react";
 import { deleteAccount } from "../../context/useAuth.js";
 import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
+import { EXPORT_OFFER } from "../importExport/exportOffer.js";
 import { Row } from "../shared/Row.js";
 
 const NEEDS_NETWORK = "Deleting your account needs a connection. Connect and try again.";
@@ -14,6 +15,7 @@ export function DeleteAccountRow({ name }) {
             title: "Delete your account?",
             message: `Every idea, script, note, file and team membership of ${name} will be removed from the server and this device, and all your devices will be signed out. This cannot be undone.`,
             confirmLabel: "Delete account",
+            offer: EXPORT_OFFER,
         });
         if (!confirmed) return;
         setDeleting(true);

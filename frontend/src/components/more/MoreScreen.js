@@ -40,6 +40,10 @@ export function MoreScreen() {
                     <LinkRow icon="enter-outline" label="Join a team" href="/join-team" />
                 </RowGroup>
                 <RowGroup>
+                    <LinkRow icon="push-outline" label="Import" href="/import" />
+                    <LinkRow icon="download-outline" label="Export" href="/export" />
+                </RowGroup>
+                <RowGroup>
                     {conflictCount > 0 && (
                         <LinkRow
                             icon="git-compare-outline"

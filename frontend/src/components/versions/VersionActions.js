@@ -10,6 +10,7 @@ import { useEditorState } from "../../hooks/useEditor.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { branchIdea, duplicateVersion } from "../../services/versions/versions.js";
 import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
+import { scriptOptions } from "../importExport/scriptOptions.js";
 import { IconButton } from "../shared/IconButton.js";
 import { shareScript } from "./shareScript.js";
 
@@ -44,6 +45,7 @@ export function VersionActions({ editor }) {
                 value: () => router.push(`/prompter/${version.ideaId}?versionId=${editor.id}`),
             },
             { label: "Share", icon: "logo-whatsapp", value: () => shareScript(idea, version) },
+            ...scriptOptions(workspace, idea, version),
             {
                 label: "Duplicate",
                 icon: "duplicate-outline",

@@ -1,0 +1,3 @@
+import { lazyScreen } from "../../src/components/importExport/lazyScreen.js";
+
+export default lazyScreen("ExportScreen", "Export");

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { countOf, formatCount } from "../../../../domain/text.js";
+import { Button } from "../shared/Button.js";
+import { InnerScreen } from "../shared/InnerScreen.js";
+import { Notice } from "../shared/Notice.js";
+import { Outcome } from "./Outcome.js";
+import { Caveats, Creations } from "./PlanSummary.js";
+
+export function headline({ summary, error }) {
+    if (!summary.finished) return error ? "The import stopped" : "Import cancelled";
+    return summary.ideas > 0 ? `Imported ${countOf(summary.ideas, "idea")}` : "Imported";
+}
+
+/** The last step: what arrived and what did not, with the way back. */
+export function DoneStep({ result, onUndo, onResume, onMore }) {
+    const { plan, summary, error } = result;
+    const { finished } = summary;
+    const next = finished
+        ? { label: "See ideas", onPress: () => router.dismissTo("/") }
+        : { label: "Import the rest", onPress: onResume };
+    return (
+        <InnerScreen
+            title="Import"
+            scroll
+            footer={
+                <View className="flex-row gap-3">
+                    <Button variant="outlined" label="Undo" className="flex-1" onPress={onUndo} />
+                    <Button className="flex-1" {...next} />
+                </View>
+            }
+        >
+            <Outcome
+                tone={finished ? "success" : "warning"}
+                title={headline(result)}
+                message={
+                    finished
+                        ? `From “${plan.name}”. It syncs to your other devices like any edit.`
+                        : `Ideas that had arrived, each of them whole: ${formatCount(summary.ideas)}.`
+                }
+            />
+            {error && <Notice tone="error" message={error.message} />}
+            {finished && <Creations plan={plan} title="Created" />}
+            {finished && <Caveats plan={plan} />}
+            <Button variant="text" label="Import something else" onPress={onMore} />
+        </InnerScreen>
+    );
+}
