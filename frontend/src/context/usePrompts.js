@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
-/** The questions waiting for an answer, oldest first, and the hosts that could show them. */
-export const usePrompts = create(() => ({ queue: [], hosts: [] }));
+/** The questions waiting for an answer, oldest first. */
+export const usePrompts = create(() => ({ queue: [] }));
 
 let lastId = 0;
 
@@ -16,21 +16,18 @@ function ask(question) {
     });
 }
 
-/** Asks { title, message, confirmLabel, cancelLabel, icon, tone }; resolves once it has closed. */
+/**
+ * Asks { title, message, confirmLabel, cancelLabel, icon, tone }. An `offer` ({ label, icon,
+ * onPress }) is a third way out, which counts as a cancel.
+ */
 export const confirm = async (question) => (await ask(question)) === true;
 
 /** A `confirm` in the look of a deletion. */
 export const confirmDelete = (question) =>
     confirm({ icon: "trash", tone: "error", confirmLabel: "Delete", ...question });
 
-/** Offers { title, options }; resolves to an option's value, or undefined, once it has closed. */
+/** Offers { title, options }; resolves to an option's value, or undefined. */
 export const choose = (question) => ask(question);
 
 /** Answers every waiting question as if it had been cancelled. */
 export const cancelPrompts = () => usePrompts.getState().queue.forEach(({ finish }) => finish());
-
-/** Adds a host above the others, and returns the function that removes it. */
-export function addPromptHost(id) {
-    usePrompts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => usePrompts.setState(({ hosts }) => ({ hosts: hosts.filter((h) => h !== id) }));
-}

@@ -18,8 +18,6 @@ export function followDevice({ uses24hourClock, firstWeekday }) {
     };
 }
 
-export const uses24hourClock = () => device.uses24hourClock;
-
 // No all-number form with the year last: 3/4/2027 is March to some and April to others.
 const TYPED_FORMATS = [
     DAY,
@@ -85,6 +83,14 @@ const PLAIN_DAY = "2000-01-01";
 
 /** "09:05" or "9:05 am" from { hours, minutes }. */
 export const formatTime = (time) => clockTime(instantAt(PLAIN_DAY, time));
+
+const QUARTER = 15;
+
+/** The next quarter of an hour, in `direction` 1 or -1, round the clock. */
+export function stepTime({ hours, minutes }, direction) {
+    const quarters = (direction > 0 ? Math.floor : Math.ceil)(minutes / QUARTER) + direction;
+    return timeOf(instantAt(PLAIN_DAY, { hours, minutes: quarters * QUARTER }));
+}
 
 const TYPED_TIMES = ["HH:mm", "H:mm", "HH", "H", "hh:mma", "h:mma", "hha", "ha"];
 

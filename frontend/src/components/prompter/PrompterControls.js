@@ -21,14 +21,14 @@ const SETTING = { flexGrow: 1, flexBasis: 250, flexDirection: "row", alignItems:
 function Setting({ less, more, faded, onStep, ...slider }) {
     return (
         <Fading faded={faded} style={SETTING}>
-            <IconButton icon="remove" label={less} onPress={() => onStep(-1)} />
+            <IconButton repeats icon="remove" label={less} onPress={() => onStep(-1)} />
             <View className="flex-1">
                 <Text variant="meta" className="-mb-2 text-center">
                     {slider.label} · {slider.valueText}
                 </Text>
                 <Slider {...slider} />
             </View>
-            <IconButton icon="add" label={more} onPress={() => onStep(1)} />
+            <IconButton repeats icon="add" label={more} onPress={() => onStep(1)} />
         </Fading>
     );
 }

@@ -1,43 +1,19 @@
-import dayjs from "dayjs";
-import { useRef, useState } from "react";
-import { View } from "react-native";
-import { Calendar } from "react-native-paper-dates";
-import { addDays, parseDay, toDay, today } from "../../services/days.js";
+import { useState } from "react";
+import { addDays, parseDay, today } from "../../services/days.js";
 import { Button } from "./Button.js";
 import { Chip } from "./Chip.js";
 import { ChipRow } from "./ChipRow.js";
 import { Dialog } from "./Dialog.js";
-import { PICKER_LOCALE } from "./pickerLocale.js";
+import { MonthPicker } from "./MonthPicker.js";
 import { TextField } from "./TextField.js";
 
-const YEARS_EITHER_WAY = 4;
-
-function Month({ day, onPick }) {
-    const date = day ? dayjs(day) : dayjs();
-    return (
-        <View className="-mx-6 -my-3 h-[428px]">
-            <Calendar
-                mode="single"
-                locale={PICKER_LOCALE}
-                startWeekOnMonday
-                startYear={date.year() - YEARS_EITHER_WAY}
-                endYear={date.year() + YEARS_EITHER_WAY}
-                date={day ? date.toDate() : undefined}
-                onChange={(picked) => onPick(toDay(picked.date))}
-            />
-        </View>
-    );
-}
-
-/** A dialog that picks a YYYY-MM-DD day in one tap, or takes a typed one; Clear gives null. */
-export function DayPicker({ visible, title, value, onChange, onClose, clearable = true }) {
+function OpenDayPicker({ title, value, onChange, onClose, clearable = true }) {
     const [typed, setTyped] = useState(null);
     const [error, setError] = useState();
-    const picked = useRef(undefined);
 
     const pick = (day) => {
-        picked.current = day;
         onClose();
+        onChange(day);
     };
     const submit = () => {
         if (typed === null) return onClose();
@@ -45,21 +21,13 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
         const day = parseDay(typed);
         return day ? pick(day) : setError(`Type a real day, like ${today()}.`);
     };
-    // The change waits for the close, so that it may open another dialog.
-    const finish = () => {
-        const day = picked.current;
-        picked.current = undefined;
-        setTyped(null);
-        setError(undefined);
-        if (day !== undefined) onChange(day);
-    };
 
     return (
         <Dialog
-            visible={visible}
+            visible
             title={title}
-            onClose={onClose}
-            onClosed={finish}
+            // A tap outside keeps a day that was typed; only the button drops it.
+            onClose={typed?.trim() ? submit : onClose}
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={() => onClose()} />
@@ -72,7 +40,7 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
                 <Chip label="Tomorrow" onPress={() => pick(addDays(today(), 1))} />
                 {clearable && Boolean(value) && <Chip label="Clear" onPress={() => pick(null)} />}
             </ChipRow>
-            <Month day={value} onPick={pick} />
+            <MonthPicker value={value || null} onPick={pick} />
             <TextField
                 label="Date"
                 placeholder="YYYY-MM-DD"
@@ -88,4 +56,9 @@ export function DayPicker({ visible, title, value, onChange, onClose, clearable 
             />
         </Dialog>
     );
+}
+
+/** A dialog that picks a YYYY-MM-DD day in one tap, or takes a typed one; Clear gives null. */
+export function DayPicker({ visible, ...props }) {
+    return visible ? <OpenDayPicker {...props} /> : null;
 }

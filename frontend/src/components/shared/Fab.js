@@ -1,15 +1,21 @@
-import { Icon } from "./Icon.js";
-import { Touchable } from "./Touchable.js";
+import { View } from "react-native";
+import { FAB } from "react-native-paper";
+
+const ROUND = { borderRadius: 28 };
 
 /** The "+" at the bottom right of its parent; end the list beneath with FAB_CLEARANCE. */
 export function Fab({ label, onPress }) {
     return (
-        <Touchable
-            aria-label={label}
-            onPress={onPress}
-            className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full border-4 border-canvas bg-brand"
-        >
-            <Icon name="add" size={30} tone="onBrand" />
-        </Touchable>
+        <View className="absolute bottom-4 right-4 rounded-full bg-canvas p-1">
+            <FAB
+                icon="add"
+                mode="flat"
+                animated={false}
+                customSize={56}
+                accessibilityLabel={label}
+                onPress={onPress}
+                style={ROUND}
+            />
+        </View>
     );
 }

@@ -1,9 +1,8 @@
-import { useEffect, useId, useState } from "react";
 import { View } from "react-native";
-import { addPromptHost, usePrompts } from "../../context/usePrompts.js";
+import { usePrompts } from "../../context/usePrompts.js";
 import { Button } from "./Button.js";
 import { CheckRow } from "./CheckRow.js";
-import { DialogFrame } from "./DialogFrame.js";
+import { Dialog } from "./Dialog.js";
 import { Row } from "./Row.js";
 import { Text } from "./Text.js";
 
@@ -31,17 +30,20 @@ function Options({ options, onPick }) {
 function Prompt({ prompt }) {
     const { title, message, options, confirmLabel = "OK", cancelLabel = "Cancel" } = prompt;
     const { icon = options ? undefined : "warning", tone = "warning" } = prompt;
-    const [answer, setAnswer] = useState(null);
-    const reply = (value) => setAnswer((first) => first ?? { value });
+    const { offer, finish: reply } = prompt;
+
+    function takeOffer() {
+        reply();
+        offer.onPress();
+    }
 
     return (
-        <DialogFrame
-            visible={!answer}
+        <Dialog
+            visible
             title={title}
             icon={icon}
             tone={tone}
             onClose={reply}
-            onClosed={() => answer && prompt.finish(answer.value)}
             actions={
                 <>
                     <Button variant="outlined" label={cancelLabel} onPress={() => reply()} />
@@ -54,15 +56,21 @@ function Prompt({ prompt }) {
                     {message}
                 </Text>
             )}
+            {offer && (
+                <Button
+                    variant="text"
+                    {...offer}
+                    onPress={takeOffer}
+                    className="-my-2 self-center"
+                />
+            )}
             {options && <Options options={options} onPick={reply} />}
-        </DialogFrame>
+        </Dialog>
     );
 }
 
-/** Shows confirm and choose. Each Dialog has one too, as iOS presents a modal only from the top one. */
+/** Shows confirm and choose, one at a time. */
 export function PromptHost() {
-    const id = useId();
-    const prompt = usePrompts(({ hosts, queue }) => (hosts.at(-1) === id ? queue[0] : undefined));
-    useEffect(() => addPromptHost(id), [id]);
+    const prompt = usePrompts(({ queue }) => queue[0]);
     return prompt ? <Prompt key={prompt.id} prompt={prompt} /> : null;
 }

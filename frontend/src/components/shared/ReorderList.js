@@ -6,6 +6,7 @@ import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { Icon } from "./Icon.js";
+import { guardSpot } from "./TapGuard";
 import { Touchable } from "./Touchable.js";
 
 const FILL = { flex: 1 };
@@ -34,7 +35,9 @@ function Handle({ label, drag, onTap }) {
     // A browser aims a tap's click after the row has lifted, and so misses the handle.
     const releaseTouch = (event) => {
         if (event.cancelable) event.preventDefault();
-        release({ nativeEvent: event.nativeEvent.changedTouches[0] });
+        const [touch] = event.nativeEvent.changedTouches;
+        guardSpot(touch);
+        release({ nativeEvent: touch });
     };
 
     return (

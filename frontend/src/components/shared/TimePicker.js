@@ -1,44 +1,15 @@
 import { useState } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
-import { TimePicker as Clock } from "react-native-paper-dates";
-import { formatTime, parseTime } from "../../services/days.js";
+import { View } from "react-native";
+import { formatTime, parseTime, stepTime } from "../../services/days.js";
 import { Button } from "./Button.js";
+import { Chip } from "./Chip.js";
 import { Dialog } from "./Dialog.js";
-import { PICKER_LOCALE } from "./pickerLocale.js";
 import { TextField } from "./TextField.js";
 
 const MORNING = { hours: 9, minutes: 0 };
+const USUAL_HOURS = [7, 9, 12, 15, 18, 21];
 
-function Dial({ time, onTurn }) {
-    const [focused, setFocused] = useState("hours");
-    const { width, height } = useWindowDimensions();
-    // Sideways, the library lays the clock out wider than a dialog.
-    if (width > height) return null;
-
-    // Its parts have no names, so a phone's screen reader gets the typed field alone.
-    return (
-        <View aria-hidden={Platform.OS !== "web"} className="items-center">
-            <Clock
-                use24HourClock
-                locale={PICKER_LOCALE}
-                inputType="picker"
-                inputFontSize={44}
-                hours={time.hours}
-                minutes={time.minutes}
-                focused={focused}
-                onFocusInput={setFocused}
-                onChange={({ hours, minutes, focused: next }) => {
-                    // The clock calls midnight 24.
-                    onTurn({ hours: hours % 24, minutes });
-                    if (next) setFocused(next);
-                }}
-            />
-        </View>
-    );
-}
-
-/** A dialog that picks { hours, minutes } on a 24-hour clock, or takes a typed time. */
-export function TimePicker({ visible, title, value, onChange, onCancel, onClose }) {
+function OpenTimePicker({ title, value, onChange, onCancel, onClose }) {
     const [typed, setTyped] = useState(null);
     const [error, setError] = useState();
     const initial = value ?? MORNING;
@@ -49,12 +20,12 @@ export function TimePicker({ visible, title, value, onChange, onCancel, onClose 
         setTyped(next);
         setError(undefined);
     };
+    const step = (direction) => edit(formatTime(stepTime(time ?? initial, direction)));
     const submit = () => {
         if (!time) return setError("Type a time, like 14:30 or 2:30 pm.");
         onChange(time);
         onClose();
     };
-
     const cancel = () => {
         onCancel?.();
         onClose();
@@ -62,10 +33,10 @@ export function TimePicker({ visible, title, value, onChange, onCancel, onClose 
 
     return (
         <Dialog
-            visible={visible}
+            visible
             title={title}
-            onClose={typed === null ? cancel : submit}
-            onClosed={() => edit(null)}
+            // A tap outside keeps a time that was chosen; only the button drops it.
+            onClose={typed?.trim() ? submit : cancel}
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={cancel} />
@@ -79,10 +50,42 @@ export function TimePicker({ visible, title, value, onChange, onCancel, onClose 
                 onChangeText={edit}
                 onSubmitEditing={submit}
                 error={error}
+                selectTextOnFocus
+                autoCapitalize="none"
                 autoCorrect={false}
                 keyboardType="numbers-and-punctuation"
             />
-            <Dial time={time ?? initial} onTurn={(turned) => edit(formatTime(turned))} />
+            <View className="-my-2 flex-row flex-wrap justify-between">
+                <Button
+                    repeats
+                    variant="text"
+                    icon="remove"
+                    label="Earlier"
+                    onPress={() => step(-1)}
+                />
+                <Button repeats variant="text" icon="add" label="Later" onPress={() => step(1)} />
+            </View>
+            <View role="radiogroup" aria-label="Usual times" className="flex-row flex-wrap gap-x-2">
+                {USUAL_HOURS.map((hours) => {
+                    const label = formatTime({ hours, minutes: 0 });
+                    return (
+                        <View key={hours} className="min-w-[30%] grow">
+                            <Chip
+                                small
+                                role="radio"
+                                label={label}
+                                selected={time?.hours === hours && time.minutes === 0}
+                                onPress={() => edit(label)}
+                            />
+                        </View>
+                    );
+                })}
+            </View>
         </Dialog>
     );
+}
+
+/** A dialog that takes { hours, minutes }, typed or tapped. `onCancel` follows any other way out. */
+export function TimePicker({ visible, ...props }) {
+    return visible ? <OpenTimePicker {...props} /> : null;
 }

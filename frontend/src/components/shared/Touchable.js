@@ -1,7 +1,15 @@
 import { Pressable } from "react-native";
+import { pressHandler } from "./pressHandler.js";
 
 /** Anything that can be pressed: a button unless `role` says otherwise, dimmed under the finger. */
-export function Touchable({ role = "button", disabled, onPress, className = "", ...props }) {
+export function Touchable({
+    role = "button",
+    disabled,
+    repeats,
+    onPress,
+    className = "",
+    ...props
+}) {
     // On the web, only buttons answer the space bar by themselves.
     const pressOnSpace = (event) => {
         if (event.key !== " " || role === "button" || disabled) return;
@@ -13,7 +21,7 @@ export function Touchable({ role = "button", disabled, onPress, className = "", 
         <Pressable
             role={role}
             disabled={disabled}
-            onPress={onPress}
+            onPress={pressHandler(onPress, repeats)}
             onKeyDown={pressOnSpace}
             className={`active:opacity-60 ${disabled ? "opacity-50" : ""} ${className}`}
             {...props}

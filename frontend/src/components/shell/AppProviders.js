@@ -1,7 +1,10 @@
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Portal } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Layer } from "../shared/Layer.js";
 import { PromptHost } from "../shared/PromptHost.js";
+import { TapGuard } from "../shared/TapGuard";
 import { ThemeProvider } from "./ThemeProvider.js";
 import { ToastHost } from "./ToastHost.js";
 
@@ -12,9 +15,14 @@ export function AppProviders({ children }) {
             <SafeAreaProvider>
                 <KeyboardProvider>
                     <ThemeProvider>
-                        <PromptHost />
-                        {children}
-                        <ToastHost />
+                        <TapGuard>
+                            <Portal.Host>
+                                <Layer>{children}</Layer>
+                                <PromptHost />
+                            </Portal.Host>
+                            {/* Outside the dialogs' host, so that none covers an Undo. */}
+                            <ToastHost />
+                        </TapGuard>
                     </ThemeProvider>
                 </KeyboardProvider>
             </SafeAreaProvider>

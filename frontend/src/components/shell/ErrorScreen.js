@@ -1,10 +1,9 @@
 import { ScrollView } from "react-native";
 import { EmptyState } from "../shared/EmptyState.js";
-import { Text } from "../shared/Text.js";
 import { ThemeProvider } from "./ThemeProvider.js";
 
 /** What a crash shows. It stands in for the root layout, so it brings the theme with it. */
-export function ErrorScreen({ error, retry }) {
+export function ErrorScreen({ retry }) {
     return (
         <ThemeProvider>
             <ScrollView contentContainerClassName="grow py-12">
@@ -15,9 +14,6 @@ export function ErrorScreen({ error, retry }) {
                     message="What you have saved is still on this device. If trying again does not help, close the app and reopen it."
                     action={{ label: "Try again", onPress: retry }}
                 />
-                <Text selectable variant="meta" tone="muted" className="px-8 text-center">
-                    {error.message}
-                </Text>
             </ScrollView>
         </ThemeProvider>
     );

@@ -13,18 +13,8 @@ import { navigationTheme, paperTheme } from "./libraryThemes.js";
 
 SplashScreen.preventAutoHideAsync();
 
-// The names that Paper's date picker asks for.
-const IONICON_NAMES = {
-    "chevron-left": "chevron-back",
-    "chevron-right": "chevron-forward",
-    "menu-down": "chevron-down",
-    "menu-up": "chevron-up",
-};
-
 const PAPER_SETTINGS = {
-    icon: ({ name, size, color }) => (
-        <Icon name={IONICON_NAMES[name] ?? name} size={size} color={color} />
-    ),
+    icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
 };
 
 function Themed({ children }) {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { offerUndo } from "../../../context/attempt.js";
 import { usePreferences } from "../../../context/usePreferences.js";
 import { choose, confirm } from "../../../context/usePrompts.js";
 import { AppProviders } from "../../shell/AppProviders.js";
@@ -17,7 +18,7 @@ async function show(children) {
 const press = (name, role = "button") =>
     act(async () => fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} }));
 
-test("questions wait their turn, and each answers once it has closed", async () => {
+test("questions wait their turn", async () => {
     await show(null);
     let picked, agreed;
     await act(async () => {
@@ -36,12 +37,19 @@ test("questions wait their turn, and each answers once it has closed", async () 
     expect(screen.queryByText("Delete it?")).toBeNull();
 });
 
-test("a question asked from a dialog is presented inside it, as iOS needs", async () => {
+test("a question asked from a dialog covers it, and a toast stays in reach of both", async () => {
     await show(<Dialog visible title="New status" onClose={() => {}} />);
-    await act(async () => void confirm({ title: "Discard it?" }));
+    const undo = jest.fn();
+    await act(async () => {
+        offerUndo("Moved", undo);
+        confirm({ title: "Discard it?" });
+    });
+    expect(screen.queryByText("New status")).toBeNull();
 
-    expect(screen.getByLabelText("New status")).toContainElement(screen.getByText("Discard it?"));
+    await press("Undo");
+    expect(undo).toHaveBeenCalledTimes(1);
     await press("OK");
+    expect(screen.getByText("New status")).toBeOnTheScreen();
 });
 
 test("the hex field passes on valid colours only, and names the fault in others", async () => {
