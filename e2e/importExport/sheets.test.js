@@ -69,7 +69,7 @@ describe("a spreadsheet", () => {
             'Title;Script;Date\nLamp;"One, two;\nthree";2027-03-10\nMic;;\n',
             'Title\tScript\tDate\nLamp\t"One, two;\nthree"\t2027-03-10\nMic\t\t\n',
             `\uFEFF${clean.replaceAll("\n", "\r\n")}`,
-            'March, at last\n\n TITLE ;script ;DATE\n;;\nLamp;"One, two;\nthree";2027-03-10\n\nMic',
+            'March, at last\n\n TITLE ;script ;DATE\n;;\n---;---\nLamp;"One, two;\nthree";2027-03-10\n\nMic',
         ])
             assert.deepEqual(gist(await csv(variant)), expected, variant);
     });
@@ -84,6 +84,7 @@ describe("a spreadsheet", () => {
                 "March 10, 2027 1:52 PM",
                 "10 Mar 2027",
                 "2027/3/10",
+                "46456",
             ],
             ...[
                 "Wed, 10th March 2027",
@@ -224,6 +225,7 @@ describe("a spreadsheet", () => {
     test("in a workbook is one of its sheets, and a large one needs no worker", async () => {
         const many = Array.from({ length: 9000 }, (_, n) => [`Idea number ${n}`, n]);
         const workbook = workbookOf({
+            Cover: [["How to use this"]],
             Empty: [],
             Shorts: [["Title"], ["Lamp"]],
             Long: [["Title", "Views"], ...many],
@@ -234,6 +236,7 @@ describe("a spreadsheet", () => {
             [
                 ["Shorts", 1],
                 ["Long", 9000],
+                ["Cover", 1],
             ],
         );
     });

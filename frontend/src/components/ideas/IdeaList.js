@@ -2,11 +2,19 @@ import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useIdeaCards } from "../../hooks/useIdeaCards.js";
 import { DraftCards } from "../editing/DraftCards.js";
+import { Button } from "../shared/Button.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { MatchingNotes } from "./MatchingNotes.js";
 import { NoIdeas } from "./NoIdeas.js";
+
+const IMPORT = {
+    variant: "outlined",
+    icon: "push-outline",
+    label: "Import",
+    onPress: () => router.push("/import"),
+};
 
 const JOIN_A_TEAM = {
     variant: "text",
@@ -50,8 +58,10 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
                     <EmptyState
                         icon="bulb"
                         message="No ideas yet. Tap + to capture one."
-                        action={JOIN_A_TEAM}
-                    />
+                        action={IMPORT}
+                    >
+                        <Button {...JOIN_A_TEAM} />
+                    </EmptyState>
                 </NoIdeas>
             }
         />

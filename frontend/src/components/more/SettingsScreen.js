@@ -3,6 +3,7 @@ import { signOut } from "../../context/useAuth.js";
 import { usePreferences } from "../../context/usePreferences.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useSession } from "../../hooks/useSession.js";
+import { EXPORT_OFFER } from "../importExport/exportOffer.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
@@ -25,6 +26,7 @@ async function askToSignOut(session) {
                 ? `Not synced yet: ${unsynced.join(", ")}. This work will be lost if you sign out now.`
                 : "Your work is safe on the server. This device's copy and its script history will be removed.",
         confirmLabel: "Sign out",
+        offer: EXPORT_OFFER,
         ...(unsynced.length === 0 && { icon: "log-out-outline", tone: "accent" }),
     });
     if (confirmed) await signOut();

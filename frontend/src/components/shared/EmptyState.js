@@ -4,7 +4,7 @@ import { IconBadge } from "./IconBadge.js";
 import { Text } from "./Text.js";
 
 /** Says why there is nothing here and what to do next; `action` holds a Button's props. */
-export function EmptyState({ icon, tone, title, message, action }) {
+export function EmptyState({ icon, tone, title, message, action, children }) {
     return (
         <View className="grow items-center justify-center gap-4 px-8 py-12">
             <IconBadge icon={icon} tone={tone} />
@@ -17,6 +17,7 @@ export function EmptyState({ icon, tone, title, message, action }) {
                 {message}
             </Text>
             {action && <Button className="min-w-40" {...action} />}
+            {children}
         </View>
     );
 }

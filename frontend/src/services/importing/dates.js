@@ -53,12 +53,18 @@ export function isDate(cell) {
     return Boolean(dayFirst ?? monthFirst);
 }
 
+/** A spreadsheet's own count of days, which a date cell shows once it has lost its format. */
+const fromSerial = (cell) =>
+    /^[45]\d{4}$/.test(cell)
+        ? dayjs("1899-12-30").add(Number(cell), "day").format("YYYY-MM-DD")
+        : cell;
+
 /**
  * Reads a column of dates. A value such as 25/04/2027 settles the order of day and month for all of
  * it. With none, or with both kinds, `question` holds a value that the user must be asked about.
  */
 export function readDateColumn(cells) {
-    const readings = new Map([...new Set(cells)].map((cell) => [cell, readDate(cell)]));
+    const readings = new Map([...new Set(cells)].map((cell) => [cell, readDate(fromSerial(cell))]));
     const all = [...readings].map(([cell, reading]) => ({ cell, ...reading }));
     const proves = (order, other) => all.some((reading) => reading[order] && !reading[other]);
     const [dayFirst, monthFirst] = [

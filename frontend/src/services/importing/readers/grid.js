@@ -55,7 +55,8 @@ export function sheetFromGrid(source, hasHeader) {
     const below = hasHeader ? grid.slice(at + 1) : grid;
     const repeatsHeader = (row) =>
         names.length > 1 && row.length === names.length && row.every((c, i) => c === names[i]);
-    const rows = below.filter((row) => !repeatsHeader(row));
+    const isRule = (row) => /^[-=_*`~\s]*$/.test(row.join(""));
+    const rows = below.filter((row) => !repeatsHeader(row) && !isRule(row));
     return makeSheet({
         name,
         columns: Array.from({ length: width }, (_, index) => ({
@@ -64,7 +65,11 @@ export function sheetFromGrid(source, hasHeader) {
         rows: rows.map((cells) => ({ cells })),
         leftOut: [
             ...tally(above.length, "line", `above the column names (${nameSome(above)}).`),
-            ...tally(below.length - rows.length, "row", "the column names again."),
+            ...tally(
+                below.length - rows.length,
+                "row",
+                "only a dividing line, or the column names again.",
+            ),
             ...leftOut,
         ],
         hasHeader,

@@ -1,5 +1,6 @@
 import { strFromU8, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
+import { roleNamed } from "../columns.js";
 import { checkTableSize, ImportError } from "../limits.js";
 import { tally } from "../sheet.js";
 import { listArchive, unpackText } from "./archive.js";
@@ -62,8 +63,11 @@ export async function readWorkbook(file) {
         );
     });
     const leftOut = leftOutOf(entries, parts);
-    return sheets.map(({ sheet: name, data }) => {
+    const read = sheets.map(({ sheet: name, data }) => {
         const grid = data.map((row) => tidyRow(row.map(textOf))).filter((row) => row.length > 0);
         return sheetFromGrid({ name: sheets.length > 1 ? name : file.name, grid, leftOut });
     });
+    // A cover or a page of instructions often comes before the calendar.
+    const isKnown = ({ columns }) => columns.some(({ name }) => roleNamed(name));
+    return [...read.filter(isKnown), ...read.filter((sheet) => !isKnown(sheet))];
 }
