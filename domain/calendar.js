@@ -1,26 +1,19 @@
-const DAY_MS = 86_400_000;
-
-/** What the calendar shows, in the order of a day's list, with the field that puts each on a day. */
+/** What the calendar and Up next show, in the order of a day's list, with the field that dates each. */
 export const ENTRY_KINDS = {
     record: { table: "ideas", field: "recordDate" },
     publish: { table: "ideas", field: "publishDate" },
+    post: { table: "posts", field: "publishDate" },
     todo: { table: "todos", field: "dueAt" },
+    deadline: { table: "campaigns", field: "deadline" },
 };
 
-/** The same local time some days later, whatever the clocks do in between. */
-function daysLater(instant, count) {
-    const date = new Date(instant);
-    date.setDate(date.getDate() + count);
-    return date.toISOString();
-}
+const KINDS = Object.keys(ENTRY_KINDS);
 
-/** The fields that change when an entry of { kind, day, record } moves to another day. */
-export function rescheduled({ kind, day, record }, toDay) {
-    if (kind !== "todo") return { [ENTRY_KINDS[kind].field]: toDay };
-    // Days parse as UTC midnights, which are always whole days apart.
-    const count = (Date.parse(toDay) - Date.parse(day)) / DAY_MS;
-    return {
-        dueAt: daysLater(record.dueAt, count),
-        ...(record.remindAt && { remindAt: daysLater(record.remindAt, count) }),
-    };
-}
+/** By day, then what is still to do, and then by kind. */
+export const compareEntries = (a, b) =>
+    Date.parse(a.day) - Date.parse(b.day) ||
+    a.done - b.done ||
+    KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind);
+
+/** An idea is stuck after this many days in one working stage. */
+export const STUCK_AFTER_DAYS = 7;

@@ -1,6 +1,7 @@
 import {
     button,
     card,
+    checkbox,
     dialog,
     expect,
     field,
@@ -77,13 +78,55 @@ test("a drag changes only the date that was dragged", async ({ page, account }) 
     await expect(planned(page)).toContainText("Nothing planned.");
 
     await radio(page, "Week").click();
-    await day(page, "12 March").click();
+    const inItsRow = (date) => day(page, date).getByText("Desk tour");
+    await touchDrag(page, inItsRow("12 March"), day(page, "11 March"));
+    await expectChanged({ recordDate: "2027-03-09", publishDate: "2027-03-11" });
+    await mouseDrag(page, inItsRow("11 March"), day(page, "12 March"));
+    await expect(day(page, "10 March")).toBeChecked();
+    await inItsRow("12 March").click();
     await mouseDrag(page, idea, day(page, "14 March"));
     await expectChanged({ recordDate: "2027-03-09", publishDate: "2027-03-14" });
 
     await button(page, "Undo").click();
     await expect(idea).toBeVisible();
     await expectChanged({ recordDate: "2027-03-09" });
+});
+
+test("a wide month shows titles, what is late and done, and schedules an idea", async ({
+    page,
+    account,
+}) => {
+    const [ideaId] = await account.addMany("ideas", [
+        { title: "Mic test", stage: "editing", recordDate: "2027-02-25" },
+        { title: "Kettle", recordDate: "2027-02-26" },
+    ]);
+    const postId = await account.add("posts", {
+        ideaId,
+        platform: "Reels",
+        publishDate: "2027-02-27",
+    });
+    await account.add("campaigns", { name: "Spring", color: "#FF0000", deadline: "2027-03-09" });
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await openCalendar(page, account);
+    await expect(day(page, "9 March")).toContainText("Spring");
+
+    await day(page, "4 March").click();
+    await button(page, "Schedule an idea").click();
+    await radio(page, "Publish").click();
+    await checkbox(page, /^Kettle/).click();
+    await expect(day(page, "4 March")).toContainText("Kettle");
+
+    await button(page, "Previous month").click();
+    await expect(day(page, "25 February")).toHaveAccessibleName(/2027, 1 done$/);
+    await expect(day(page, "26 February")).toHaveAccessibleName(/2027, 1 to record, late$/);
+    await mouseDrag(
+        page,
+        day(page, "27 February").getByText("Reels: Mic test"),
+        day(page, "18 February"),
+    );
+    await expect
+        .poll(() => account.record("posts", postId))
+        .toMatchObject({ publishDate: "2027-02-18" });
 });
 
 test("a day set offline in Auckland is the same day in Los Angeles", async ({
@@ -119,7 +162,7 @@ test("a busy day pages to its last entry", async ({ page, account }) => {
     await account.addMany("ideas", Array.from({ length: 45 }, shoot));
     await account.add("todos", { title: "Back up", dueAt: "2027-03-01T20:00:00.000Z", done: true });
     await openCalendar(page, account);
-    await expect(day(page, "1 March")).toHaveAccessibleName(/45 to record, 1 to do$/);
+    await expect(day(page, "1 March")).toHaveAccessibleName(/45 to record, 1 done$/);
 
     await planned(page).hover();
     await expect(async () => {

@@ -15,6 +15,7 @@ import {
     tab,
     test,
 } from "./support/index.js";
+import { addStatuses, switchedOn } from "./support/labels.js";
 
 test("moving to Published offers the date and link, and changes only the stage", async ({
     page,
@@ -154,4 +155,80 @@ test.describe("deleting", () => {
         await goBack(page);
         await expectCards(page, ["Lamp"]);
     });
+});
+
+test("selected ideas get a category, a campaign and a publish date, or are deleted", async ({
+    page,
+    account,
+}) => {
+    const [id] = await account.addMany("ideas", [{ title: "One" }, { title: "Two" }]);
+    await account.add("campaigns", { name: "Spring", color: "#FF0000" });
+    async function withAll(action) {
+        await button(page, "Select").click();
+        await button(page, "Select all").click();
+        await button(page, action).click();
+    }
+    await signIn(page, account);
+    await withAll("Category");
+    await button(dialog(page), "General").click();
+    await expect(page.getByText("2 ideas put in General")).toBeVisible();
+    await withAll("Campaign");
+    await button(dialog(page), "Spring").click();
+    await expect.poll(() => account.records("campaignItems")).toHaveLength(2);
+    await withAll("Publish date");
+    await field(dialog(page), "Date").fill("2090-03-12");
+    await button(dialog(page), "Done").click();
+    await expect
+        .poll(() => account.record("ideas", id))
+        .toMatchObject({ publishDate: "2090-03-12" });
+
+    await withAll("Delete");
+    await button(dialog(page), "Delete").click();
+    await expect(page.getByText("2 ideas deleted")).toBeVisible();
+    await expectCards(page, []);
+    await button(page, "Undo").click();
+    await expectCards(page, ["Two", "One"]);
+    await tab(page, "Campaigns").click();
+    await card(page, "Spring").click();
+    await expect(page.getByText("0 of 2 published")).toBeVisible();
+});
+
+test("an idea's statuses take two rows and hold still, and its files are at hand", async ({
+    page,
+    account,
+}) => {
+    const ids = await addStatuses(account, 12);
+    const id = await account.add("ideas", { title: "Lamp", statusIds: switchedOn(ids[11]) });
+    await page.setViewportSize({ width: 375, height: 667 });
+    await signIn(page, account);
+    await card(page, "Lamp").click();
+    const chips = page.getByRole("group", { name: "Statuses" });
+    const places = () =>
+        chips
+            .getByRole("checkbox")
+            .evaluateAll((all) =>
+                all.map((chip) => `${chip.ariaLabel} ${chip.offsetLeft} ${chip.offsetTop}`),
+            );
+    const more = button(chips, /more statuses$/);
+    await expect(more).toBeVisible();
+    await expect(checkbox(chips, "Step 12")).toBeChecked();
+    expect((await chips.boundingBox()).height).toBe(2 * 44);
+
+    const before = await places();
+    await checkbox(chips, "In progress").click();
+    await checkbox(chips, "Step 12").click();
+    await expect(checkbox(chips, "Step 12")).not.toBeChecked();
+    expect(await places()).toEqual(before);
+    await more.click();
+    await expect(chips.getByRole("checkbox")).toHaveCount(16);
+    expect((await places()).slice(0, before.length)).toEqual(before);
+
+    await button(page, "Add file").click();
+    const choosing = page.waitForEvent("filechooser");
+    await button(dialog(page), "Document").click();
+    const brief = { name: "Brief.txt", mimeType: "text/plain", buffer: Buffer.from("Warm light") };
+    await (await choosing).setFiles(brief);
+    await expect.poll(() => account.records("files")).toMatchObject([{ ideaId: id }]);
+    await card(page.getByRole("group", { name: "Files" }), "Brief").click();
+    await expect(card(page, "Linked idea")).toContainText("Lamp");
 });

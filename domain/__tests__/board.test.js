@@ -38,3 +38,16 @@ test("a move is counted once, and is awaited until the card has left", () => {
     assert.deepEqual(withMove(after, move), after);
     assert.deepEqual([awaitsMove(before, move), awaitsMove(after, move)], [true, false]);
 });
+
+test("a card lands in Published by its publish date, latest first and undated last", () => {
+    const cards = ["2027-01-05", "2026-06-01"].map((day) =>
+        card(day, "published", { publishDate: day }),
+    );
+    function placeOf(publishDate) {
+        const idea = card("moved", "idea", { publishDate });
+        const board = { ...boardWith(idea), published: { cards, count: 2 } };
+        const { published } = withMove(board, { idea, stage: "published" });
+        return published.cards.findIndex(({ id }) => id === "moved");
+    }
+    assert.deepEqual(["2027-01-06", "2026-12-01", null].map(placeOf), [0, 1, 2]);
+});

@@ -10,6 +10,8 @@ async function pointOf(target) {
 
 async function drag(page, pointer, from, to, { hold = HOLD_MS, steps = 12, cancel, beforeDrop }) {
     await from.scrollIntoViewIfNeeded?.();
+    // A press on the spot of the last one would count as a double tap.
+    await page.getByTestId("tap-shield").waitFor({ state: "detached" });
     let point = await pointOf(from);
     await pointer.down(point);
     await page.waitForTimeout(hold);

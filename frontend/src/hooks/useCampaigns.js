@@ -4,6 +4,7 @@ import {
     listCampaignsOfIdea,
     listEveryCampaign,
 } from "../services/campaigns/campaigns.js";
+import { readProgress } from "../services/campaigns/members.js";
 import { CARD_TABLES, findCards } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePagedQuery } from "./usePagedQuery.js";
@@ -40,3 +41,9 @@ export const useCardsToAdd = (campaignId, search) =>
             findCards(workspace, { search, outsideCampaignId: campaignId }, limit),
         { search },
     );
+
+/** { ideaCount, publishedCount }; undefined while loading. */
+export const useCampaignProgress = (campaignId) =>
+    useLocalQuery(["campaignProgress", campaignId], ["campaignItems", "ideas"], (workspace) =>
+        workspace.read((db) => readProgress(db, campaignId)),
+    ).data;

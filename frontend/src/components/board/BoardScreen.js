@@ -40,6 +40,7 @@ export function BoardScreen() {
 
     return (
         <TabScreen
+            dense
             wide
             title="Board"
             subtitle={

@@ -6,20 +6,26 @@ import { SegmentedControl } from "../shared/SegmentedControl.js";
 import { TabScreen } from "../shared/TabScreen.js";
 import { DayList } from "./DayList.js";
 import { PeriodPane } from "./PeriodPane.js";
+import { useEntryMove } from "./useEntryMove.js";
 
 const PERIODS = [
     { value: "month", label: "Month" },
     { value: "week", label: "Week" },
 ];
 const ROOM_FOR_BOTH = 700;
+const ROOM_FOR_TITLES = 960;
 
 export function CalendarScreen() {
     const [period, setPeriod] = useState("month");
     const [selected, setSelected] = useState(today);
-    const beside = useWindowDimensions().width >= ROOM_FOR_BOTH;
+    const mover = useEntryMove();
+    const { width } = useWindowDimensions();
+    const beside = width >= ROOM_FOR_BOTH;
 
     return (
         <TabScreen
+            dense
+            wide
             title="Calendar"
             subtitle="Hold an item to move it"
             actions={
@@ -39,11 +45,19 @@ export function CalendarScreen() {
                         period={period}
                         selected={selected}
                         onSelect={setSelected}
-                        className={beside ? "w-1/2" : "max-h-[66%]"}
+                        wide={width >= ROOM_FOR_TITLES}
+                        onMove={mover.move}
+                        className={beside ? "flex-1" : "max-h-[70%]"}
                     />
-                    <DayList key={selected} day={selected} />
+                    <DayList
+                        key={selected}
+                        day={selected}
+                        mover={mover}
+                        className={beside ? "w-[360px]" : "flex-1"}
+                    />
                 </View>
             </DragArea>
+            {mover.dialog}
         </TabScreen>
     );
 }

@@ -8,8 +8,15 @@ import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
 import { ENTRY_LOOKS } from "./entryLooks.js";
 
-/** The kinds of entry that a day's counts include. */
-export const kindsIn = (counts) => Object.keys(ENTRY_LOOKS).filter((kind) => counts?.[kind] > 0);
+/** How many entries a day has, open and done. */
+export const totalOn = (day, { counts }) =>
+    counts[day] ? counts[day].openCount + counts[day].done : 0;
+
+/** How many of a day's entries its preview leaves out. */
+export function MoreCount({ day, picker }) {
+    const more = totalOn(day, picker) - (picker.previews[day]?.length ?? 0);
+    return more > 0 && <Text variant="meta">+{formatCount(more)}</Text>;
+}
 
 /** A day's number, filled in when it is today. */
 export function DayNumber({ day, faint }) {
@@ -30,28 +37,34 @@ export function DayNumber({ day, faint }) {
     );
 }
 
-/** A day that can be picked or dropped on. `picker` is { selected, onSelect, counts, pane }. */
+/**
+ * A day that can be picked or dropped on. `picker` is { selected, onSelect, onMove, pane }, with the
+ * counts and previews of usePeriod.
+ */
 export function DayButton({ day, picker, className, children }) {
-    const counts = picker.counts[day];
+    const { open = {}, openCount, done } = picker.counts[day] ?? {};
+    const today = useToday();
     const selected = day === picker.selected;
     const name = [
         dayTitle(day),
-        useToday() === day && "today",
-        ...kindsIn(counts).map(
-            (kind) => `${formatCount(counts[kind])} ${ENTRY_LOOKS[kind].counted}`,
+        day === today && "today",
+        ...Object.entries(open).map(
+            ([kind, count]) => `${formatCount(count)} ${ENTRY_LOOKS[kind].counted}`,
         ),
+        day < today && openCount > 0 && "late",
+        done > 0 && `${formatCount(done)} done`,
     ];
     const resting = selected ? "border-primary bg-raised" : "border-low bg-low";
 
     return (
-        <DropTarget id={day} within={picker.pane}>
+        <DropTarget id={day} within={picker.pane} className="grow">
             {(over) => (
                 <Touchable
                     role="radio"
                     aria-label={name.filter(Boolean).join(", ")}
                     aria-checked={selected}
                     onPress={() => picker.onSelect(day)}
-                    className={`min-h-11 rounded-xl border ${over ? "border-accent bg-brand/30" : resting} ${className}`}
+                    className={`min-h-11 grow rounded-xl border ${over ? "border-accent bg-brand/30" : resting} ${className}`}
                 >
                     {children}
                 </Touchable>

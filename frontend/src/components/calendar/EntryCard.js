@@ -1,33 +1,37 @@
-import { router } from "expo-router";
 import { View } from "react-native";
+import { ENTRY_KINDS } from "../../../../domain/calendar.js";
+import { useNow } from "../../context/useToday.js";
 import { clockTime } from "../../services/days.js";
-import { Draggable, DRAGGABLE_CARD } from "../drag/Draggable.js";
+import { describeCampaign } from "../campaigns/describeDeadline.js";
 import { IdeaCard } from "../ideas/IdeaCard.js";
 import { openIdea } from "../ideas/openIdea.js";
 import { Card } from "../shared/Card.js";
 import { Text } from "../shared/Text.js";
-import { ENTRY_LOOKS } from "./entryLooks.js";
-import { EntryMark } from "./EntryMark.js";
+import { DraggableEntry } from "./DraggableEntry.js";
+import { ENTRY_LOOKS, entryName, openEntry } from "./entryLooks.js";
 
-function TodoEntry({ todo }) {
-    const facts = [
-        `Due ${clockTime(todo.dueAt)}`,
-        todo.remindAt && !todo.done && "Reminder set",
-        todo.done && "Done",
-    ].filter(Boolean);
+const FACTS = {
+    post: ({ platform }) => [platform],
+    deadline: (campaign) => [describeCampaign(campaign)],
+    todo: ({ dueAt, remindAt, done }, now) => [
+        `Due ${clockTime(dueAt)}`,
+        !done && Date.parse(remindAt) > now && "Reminder set",
+    ],
+};
+
+function PlainCard({ entry }) {
+    const { kind, record, done } = entry;
+    const facts = [...FACTS[kind](record, useNow()), done && "Done"].filter(Boolean);
     return (
-        <Card
-            aria-label={[todo.title, ...facts].join(", ")}
-            onPress={() => router.navigate(`/todo/${todo.id}`)}
-            className={DRAGGABLE_CARD}
-        >
-            <View className="flex-1 gap-0.5 px-4 py-3">
+        <Card aria-label={[record.title, ...facts].join(", ")} onPress={() => openEntry(entry)}>
+            <View className="gap-0.5 py-2.5 pl-3.5 pr-9">
                 <Text
                     variant="cardTitle"
+                    tone={done ? "muted" : "primary"}
                     numberOfLines={3}
-                    className={todo.done ? "line-through" : ""}
+                    className={done ? "line-through" : ""}
                 >
-                    {todo.title}
+                    {record.title}
                 </Text>
                 <Text variant="meta">{facts.join(" · ")}</Text>
             </View>
@@ -35,27 +39,21 @@ function TodoEntry({ todo }) {
     );
 }
 
-/** An idea or to-do on its day, which a drag or its menu takes to another. */
+/** An entry in its day's list, which a drag or its menu takes to another day. */
 export function EntryCard({ entry, onMove, onMenu }) {
-    const { id, kind, record } = entry;
-    const label = `Move to another day: ${record.title}, ${ENTRY_LOOKS[kind].counted}`;
+    const { kind, record } = entry;
+    const label = `Move to another day: ${entryName(entry)}, ${ENTRY_LOOKS[kind].counted}`;
     return (
-        <Draggable
-            small
-            id={id}
-            lifted={
-                <Card selected className="px-3 py-2">
-                    <EntryMark kind={kind} text={record.title} />
-                </Card>
-            }
-            onDrop={(day) => onMove(entry, day)}
+        <DraggableEntry
+            entry={entry}
+            onMove={onMove}
             menu={{ label, onPress: () => onMenu(entry) }}
         >
-            {kind === "todo" ? (
-                <TodoEntry todo={record} />
-            ) : (
+            {ENTRY_KINDS[kind].table === "ideas" ? (
                 <IdeaCard hasMenu idea={record} onPress={openIdea} />
+            ) : (
+                <PlainCard entry={entry} />
             )}
-        </Draggable>
+        </DraggableEntry>
     );
 }

@@ -1,15 +1,18 @@
 import { View } from "react-native";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
-import { ENTRY_LOOKS } from "./entryLooks.js";
 
-/** A line of small text behind the icon of its kind of entry. */
-export function EntryMark({ kind, text }) {
-    const { icon, tone } = ENTRY_LOOKS[kind];
+/** A line of small text behind the icon of a look, from ENTRY_LOOKS or STATE_LOOKS. */
+export function EntryMark({ look: { icon, tone, name }, text = name, textTone, struck }) {
     return (
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row items-center gap-1">
             <Icon name={icon} size={12} tone={tone} />
-            <Text variant="meta" numberOfLines={1} className="shrink">
+            <Text
+                variant="meta"
+                tone={textTone}
+                numberOfLines={1}
+                className={struck ? "shrink line-through" : "shrink"}
+            >
                 {text}
             </Text>
         </View>

@@ -1,26 +1,45 @@
 import dayjs from "dayjs";
 import { View } from "react-native";
-import { Icon } from "../shared/Icon.js";
+import { useToday } from "../../context/useToday.js";
 import { Text } from "../shared/Text.js";
-import { DayButton, DayNumber, kindsIn } from "./DayButton.js";
-import { ENTRY_LOOKS } from "./entryLooks.js";
+import { DayButton, DayNumber, MoreCount, totalOn } from "./DayButton.js";
+import { DayMarks } from "./DayMarks.js";
+import { EntryTitle } from "./DraggableEntry.js";
 
-function MonthDay({ day, picker }) {
+const isFaint = (day, { selected }) => !dayjs(day).isSame(selected, "month");
+
+function MarkedDay({ day, picker }) {
+    const isPast = useToday((today) => day < today);
     return (
         <DayButton day={day} picker={picker} className="items-center py-0.5">
-            <DayNumber day={day} faint={!dayjs(day).isSame(picker.selected, "month")} />
-            <View className="min-h-3.5 flex-row items-center gap-0.5">
-                {kindsIn(picker.counts[day]).map((kind) => {
-                    const { icon, tone } = ENTRY_LOOKS[kind];
-                    return <Icon key={kind} name={icon} size={11} tone={tone} />;
-                })}
-            </View>
+            <DayNumber day={day} faint={isFaint(day, picker)} />
+            {totalOn(day, picker) > 0 && <DayMarks counts={picker.counts[day]} isPast={isPast} />}
         </DayButton>
     );
 }
 
-/** A month's weeks, with a mark on each day for each kind of entry on it. */
-export function MonthGrid({ weeks, picker }) {
+function TitledDay({ day, picker }) {
+    return (
+        <DayButton day={day} picker={picker} className="px-1.5 py-1">
+            <View className="flex-row items-center justify-between">
+                <DayNumber day={day} faint={isFaint(day, picker)} />
+                <MoreCount day={day} picker={picker} />
+            </View>
+            {picker.previews[day]?.map((entry) => (
+                <EntryTitle
+                    key={entry.id}
+                    entry={entry}
+                    onMove={picker.onMove}
+                    className="min-h-5"
+                />
+            ))}
+        </DayButton>
+    );
+}
+
+/** A month's weeks. With the room to be `titled` they fill it; otherwise each day has its marks. */
+export function MonthGrid({ weeks, picker, titled }) {
+    const Day = titled ? TitledDay : MarkedDay;
     return (
         <>
             <View aria-hidden className="flex-row py-1">
@@ -31,10 +50,17 @@ export function MonthGrid({ weeks, picker }) {
                 ))}
             </View>
             {weeks.map((week) => (
-                <View key={week[0]} className="flex-row">
+                <View
+                    key={week[0]}
+                    className={
+                        titled
+                            ? "min-h-24 grow basis-0 flex-row border-t border-divider py-0.5"
+                            : "flex-row"
+                    }
+                >
                     {week.map((day) => (
                         <View key={day} className="flex-1">
-                            <MonthDay day={day} picker={picker} />
+                            <Day day={day} picker={picker} />
                         </View>
                     ))}
                 </View>

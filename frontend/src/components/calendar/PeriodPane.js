@@ -1,21 +1,29 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { useEntryCounts } from "../../hooks/useCalendar.js";
+import { usePeriod } from "../../hooks/useCalendar.js";
 import { addPeriods, periodTitle, weeksAround } from "../../services/calendar/periods.js";
 import { today } from "../../services/days.js";
 import { Button } from "../shared/Button.js";
 import { IconButton } from "../shared/IconButton.js";
 import { Text } from "../shared/Text.js";
-import { ENTRY_LOOKS } from "./entryLooks.js";
+import { ENTRY_LOOKS, STATE_LOOKS } from "./entryLooks.js";
 import { EntryMark } from "./EntryMark.js";
 import { MonthGrid } from "./MonthGrid.js";
 import { WeekRows } from "./WeekRows.js";
 
-/** The "month" or "week" around the selected day, with the buttons that turn to another. */
-export function PeriodPane({ period, selected, onSelect, className }) {
+/** How many titles a day shows, in a narrow pane and in a wide one. */
+const PREVIEWED = { month: [0, 3], week: [2, 4] };
+const FILL = { flexGrow: 1 };
+
+/**
+ * The "month" or "week" around the selected day, with the buttons that turn to another. When `wide`
+ * it fills its room.
+ */
+export function PeriodPane({ period, wide, selected, onSelect, onMove, className }) {
     const pane = useRef(null);
     const weeks = weeksAround(selected, period);
-    const counts = useEntryCounts(weeks.flat());
+    const entries = usePeriod(weeks.flat(), PREVIEWED[period][Number(wide)]);
+    const picker = { ...entries, selected, onSelect, onMove, pane };
     const Days = period === "month" ? MonthGrid : WeekRows;
     const turn = (count) => onSelect(addPeriods(selected, count, period));
 
@@ -27,24 +35,30 @@ export function PeriodPane({ period, selected, onSelect, className }) {
                 </Text>
                 <Button variant="text" label="Today" onPress={() => onSelect(today())} />
                 <IconButton
+                    repeats
                     icon="chevron-back"
                     label={`Previous ${period}`}
                     onPress={() => turn(-1)}
                 />
                 <IconButton
+                    repeats
                     icon="chevron-forward"
                     label={`Next ${period}`}
                     onPress={() => turn(1)}
                 />
             </View>
-            <View ref={pane} collapsable={false} className="shrink">
-                <ScrollView>
-                    <View role="radiogroup" aria-label="Day" className="rounded-2xl bg-low p-1">
-                        <Days weeks={weeks} picker={{ selected, onSelect, counts, pane }} />
+            <View ref={pane} collapsable={false} className={wide ? "flex-1 pb-2" : "shrink"}>
+                <ScrollView contentContainerStyle={FILL}>
+                    <View
+                        role="radiogroup"
+                        aria-label="Day"
+                        className="grow rounded-2xl bg-low p-1"
+                    >
+                        <Days weeks={weeks} picker={picker} titled={wide} />
                     </View>
-                    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pt-2">
-                        {Object.entries(ENTRY_LOOKS).map(([kind, { name }]) => (
-                            <EntryMark key={kind} kind={kind} text={name} />
+                    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 pt-2">
+                        {Object.values({ ...ENTRY_LOOKS, ...(wide && STATE_LOOKS) }).map((look) => (
+                            <EntryMark key={look.name} look={look} />
                         ))}
                     </View>
                 </ScrollView>

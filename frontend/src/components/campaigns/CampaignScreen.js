@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { attempt, offerUndo } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
-import { useCampaignCards } from "../../hooks/useCampaigns.js";
+import { useCampaignCards, useCampaignProgress } from "../../hooks/useCampaigns.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { deleteCampaign } from "../../services/campaigns/campaigns.js";
@@ -16,7 +16,7 @@ import { InnerScreen } from "../shared/InnerScreen.js";
 import { Text } from "../shared/Text.js";
 import { CampaignDialog } from "./CampaignDialog.js";
 import { CampaignIdeas } from "./CampaignIdeas.js";
-import { describeDeadline } from "./describeDeadline.js";
+import { describeCampaign, describeDeadline } from "./describeDeadline.js";
 
 async function askToDelete(workspace, { id, name }) {
     const sure = await confirmDelete({
@@ -28,7 +28,7 @@ async function askToDelete(workspace, { id, name }) {
     await attempt(async () => offerUndo("Campaign deleted", await deleteCampaign(workspace, id)));
 }
 
-function Heading({ campaign }) {
+function Heading({ campaign, progress }) {
     return (
         <View className="gap-1 pb-4">
             <Text heading={2} variant="title">
@@ -37,7 +37,7 @@ function Heading({ campaign }) {
             <View className="flex-row items-center gap-2">
                 <ColorDot color={campaign.color} size={12} />
                 <Text variant="supporting" className="shrink">
-                    {describeDeadline(campaign)}
+                    {describeDeadline(campaign)} · {describeCampaign(progress)}
                 </Text>
             </View>
         </View>
@@ -49,8 +49,10 @@ export function CampaignScreen() {
     const workspace = useWorkspace();
     const campaign = useRecord("campaigns", id);
     const cards = useCampaignCards(id);
+    const progress = useCampaignProgress(id);
     const [editing, setEditing] = useState(false);
-    if (campaign === undefined || !cards.items) return <InnerScreen title="Campaign" />;
+    if (campaign === undefined || !cards.items || !progress)
+        return <InnerScreen title="Campaign" />;
     if (!campaign || campaign.deletedAt) return <MissingRecord title="Campaign" />;
 
     return (
@@ -84,7 +86,7 @@ export function CampaignScreen() {
                 key={id}
                 campaignId={id}
                 cards={cards}
-                header={<Heading campaign={campaign} />}
+                header={<Heading campaign={campaign} progress={progress} />}
             />
             {editing && <CampaignDialog campaign={campaign} onClose={() => setEditing(false)} />}
         </InnerScreen>

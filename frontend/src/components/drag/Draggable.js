@@ -6,9 +6,6 @@ import { IconButton } from "../shared/IconButton.js";
 import { useDrag } from "./dragStore.js";
 import { useDragGesture } from "./useDragGesture.js";
 
-/** The classes of a card inside a Draggable, which leave room for the menu's button. */
-export const DRAGGABLE_CARD = "flex-row pr-4";
-
 /**
  * A card that can be carried to a DropTarget, whose id `onDrop` then gets. `lifted` is its look on
  * the way, which with `small` rides above the finger, clear of small targets. `menu`
@@ -39,9 +36,11 @@ export function Draggable({ id, lifted, small, onDrop, menu, children }) {
             <View ref={source} collapsable={false}>
                 <View collapsable={false} className={away ? "opacity-0" : "opacity-100"}>
                     {children}
-                    <View className="absolute right-0 top-1.5">
-                        <IconButton icon="ellipsis-vertical" size={18} tone="muted" {...menu} />
-                    </View>
+                    {menu && (
+                        <View className="absolute right-0 top-1.5">
+                            <IconButton icon="ellipsis-vertical" size={18} tone="muted" {...menu} />
+                        </View>
+                    )}
                 </View>
                 {away && (
                     <View

@@ -12,6 +12,7 @@ import { Text } from "../shared/Text.js";
 const EDITORS = {
     ideas: "/idea",
     versions: "/version",
+    posts: "/post",
     notes: "/note",
     todos: "/todo",
     files: "/file",

@@ -8,6 +8,7 @@ import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
 import { newIdeaHref } from "../ideas/openIdea.js";
+import { PostList } from "../posts/PostList.js";
 import { Button } from "../shared/Button.js";
 import { VersionList } from "../versions/VersionList.js";
 import { IdeaDetails } from "./IdeaDetails.js";
@@ -54,6 +55,7 @@ function IdeaForm({ editor, isNew }) {
                 <StageStepper editor={editor} />
             </View>
             <VersionList editor={editor} ensureStored={ensureStored} />
+            <PostList editor={editor} ensureStored={ensureStored} />
             <IdeaDetails editor={editor} ensureStored={ensureStored} />
         </EditorScreen>
     );

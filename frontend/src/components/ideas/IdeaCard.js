@@ -68,9 +68,9 @@ export const IdeaCard = memo(function IdeaCard({
             {...props}
         >
             <StatusStripes statuses={statuses} />
-            <View className={`gap-0.5 pb-3 pl-3.5 pt-2 ${isCheckbox ? "pr-12" : "pr-3.5"}`}>
+            <View className={`gap-0.5 pb-3 pl-3.5 pt-2 ${isCheckbox ? "pr-11" : "pr-3.5"}`}>
                 <View
-                    className={`flex-row flex-wrap items-baseline justify-between gap-x-3 ${hasMenu ? "pr-5" : ""}`}
+                    className={`flex-row flex-wrap items-baseline justify-between gap-x-3 ${hasMenu ? "pr-5" : ""} ${isCheckbox ? "-mr-[30px]" : ""}`}
                 >
                     <Text variant="cardTitle" numberOfLines={3} className="max-w-full">
                         {idea.title}
@@ -90,7 +90,7 @@ export const IdeaCard = memo(function IdeaCard({
                         </Text>
                     )
                 )}
-                <View className="flex-row items-center gap-1.5">
+                <View className="flex-row items-baseline gap-1.5">
                     {category && <ColorDot color={category.color} />}
                     <Text variant="meta" className="shrink">
                         {joined(
@@ -107,7 +107,7 @@ export const IdeaCard = memo(function IdeaCard({
                 )}
             </View>
             {isCheckbox && (
-                <View className="absolute bottom-0 right-3 top-2 justify-center">
+                <View className="absolute bottom-1.5 right-2.5">
                     <Icon
                         name={checked ? "checkmark-circle" : "ellipse-outline"}
                         size={24}

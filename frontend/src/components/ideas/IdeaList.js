@@ -5,6 +5,7 @@ import { DraftCards } from "../editing/DraftCards.js";
 import { Button } from "../shared/Button.js";
 import { EmptyState } from "../shared/EmptyState.js";
 import { PagedList } from "../shared/PagedList.js";
+import { UpNextLine } from "../upNext/UpNextLine.js";
 import { IdeaCard } from "./IdeaCard.js";
 import { MatchingNotes } from "./MatchingNotes.js";
 import { NoIdeas } from "./NoIdeas.js";
@@ -46,8 +47,8 @@ export function IdeaList({ filter, selectedIds, onPress, onLongPress }) {
             )}
             header={
                 <>
-                    {Boolean(search) && <MatchingNotes search={search} />}
-                    <DraftCards tables={["ideas", "versions"]} search={search} />
+                    {search ? <MatchingNotes search={search} /> : <UpNextLine />}
+                    <DraftCards tables={["ideas", "versions", "posts"]} search={search} />
                 </>
             }
             empty={

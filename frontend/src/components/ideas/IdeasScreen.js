@@ -37,6 +37,7 @@ export function IdeasScreen() {
 
     return (
         <TabScreen
+            dense
             title="Ideas"
             subtitle={summarise(counts, matches)}
             actions={

@@ -4,6 +4,7 @@ import { useStatuses } from "../../hooks/useLabels.js";
 import { useQuestion } from "../../hooks/useQuestion.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { moveIdeas } from "../../services/ideas/moves.js";
+import { readPosts } from "../../services/posts/posts.js";
 import { offerRecordedStatus, recordedStatusOf } from "./offerRecordedStatus.js";
 import { PublishDialog } from "./PublishDialog.js";
 
@@ -17,7 +18,10 @@ export function useStageMove() {
     const [askPublished, dialog] = useQuestion(PublishDialog);
 
     async function offerFor(idea, stage) {
-        if (stage === "published") return askPublished({ idea });
+        if (stage === "published") {
+            const posts = await readPosts(workspace, idea.id);
+            return askPublished({ idea, duePosts: posts.filter(({ posted }) => !posted) });
+        }
         if (stage !== "recorded" || !recorded || idea.statusIds.includes(recorded.id)) return null;
         const moved = `“${idea.title}” has moved to Recorded.`;
         return (await offerRecordedStatus(recorded, moved)) && { recordedStatus: true };

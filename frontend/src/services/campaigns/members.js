@@ -1,3 +1,4 @@
+import { writeUndoably } from "../database/undoable.js";
 import { addToCampaign } from "./campaigns.js";
 import { shownItems } from "./priorities.js";
 
@@ -29,3 +30,9 @@ export function readProgress(db, campaignId) {
         campaignId,
     ]);
 }
+
+/** Ticks a campaign's deadline off, and resolves with the change (see writeUndoably). */
+export const meetDeadline = (workspace, { id, deadline }) =>
+    writeUndoably(workspace, () => [
+        { table: "campaigns", id, payload: { deadlineMet: deadline } },
+    ]);

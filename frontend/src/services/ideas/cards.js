@@ -82,6 +82,7 @@ function conditionFor(
         ]);
     } else if (categoryId) conditions.push(["categoryId = ?", categoryId]);
     if (stage === "unpublished") conditions.push(["stage != 'published'"]);
+    if (stage === "unrecorded") conditions.push(["+stage IN ('idea', 'scripting', 'ready')"]);
     if (STAGES.includes(stage)) conditions.push(["stage = ?", stage]);
     if (ids) conditions.push([`id ${IN_LIST}`, JSON.stringify(ids)]);
     if (outsideCampaignId) {
@@ -123,7 +124,7 @@ function readFiltered(workspace, { search = "", ...filter }, task) {
 
 /**
  * The first `limit` cards that pass a filter of { search, categoryId, statusIds, withoutStatusIds,
- * stage, outsideCampaignId, ids, sort }. `stage` may also be "unpublished".
+ * stage, outsideCampaignId, ids, sort }. `stage` may also be "unrecorded" or "unpublished".
  * A search finds only what the search index holds so far.
  */
 export const findCards = (workspace, filter, limit) =>

@@ -1,6 +1,6 @@
-import { distinctPlatforms, postId } from "../../../../domain/posts.js";
+import { dayOfPost, distinctPlatforms, postId } from "../../../../domain/posts.js";
 import { nameKey } from "../../../../domain/text.js";
-import { findRecords, listRecords } from "../database/records.js";
+import { findRecord, findRecords, listRecords } from "../database/records.js";
 import { writeUndoably } from "../database/undoable.js";
 import { writeEdits } from "../database/writeEdits.js";
 
@@ -8,8 +8,10 @@ const MOST_OFFERED = 12;
 const NOT_OUT_YET = { posted: false, publishDate: null, url: null };
 
 /** An idea's posts in the order they were added, which no tick or new date changes. */
-export const listPosts = (db, ideaId) =>
+const listPosts = (db, ideaId) =>
     listRecords(db, "posts", { where: "ideaId = ?", params: [ideaId], orderBy: "+createdAt, id" });
+
+export const readPosts = (workspace, ideaId) => workspace.read((db) => listPosts(db, ideaId));
 
 /** The platforms `used` before, latest first, and those of the `last` other idea to get a post. */
 export async function recallPlatforms(db, ideaId) {
@@ -55,8 +57,11 @@ export const markPosted = (workspace, id, day) =>
 /** The day its first post went out, if all of an idea's have and it is not Published yet. */
 export const dayToOfferPublished = (workspace, ideaId) =>
     workspace.read(async (db) => {
-        const idea = (await findRecords(db, "ideas", [ideaId])).get(ideaId);
+        const idea = await findRecord(db, "ideas", ideaId);
         const posts = await listPosts(db, ideaId);
         if (idea.stage === "published" || !posts.every(({ posted }) => posted)) return null;
-        return posts.map(({ publishDate }) => publishDate).sort()[0] ?? null;
+        return posts
+            .map((post) => dayOfPost(post, idea))
+            .filter(Boolean)
+            .sort()[0];
     });

@@ -20,5 +20,7 @@ export const tracking = `
     CREATE INDEX ideas_undated ON ideas (account, stageSince, id, recordDate, publishDate)
         WHERE deletedAt IS NULL AND nextDate IS NULL AND stage NOT IN ('idea', 'published');
 
+    CREATE INDEX campaigns_by_deadline ON campaigns (account, data ->> 'deadline')
+        WHERE deletedAt IS NULL;
     CREATE INDEX files_by_idea ON files (account, deletedAt, ideaId, createdAt, id)
 `;
