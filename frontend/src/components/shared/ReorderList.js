@@ -8,8 +8,15 @@ import { tapFeedback } from "../../services/haptics.js";
 import { Icon } from "./Icon.js";
 import { guardSpot } from "./TapGuard";
 import { Touchable } from "./Touchable.js";
+import { useHeldRows } from "./useHeldRows.js";
 
 const FILL = { flex: 1 };
+// The library measures a row from the list's frame. A browser would take the scrolled distance off
+// that, unless the scrolling view is left out of its chain of positioned parents.
+const SCROLLER = Platform.select({
+    web: { ...FILL, position: "static", transform: "none" },
+    default: FILL,
+});
 const CONTENT = { padding: GUTTER, flexGrow: 1 };
 const DRAG_THRESHOLD = 12;
 const QUICK_SETTLE = { damping: 40, mass: 0.3, stiffness: 600, overshootClamping: true };
@@ -75,7 +82,7 @@ export function ReorderList({ data, renderItem, onReorder, ...props }) {
     const [pending, setPending] = useState(null);
     const order = data.map(byId).join();
     if (pending && pending.replaces !== order) setPending(null);
-    const items = pending?.items ?? data;
+    const { rows: items, drop, ...holding } = useHeldRows(pending?.items ?? data);
 
     const move = async (from, to) => {
         if (from === to) return;
@@ -111,12 +118,15 @@ export function ReorderList({ data, renderItem, onReorder, ...props }) {
             data={items}
             keyExtractor={byId}
             renderItem={renderRow}
-            onDragBegin={tapFeedback}
-            onDragEnd={({ from, to }) => move(from, to)}
+            {...holding}
+            onDragEnd={({ from, to }) => {
+                drop();
+                move(from, to);
+            }}
             activationDistance={DRAG_THRESHOLD}
             animationConfig={QUICK_SETTLE}
             containerStyle={FILL}
-            style={FILL}
+            style={SCROLLER}
             contentContainerStyle={CONTENT}
             keyboardShouldPersistTaps="handled"
             {...props}
