@@ -1,5 +1,6 @@
 import { unusedColor } from "./colors.js";
 import { STARTER_STATUSES } from "./starters.js";
+import { nameKey } from "./text.js";
 
 /** What a new category or status starts with: a colour of its own, and the last place. */
 export const newLabel = (labels) => ({
@@ -38,3 +39,13 @@ export const bySortOrder = (a, b) =>
     a.sortOrder - b.sortOrder || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
 
 export const withoutHidden = (labels) => labels.filter((label) => !label.hidden);
+
+// The app's own choices, which stand in the same chip rows and pickers as the user's labels.
+const OWN_CHOICES = {
+    category: ["All", "Uncategorised", "Uncategorized"].map(nameKey),
+    status: ["No status"].map(nameKey),
+};
+
+/** The name of a "category" or "status", marked if one of the app's own choices has it too. */
+export const distinctName = ({ name }, noun) =>
+    OWN_CHOICES[noun].includes(nameKey(name)) ? `${name} (your ${noun})` : name;

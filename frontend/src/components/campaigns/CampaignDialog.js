@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { unusedColor } from "../../../../domain/colors.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { confirm } from "../../context/usePrompts.js";
@@ -20,6 +20,7 @@ function CampaignForm({ campaign, onCreated, onClose }) {
     const workspace = useWorkspace();
     const { id, name, color, deadline } = campaign;
     const [initial] = useState({ name, color, deadline });
+    const colorField = useRef(null);
 
     // Only what the user changed is sent, so that another device's edit of the rest survives.
     const changesIn = (values) =>
@@ -35,6 +36,7 @@ function CampaignForm({ campaign, onCreated, onClose }) {
     }
 
     async function save(values) {
+        if (!colorField.current.check()) return;
         await store({ ...values, name: values.name.trim() });
         onClose();
     }
@@ -75,7 +77,7 @@ function CampaignForm({ campaign, onCreated, onClose }) {
             </form.Field>
             <form.Field name="color">
                 {({ state, handleChange }) => (
-                    <ColorField value={state.value} onChange={handleChange} />
+                    <ColorField ref={colorField} value={state.value} onChange={handleChange} />
                 )}
             </form.Field>
         </Dialog>

@@ -9,6 +9,7 @@ import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";
 import { IconButton } from "../shared/IconButton.js";
 import { SearchField } from "../shared/SearchField.js";
+import { categoryName } from "./describeIdea.js";
 import { SortAndStageDialog } from "./SortAndStageDialog.js";
 import { StatusSwitches } from "./StatusSwitches.js";
 
@@ -20,7 +21,10 @@ function CategoryChips({ filter: { choices, update } }) {
         usedIds.some((usedId) => !categories.some(({ id }) => id === usedId));
     const options = [
         { id: null, name: "All" },
-        ...withoutHidden(categories),
+        ...withoutHidden(categories).map((category) => ({
+            ...category,
+            name: categoryName(category),
+        })),
         ...(offersUncategorised ? [{ id: UNCATEGORISED, name: "Uncategorised" }] : []),
     ];
     return (

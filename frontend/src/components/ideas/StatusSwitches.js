@@ -1,4 +1,4 @@
-import { withoutHidden } from "../../../../domain/labels.js";
+import { distinctName, withoutHidden } from "../../../../domain/labels.js";
 import { useStatuses } from "../../hooks/useLabels.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { Chip } from "../shared/Chip.js";
@@ -10,7 +10,7 @@ export function StatusSwitch({ status, on, onToggle, ...props }) {
         <Chip
             small
             role="checkbox"
-            label={status.name}
+            label={distinctName(status, "status")}
             icon={statusIcon(status)}
             color={status.color}
             selected={on}

@@ -1,9 +1,10 @@
 import { nextDate } from "../../../../domain/ideas.js";
+import { distinctName } from "../../../../domain/labels.js";
 import { formatDay } from "../../services/days.js";
 
 export function categoryName(category) {
     if (!category) return "Uncategorised";
-    return category.hidden ? `${category.name} (hidden)` : category.name;
+    return category.hidden ? `${category.name} (hidden)` : distinctName(category, "category");
 }
 
 /** The idea's next date in words, with its tone, or null. */

@@ -6,6 +6,7 @@ import { countOf } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { useColorFill } from "../../hooks/useColorFill.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { setLabelHidden } from "../../services/labels/labels.js";
 import { Icon } from "../shared/Icon.js";
 import { IconButton } from "../shared/IconButton.js";
 import { Text } from "../shared/Text.js";
@@ -47,7 +48,7 @@ export const LabelRow = memo(function LabelRow({ kind, label, count }) {
                 label={`${hidden ? "Show" : "Hide"} ${name}`}
                 tone="muted"
                 size={22}
-                onPress={() => attempt(() => workspace.update(kind.table, id, { hidden: !hidden }))}
+                onPress={() => attempt(() => setLabelHidden(workspace, kind.table, id, !hidden))}
             />
         </>
     );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { countOf, isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
@@ -7,6 +7,7 @@ import { useEditorState } from "../../hooks/useEditor.js";
 import { totalOf } from "../../hooks/useIdeaCounts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { countIdeasBy } from "../../services/ideas/cards.js";
+import { deleteLabel } from "../../services/labels/labels.js";
 import { EditorRoute } from "../editing/EditorRoute.js";
 import { MissingRecord } from "../editing/MissingRecord.js";
 import { SaveStatus } from "../editing/SaveStatus.js";
@@ -35,7 +36,7 @@ function DeleteButton({ kind, label: { id, name }, onConfirmed }) {
         });
         if (!confirmed) return;
         onConfirmed();
-        await workspace.remove(kind.table, id);
+        await deleteLabel(workspace, kind.table, id);
         showToast({ message: `“${name}” deleted` });
     }
 
@@ -49,10 +50,17 @@ function DeleteButton({ kind, label: { id, name }, onConfirmed }) {
     );
 }
 
-function LabelForm({ kind, editor, onDeleting }) {
+function LabelForm({ kind, editor, deleting, onDeleting }) {
     const { values: label, error } = useEditorState(editor, (state) => state);
     const { field: name, abandon } = useRenaming(kind, editor);
     const [invalidColor, setInvalidColor] = useState(false);
+
+    const onLeft = useEffectEvent(() => {
+        if (!invalidColor || deleting) return;
+        const message = `That hex code is not a colour. It stays ${label.color}.`;
+        showToast({ tone: "warning", message });
+    });
+    useEffect(() => () => onLeft(), []);
 
     function leaveToDelete() {
         abandon();
@@ -115,7 +123,14 @@ function LoadedLabel({ kind, editor }) {
     const gone = useEditorState(editor, ({ record }) => !record || Boolean(record.deletedAt));
     const [deleting, setDeleting] = useState(false);
     if (gone && !deleting) return <MissingRecord title={`Edit ${kind.noun}`} />;
-    return <LabelForm kind={kind} editor={editor} onDeleting={() => setDeleting(true)} />;
+    return (
+        <LabelForm
+            kind={kind}
+            editor={editor}
+            deleting={deleting}
+            onDeleting={() => setDeleting(true)}
+        />
+    );
 }
 
 /** The editor of a category or status, which saves as it changes. */

@@ -1,9 +1,10 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
-import { countsByLabel, sortOrderChanges } from "../../../../domain/labels.js";
+import { countsByLabel } from "../../../../domain/labels.js";
 import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { useCaughtUp } from "../../hooks/useSyncSummary.js";
+import { reorderLabels } from "../../services/labels/labels.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
@@ -33,21 +34,12 @@ function LabelList({ kind, ...props }) {
     const groups = useIdeaCounts(kind.column);
     const counts = useMemo(() => groups && countsByLabel(groups), [groups]);
 
-    const reorder = (ordered) =>
-        workspace.write(
-            sortOrderChanges(ordered).map(({ id, ...payload }) => ({
-                table: kind.table,
-                id,
-                payload,
-            })),
-        );
-
     return (
         <ReorderList
             data={labels}
             // With every row drawn, the list knows where its end is.
             initialNumToRender={labels.length}
-            onReorder={reorder}
+            onReorder={(ordered) => reorderLabels(workspace, kind.table, ordered)}
             renderItem={({ item, handle, dragging }) => (
                 <Card selected={dragging} className="flex-row items-center px-1">
                     {handle}

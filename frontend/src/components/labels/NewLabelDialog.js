@@ -1,27 +1,26 @@
 import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
 import { newLabel } from "../../../../domain/labels.js";
 import { isBlank } from "../../../../domain/text.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { addLabel, nameError } from "../../services/labels/labels.js";
 import { Button } from "../shared/Button.js";
 import { Dialog } from "../shared/Dialog.js";
 import { TextField } from "../shared/TextField.js";
 import { useLabelsOf } from "./kinds.js";
 import { LabelPreview } from "./LabelPreview.js";
 import { LookFields } from "./LookFields.js";
-import { nameError } from "./nameError.js";
 
 /** Makes a category or status over the current screen; `onCreated` gets its id. */
 export function NewLabelDialog({ kind, onCreated, onClose }) {
     const workspace = useWorkspace();
     const labels = useLabelsOf(kind);
     const nameInput = useRef(null);
+    const color = useRef(null);
     const [chosen, setChosen] = useState(() => ({ id: workspace.newId(), name: "" }));
     const label = { ...newLabel(labels.filter(({ id }) => id !== chosen.id)), ...chosen };
-    const [invalidColor, setInvalidColor] = useState(false);
     const [failure, setFailure] = useState();
-    const problem = nameError(kind, labels, label);
+    const problem = nameError(kind.table, labels, label);
 
     function change(fields) {
         setChosen((current) => ({ ...current, ...fields }));
@@ -33,16 +32,13 @@ export function NewLabelDialog({ kind, onCreated, onClose }) {
     }
     async function add() {
         if (problem) return refuse(problem);
-        // Leaving the hex field is what shows its message.
-        if (invalidColor) return Keyboard.dismiss();
-        const { id, name, ...fields } = label;
+        if (!color.current.check()) return;
         try {
-            // The id is fixed, so a second tap makes no second label.
-            await workspace.update(kind.table, id, { ...fields, name: name.trim() });
+            await addLabel(workspace, kind.table, label);
         } catch (error) {
             return refuse(error.message);
         }
-        onCreated(id);
+        onCreated(label.id);
         onClose();
     }
     async function cancel() {
@@ -81,12 +77,7 @@ export function NewLabelDialog({ kind, onCreated, onClose }) {
                 blurOnSubmit={false}
                 onSubmitEditing={add}
             />
-            <LookFields
-                kind={kind}
-                label={label}
-                onChange={change}
-                onInvalidColor={setInvalidColor}
-            />
+            <LookFields kind={kind} label={label} onChange={change} colorRef={color} />
         </Dialog>
     );
 }

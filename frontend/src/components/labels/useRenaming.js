@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { confirm } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
+import { nameError } from "../../services/labels/labels.js";
 import { useLabelsOf } from "./kinds.js";
-import { nameError } from "./nameError.js";
 
 /**
  * The name field of a stored label. A good name is saved as it is typed. While it is not good, the
@@ -18,7 +18,7 @@ export function useRenaming(kind, editor) {
     const stored = useEditorValue(editor, "name");
     const [typing, setTyping] = useState(null);
     const abandoned = useRef(false);
-    const errorFor = (name) => nameError(kind, labels, { id: editor.id, name });
+    const errorFor = (name) => nameError(kind.table, labels, { id: editor.id, name });
     const error = typing ? errorFor(typing.text) : undefined;
     const keptName = () => (errorFor(typing.before) ? stored : typing.before);
 

@@ -1,4 +1,5 @@
 import { ScrollView, View } from "react-native";
+import { sidewaysWheel } from "./sidewaysWheel";
 
 /** Chips that scroll sideways out to the screen's edges, or `wrap`. Its parent has the gutter. */
 export function ChipRow({ label, role = "group", wrap, scrollRef, children }) {
@@ -14,7 +15,7 @@ export function ChipRow({ label, role = "group", wrap, scrollRef, children }) {
     if (wrap) return chips;
 
     return (
-        <View className="-mx-4">
+        <View ref={sidewaysWheel} className="-mx-4">
             <ScrollView
                 ref={scrollRef}
                 horizontal

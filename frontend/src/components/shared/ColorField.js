@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { labelColorOn, parseHexColor, SWATCHES } from "../../../../domain/colors.js";
 import { ChoiceGrid } from "./ChoiceGrid.js";
@@ -19,11 +19,16 @@ const renderSwatch = (color, checked) => (
     </ColorDot>
 );
 
-/** Swatches and a hex field. `onChange` only gets a valid "#RRGGBB"; `onInvalid` gets a flag. */
-export function ColorField({ value, onChange, onInvalid }) {
+/**
+ * Swatches and a hex field. `onChange` only gets a valid "#RRGGBB": while the code is not one, that
+ * is the colour from before the typing, and `onInvalid` gets true. Before saving, call the ref's
+ * `check`, which says whether the code is valid and shows its fault if not.
+ */
+export function ColorField({ ref, value, onChange, onInvalid }) {
+    const input = useRef(null);
     const [draft, setDraft] = useState(null);
     const [typing, setTyping] = useState(false);
-    const invalid = draft !== null && !parseHexColor(draft);
+    const invalid = draft !== null && !parseHexColor(draft.text);
 
     const pick = (color) => {
         setDraft(null);
@@ -31,16 +36,25 @@ export function ColorField({ value, onChange, onInvalid }) {
         onChange(color);
     };
     const type = (text) => {
-        const color = parseHexColor(text);
-        setDraft(text);
+        const before = draft?.before ?? value;
+        const typed = parseHexColor(text);
+        setDraft({ text, before });
         setTyping(true);
-        onInvalid?.(!color);
-        if (color) onChange(color);
+        onInvalid?.(!typed);
+        if ((typed ?? before) !== value) onChange(typed ?? before);
     };
     const finishTyping = () => {
         setTyping(false);
         if (!invalid) setDraft(null);
     };
+
+    useImperativeHandle(ref, () => ({
+        check() {
+            finishTyping();
+            if (invalid) input.current.focus();
+            return !invalid;
+        },
+    }));
 
     return (
         <View className="gap-2">
@@ -52,11 +66,12 @@ export function ColorField({ value, onChange, onInvalid }) {
                 renderOption={renderSwatch}
             />
             <TextField
+                ref={input}
                 label="Hex code"
-                value={draft ?? value}
+                value={draft?.text ?? value}
                 onChangeText={type}
                 onBlur={finishTyping}
-                error={invalid && !(typing && UNFINISHED.test(draft)) ? HEX_ERROR : undefined}
+                error={invalid && !(typing && UNFINISHED.test(draft.text)) ? HEX_ERROR : undefined}
                 autoCapitalize="none"
                 autoCorrect={false}
             />

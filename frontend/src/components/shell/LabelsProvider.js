@@ -1,11 +1,9 @@
-import { bySortOrder } from "../../../../domain/labels.js";
 import { CategoriesContext, StatusesContext } from "../../hooks/useLabels.js";
 import { useLocalQuery } from "../../hooks/useLocalQuery.js";
+import { listLabels } from "../../services/labels/labels.js";
 
 const useSorted = (table) =>
-    useLocalQuery(["labels", table], [table], async (workspace) =>
-        (await workspace.list(table)).sort(bySortOrder),
-    ).data;
+    useLocalQuery(["labels", table], [table], (workspace) => listLabels(workspace, table)).data;
 
 /** Reads statuses and categories once for every card, and before any card can show grey. */
 export function LabelsProvider({ children }) {

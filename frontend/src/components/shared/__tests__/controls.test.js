@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useState } from "react";
 import { offerUndo } from "../../../context/attempt.js";
 import { usePreferences } from "../../../context/usePreferences.js";
 import { choose, confirm } from "../../../context/usePrompts.js";
 import { AppProviders } from "../../shell/AppProviders.js";
+import { InstantRows } from "../../todos/InstantRows.js";
 import { ColorField } from "../ColorField.js";
 import { DayRow } from "../DayRow.js";
 import { Dialog } from "../Dialog.js";
@@ -63,6 +65,20 @@ test("the hex field passes on valid colours only, and names the fault in others"
     expect(onChange.mock.calls).toEqual([["#FF0000"]]);
 });
 
+test("an unfinished hex code gives back the colour from before, not the fragment that passed", async () => {
+    const colors = [];
+    function Form() {
+        const [color, setColor] = useState("#EF4444");
+        return (
+            <ColorField value={color} onChange={(next) => colors.push(next) && setColor(next)} />
+        );
+    }
+    await show(<Form />);
+    for (const text of ["", "#FF8", "#FF88", "#FF880"])
+        fireEvent.changeText(screen.getByLabelText("Hex code"), text);
+    expect(colors).toEqual(["#FFFF88", "#EF4444"]);
+});
+
 test("a day that does not exist is refused at its field, and a real one is taken", async () => {
     const onChange = jest.fn();
     await show(<DayRow label="Deadline" value={null} onChange={onChange} />);
@@ -83,6 +99,27 @@ test("a typed time is taken", async () => {
     fireEvent.changeText(screen.getByLabelText("Hours and minutes"), "2:05 pm");
     await press("Done");
     expect(onChange.mock.calls).toEqual([[{ hours: 14, minutes: 5 }]]);
+});
+
+test("the time steps to the next quarter, and a tap outside keeps it", async () => {
+    const onChange = jest.fn();
+    const value = { hours: 23, minutes: 37 };
+    await show(
+        <TimePicker visible title="Time" value={value} onChange={onChange} onClose={() => {}} />,
+    );
+    for (const step of ["Later", "Later", "Later", "Earlier"]) await press(step);
+    fireEvent.press(screen.getByTestId("modal-backdrop", { includeHiddenElements: true }));
+    expect(onChange.mock.calls).toEqual([[{ hours: 0, minutes: 0 }]]);
+});
+
+test("a day that was picked stays when its time is cancelled", async () => {
+    const onChange = jest.fn();
+    await show(<InstantRows dayLabel="Due" timeLabel="Time" value={null} onChange={onChange} />);
+    await press("Due, Not set");
+    fireEvent.changeText(screen.getByLabelText("Date"), "2099-03-10");
+    await press("Done");
+    await press("Cancel");
+    expect(onChange.mock.calls).toEqual([[new Date(2099, 2, 10, 9).toISOString()]]);
 });
 
 describe("moving a row by its menu", () => {
