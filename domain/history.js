@@ -1,24 +1,70 @@
+import { changedRange } from "./diff/changedRange.js";
+import { typedFields } from "./tables.js";
 import { SCRIPT_FIELDS } from "./versions.js";
 
+export const TEXTS_PER_VERSION = 30;
 const QUIET_MILLISECONDS = 5 * 60_000;
 const LARGE_DELETION = 60;
 
+export const historyFields = (table) => (table === "versions" ? SCRIPT_FIELDS : typedFields(table));
+
+export const textsOf = (table, record) =>
+    Object.fromEntries(historyFields(table).map((field) => [field, record[field]]));
+
+// `before` and `after` below are both from `textsOf`.
+const inAnyField = (test) => (before, after) =>
+    Object.keys(after).some((field) => test(before[field] ?? "", after[field]));
+
 function removedLength(before, after) {
-    const shorter = Math.min(before.length, after.length);
-    let head = 0;
-    while (head < shorter && before[head] === after[head]) head += 1;
-    let tail = 0;
-    while (tail < shorter - head && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
-    return before.length - head - tail;
+    const { from, to } = changedRange(before, after);
+    return to - from;
 }
 
-/** Whether an edit takes out a sentence's worth of a version, or most of a short field. */
-export const isLargeDeletion = (before, after) =>
-    SCRIPT_FIELDS.some((field) => {
-        const removed = removedLength(before[field], after[field]);
-        return removed >= LARGE_DELETION || (removed >= 10 && removed * 2 >= before[field].length);
-    });
+/** A sentence's worth, or most of a short field. */
+const isLarge = (removed, text) =>
+    removed >= LARGE_DELETION || (removed >= 10 && removed * 2 >= text.length);
+
+function hasNewCharacters(before, after) {
+    const { from, to, text } = changedRange(before, after);
+    let position = from;
+    for (let index = 0; index < text.length; index++) {
+        position = before.indexOf(text[index], position) + 1;
+        if (position === 0 || position > to) return true;
+    }
+    return false;
+}
+
+export const differs = inAnyField((before, after) => before !== after);
+export const losesText = inAnyField((before, after) => removedLength(before, after) > 0);
+export const isShorter = inAnyField((before, after) => after.length < before.length);
+export const isLargeDeletion = inAnyField((before, after) =>
+    isLarge(removedLength(before, after), before),
+);
+export const isMuchShorter = inAnyField((before, after) =>
+    isLarge(before.length - after.length, before),
+);
+
+/** Whether deleting alone, in however many places, cannot have turned one into the other. */
+export const hasAdditions = inAnyField(hasNewCharacters);
+
+/** Whether `after` is more than `before` with one stretch cut out of a field. */
+export const isMoreThanRemnant = inAnyField(
+    (before, after) => changedRange(before, after).text !== "",
+);
 
 /** Steady writing leaves one earlier text every few minutes. */
 export const isDueForSnapshot = (lastKeptAt, now) =>
     now - Date.parse(lastKeptAt) >= QUIET_MILLISECONDS;
+
+/**
+ * Which of a record's entries, oldest first, makes room for a new one. Another device's typing
+ * arrives in bursts, and those are thinned first, or minutes of it would push out all else.
+ */
+export function entryToDrop(entries) {
+    const isInBurst = (entry, index) =>
+        index > 0 &&
+        index < entries.length - 1 &&
+        [entries[index - 1], entry].every(({ reason }) => reason === "sync") &&
+        !isDueForSnapshot(entries[index - 1].keptAt, Date.parse(entry.keptAt));
+    return entries.find(isInBurst) ?? entries[0];
+}

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { changedRange } from "./diff/changedRange.js";
 import { typedFields } from "./tables.js";
 
 // A splice stands in a payload for a typed field's new text, and for its `was` too. It names the
@@ -15,25 +16,6 @@ const spliceSchema = z
 
 // About what a splice takes to write down.
 const MIN_SHARED_LENGTH = 100;
-
-// Half an emoji is not valid text, and may not survive being stored or sent.
-const splitsPair = (text, index) => text.codePointAt(index - 1) > 0xffff;
-
-function changedRange(was, text) {
-    const shorter = Math.min(was.length, text.length);
-    let from = 0;
-    while (from < shorter && was.charCodeAt(from) === text.charCodeAt(from)) from++;
-    if (splitsPair(was, from)) from--;
-    let kept = 0;
-    while (
-        from + kept < shorter &&
-        was.charCodeAt(was.length - kept - 1) === text.charCodeAt(text.length - kept - 1)
-    ) {
-        kept++;
-    }
-    if (splitsPair(was, was.length - kept)) kept--;
-    return { from, to: was.length - kept, text: text.slice(from, text.length - kept) };
-}
 
 /** The change with splices for its long texts, or null if that would save nothing. */
 export async function withSplices(change, sha256) {

@@ -24,6 +24,7 @@ import { postId } from "./posts.js";
 import { STAGES } from "./stages.js";
 
 const LONG_TEXT = 20_000;
+const LONGEST_TEXT = 200_000;
 
 const labelFields = (nameLimit) => ({
     name: requiredText("Name", nameLimit),
@@ -42,7 +43,7 @@ const labelFields = (nameLimit) => ({
  * - `unlinksWhenDeleted`: references to a deleted record are cleared
  * - `uniqueName`: no two live records share a name
  * - `staysDeleted`: no edit undoes a delete
- * - `deleteOnly`: the server makes the records, and a device can only delete them
+ * - `deleteOnly`: the server makes the records, and a device can only delete them or undo that
  */
 export const TABLES = {
     categories: {
@@ -89,7 +90,7 @@ export const TABLES = {
             ideaId: fixed(reference("Idea", "ideas")),
             format: choice("Format", Object.keys(FORMATS)),
             hook: typed(text("Hook", LONG_TEXT)),
-            body: typed(text("Script", 200_000)),
+            body: typed(text("Script", LONGEST_TEXT)),
             whyItWorks: typed(text("Why it works", LONG_TEXT)),
             name: typed(text("Name", 60)),
             // Whether its latest delete cleared the idea's choice, which a restore then brings back.
@@ -162,13 +163,16 @@ export const TABLES = {
     conflicts: {
         noun: "kept copy",
         parent: "recordId",
-        staysDeleted: true,
         deleteOnly: true,
         fields: {
             table: serverOwned(null),
             recordId: serverOwned(null),
             field: serverOwned(null),
-            text: serverOwned(""),
+            text: text("Text", LONGEST_TEXT),
+            // The device that wrote the text; and which device wrote the text that won, and when.
+            device: serverOwned(null),
+            lostTo: serverOwned(null),
+            lostAt: serverOwned(null),
         },
     },
 };

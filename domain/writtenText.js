@@ -12,7 +12,7 @@ const fieldsByTable = Object.fromEntries(
 );
 
 /** The fields that hold a person's words: typed text, names, and a kept copy's text. */
-export const writtenFields = (table) => (table === "conflicts" ? ["text"] : fieldsByTable[table]);
+export const writtenFields = (table) => fieldsByTable[table];
 
 /** All the words of a record as one text. No stored text holds the separator. */
 export const writtenText = (table, record) =>

@@ -45,8 +45,10 @@ for (const [choice, scripts] of [
         await expect(card(page, "Lamp")).toContainText("Changed on two devices");
         await card(page, "Lamp").click();
         await button(page, "Review").click();
-        await expect(page.getByText("Written on the phone")).toBeVisible();
-        await expect(page.getByText("Written on the laptop").last()).toBeVisible();
+        await expect(page.getByText(/^Other: written on this device, /)).toBeVisible();
+        await expect(page.getByText(/^Current: written on another device, /)).toBeVisible();
+        await expect(page.getByRole("deletion").last()).toHaveText("phone");
+        await expect(page.getByRole("insertion").last()).toHaveText("laptop");
         await expectAccessible(page);
         await button(page, choice).click();
 

@@ -56,12 +56,15 @@ test("a version is duplicated, compared and chosen", async ({ page, account }) =
     await radio(page, "Chosen: 15–20 seconds").click();
     await button(page, "Compare").click();
     const placeOf = (text) => page.getByText(text, { exact: true }).last().boundingBox();
-    await expect(radio(page, "Chosen: Story")).toBeVisible();
+    await expect(page.getByRole("deletion")).toHaveText("One lamp");
+    await expect(page.getByRole("insertion")).toHaveText("Three looks");
+    await button(page, "Show both whole").click();
     await page.setViewportSize({ width: 1100, height: 800 });
     await expect
         .poll(async () => (await placeOf("One lamp")).y - (await placeOf("Three looks")).y)
         .toBe(0);
-    await radio(page, "Chosen: Story").click();
+    await button(page, "Choose Story").click();
+    await expect(button(page, "Story, chosen")).toBeVisible();
     await goBack(page);
     await expect(radio(page, "Chosen: Story")).toBeChecked();
     await expect(radio(page, "Chosen: 15–20 seconds")).not.toBeChecked();

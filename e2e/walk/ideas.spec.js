@@ -57,7 +57,7 @@ test("the editors", async ({ page }) => {
     await expectAccessibleDialog(page, card(page, "Recording date"));
     await expectAccessibleDialog(page, radio(page, "Published"), "Not now");
     await button(page, "Compare").click();
-    await expectAccessibleWith(page, radio(page, "Chosen: Ad"));
+    await expectAccessibleWith(page, button(page, "Choose Ad"));
     await goBack(page);
 
     await card(page, "Story").click();

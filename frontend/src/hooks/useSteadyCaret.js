@@ -1,11 +1,5 @@
 import { useLayoutEffect, useRef } from "react";
-
-/** Where a position lands once the text is replaced: it moves only if the change came before it. */
-function carryOver(position, before, after) {
-    if (after.startsWith(before.slice(0, position))) return position;
-    const shifted = position + after.length - before.length;
-    return after.endsWith(before.slice(position)) ? shifted : Math.min(position, after.length);
-}
+import { carryPosition } from "../../../domain/diff/caret.js";
 
 /** Keeps the caret by the same words when `value` is replaced from outside, as by a sync. */
 export function useSteadyCaret(input, value, focused) {
@@ -20,7 +14,7 @@ export function useSteadyCaret(input, value, focused) {
         const { start, end } = selection.current;
         const node = input.current;
         const select = node.setSelection ?? node.setSelectionRange;
-        select.call(node, carryOver(start, before, value), carryOver(end, before, value));
+        select.call(node, carryPosition(start, before, value), carryPosition(end, before, value));
     }, [input, value, focused]);
 
     return {

@@ -1,13 +1,15 @@
+import { useEffect } from "react";
 import { View } from "react-native";
-import { FORMATS } from "../../../../domain/formats.js";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
+import { TABLES } from "../../../../domain/tables.js";
 import { attempt } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
-import { usePagedQuery } from "../../hooks/usePagedQuery.js";
+import { useDeleted, useDeleteNotices } from "../../hooks/useDeleted.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { formatDay, toDay } from "../../services/days.js";
-import { listDeleted, restoreRecord } from "../../services/ideas/deleted.js";
+import { dismissDeleteNotices } from "../../services/deleted/notices.js";
+import { deleteForever, restoreRecord } from "../../services/ideas/deleted.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
@@ -15,11 +17,12 @@ import { InnerScreen } from "../shared/InnerScreen.js";
 import { PagedList } from "../shared/PagedList.js";
 import { Text } from "../shared/Text.js";
 
-const RULE = `Deleted ideas and versions stay here for ${DAYS_UNTIL_PURGE} days.`;
+const RULE = `Deleted ideas, versions, posts, campaigns, notes and to-dos stay here for ${DAYS_UNTIL_PURGE} days.`;
 
-function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
+function DeletedItem({ item }) {
+    const { table, id, name, preview, deletedAt, hasUnseenText, keptUntil } = item;
     const workspace = useWorkspace();
-    const name = format ? `${title} · ${FORMATS[format].name}` : title;
+    const { noun } = TABLES[table];
 
     async function restore() {
         await restoreRecord(workspace, table, id);
@@ -31,20 +34,26 @@ function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
             message: `“${name}” will leave the server and all your devices. This cannot be undone.`,
             confirmLabel: "Delete forever",
         });
-        if (confirmed) await workspace.write([{ table, id, op: "purge" }]);
+        if (confirmed) await deleteForever(workspace, table, id);
     }
 
     return (
         <Card className="px-4 pt-3">
             <Text variant="cardTitle">{name}</Text>
-            {Boolean(hook) && (
+            {Boolean(preview) && (
                 <Text variant="supporting" numberOfLines={1}>
-                    {hook}
+                    {preview}
                 </Text>
             )}
             <Text variant="meta">
-                {format ? "Version" : "Idea"}, deleted {formatDay(toDay(deletedAt))}
+                {noun[0].toUpperCase() + noun.slice(1)}, deleted {formatDay(toDay(deletedAt))}
             </Text>
+            {hasUnseenText && (
+                <Text variant="meta" tone="warning">
+                    Has text that the deleting device had not seen. Kept until{" "}
+                    {formatDay(toDay(keptUntil))}.
+                </Text>
+            )}
             <View className="-mr-2 flex-row flex-wrap justify-end gap-x-2">
                 <Button
                     variant="text"
@@ -64,11 +73,13 @@ function DeletedItem({ item: { table, id, title, format, hook, deletedAt } }) {
 }
 
 export function DeletedScreen() {
-    const { items, loadMore } = usePagedQuery(
-        ["deleted"],
-        ["ideas", "versions"],
-        (workspace, limit) => workspace.read((db) => listDeleted(db, limit)),
-    );
+    const workspace = useWorkspace();
+    const { items, loadMore } = useDeleted();
+    const hasNotices = useDeleteNotices()?.length > 0;
+    useEffect(() => {
+        if (hasNotices) attempt(() => dismissDeleteNotices(workspace));
+    }, [hasNotices, workspace]);
+
     return (
         <InnerScreen title="Recently deleted">
             <PagedList

@@ -73,9 +73,17 @@ function FixedBody({ wide, footer, children }) {
 
 /**
  * A screen above the tabs. With `scroll` its body scrolls and has the gutter; a list omits it.
- * `heading` takes the place of the title.
+ * `heading` takes the place of the title, and `pinned` stays in view below it.
  */
-export function InnerScreen({ title, heading, headerRight, onBack = goBack, scroll, ...body }) {
+export function InnerScreen({
+    title,
+    heading,
+    headerRight,
+    pinned,
+    onBack = goBack,
+    scroll,
+    ...body
+}) {
     const Body = scroll ? ScrollingBody : FixedBody;
     useFocusEffect(claimHeaderSurface);
 
@@ -92,6 +100,7 @@ export function InnerScreen({ title, heading, headerRight, onBack = goBack, scro
                     {headerRight && <View className="flex-row items-center">{headerRight}</View>}
                 </Column>
             </View>
+            {pinned}
             <Body {...body} />
         </View>
     );

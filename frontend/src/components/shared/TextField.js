@@ -33,6 +33,7 @@ export function TextField({
     onChangeText,
     onFocus,
     onBlur,
+    onSelectionChange,
     error,
     hint,
     password,
@@ -73,7 +74,10 @@ export function TextField({
                         noteTyped(text);
                         onChangeText(text);
                     }}
-                    onSelectionChange={noteSelection}
+                    onSelectionChange={(event) => {
+                        noteSelection(event);
+                        onSelectionChange?.(event);
+                    }}
                     onFocus={(event) => {
                         setFocused(true);
                         onFocus?.(event);

@@ -1,13 +1,15 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { TABLES } from "../../../../domain/tables.js";
+import { countOf } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { useRejections } from "../../hooks/useSyncSummary.js";
 import {
     discardRejection,
+    piecesOfIdea,
     rejectedText,
+    rejectionName,
     saveRejectionAsIdea,
 } from "../../services/sync/rejections.js";
 import { Button } from "../shared/Button.js";
@@ -23,7 +25,7 @@ const DISCARD_QUESTION = {
     confirmLabel: "Discard",
 };
 
-function Rejection({ rejection }) {
+function Rejection({ rejection, otherPieces }) {
     const workspace = useWorkspace();
     const text = rejectedText(rejection);
     const saveAsIdea = async () =>
@@ -36,7 +38,7 @@ function Rejection({ rejection }) {
     return (
         <Card className="gap-2 p-4">
             <Text heading={2} variant="cardTitle">
-                {rejection.title ?? `Untitled ${TABLES[rejection.table].noun}`}
+                {rejectionName(rejection)}
             </Text>
             <Text variant="supporting" tone="error">
                 {rejection.error.message}
@@ -44,6 +46,11 @@ function Rejection({ rejection }) {
             {text !== "" && <Text selectable>{text}</Text>}
             {text !== "" && (
                 <Button label="Save as a new idea" onPress={() => attempt(saveAsIdea)} />
+            )}
+            {text !== "" && otherPieces > 0 && (
+                <Text variant="meta" className="text-center">
+                    It comes back with {countOf(otherPieces, "other piece")} of this idea.
+                </Text>
             )}
             <View className="flex-row justify-end">
                 {text !== "" && (
@@ -63,7 +70,13 @@ export function RejectedScreen() {
                 <EmptyState icon="checkmark" message="Nothing is left to review." />
             )}
             {rejections?.map((rejection) => (
-                <Rejection key={rejection.id} rejection={rejection} />
+                <Rejection
+                    key={rejection.id}
+                    rejection={rejection}
+                    otherPieces={
+                        piecesOfIdea(rejection, rejections).filter(rejectedText).length - 1
+                    }
+                />
             ))}
         </InnerScreen>
     );

@@ -7,6 +7,7 @@ import { usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
+import { DeletedTextLine } from "./DeletedTextLine.js";
 
 const LINE = "flex-row items-center gap-2 bg-raised px-4 py-2";
 
@@ -67,6 +68,7 @@ export function SyncBanner() {
         <>
             <ConnectionLine />
             <RejectedLine />
+            <DeletedTextLine className={LINE} />
         </>
     );
 }

@@ -1,72 +1,71 @@
 import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState } from "react";
+import { TEXTS_PER_VERSION } from "../../../../domain/history.js";
 import { titleFrom } from "../../../../domain/ideas.js";
 import { describeLength, measureScript } from "../../../../domain/readTime.js";
-import { attempt } from "../../context/attempt.js";
-import { showToast } from "../../context/useToast.js";
-import { useLocalQuery } from "../../hooks/useLocalQuery.js";
-import { useWorkspace } from "../../hooks/useSession.js";
-import { listHistory, TEXTS_PER_VERSION } from "../../services/database/history.js";
+import { TYPED_TABLES } from "../../../../domain/relations.js";
+import { useGradualCount } from "../../hooks/useGradualCount.js";
+import { useHistory } from "../../hooks/useHistory.js";
+import { useRecord } from "../../hooks/useLocalQuery.js";
 import { formatInstant } from "../../services/days.js";
-import { restoreTexts } from "../../services/versions/versions.js";
-import { StoredTexts } from "../editing/StoredTexts.js";
-import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
 import { EmptyState } from "../shared/EmptyState.js";
-import { goBack } from "../shared/goBack.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Text } from "../shared/Text.js";
+import { EarlierText } from "./EarlierText.js";
 
-const RULE = `This device keeps a version's last ${TEXTS_PER_VERSION} earlier texts: one every few minutes while you write, and one before each large deletion or restore.`;
+const RULES = {
+    versions: `This device keeps a version's last ${TEXTS_PER_VERSION} earlier texts: one every few minutes while you write, and one before each large deletion, restore, or change from another device.`,
+    others: `This device keeps the last ${TEXTS_PER_VERSION} texts that another device, a conflict or a restore replaced.`,
+};
 
-function Entry({ entry: { keptAt, texts }, onPress }) {
-    const length = useMemo(() => describeLength(measureScript(texts)), [texts]);
+const REASONS = { sync: "Before a change from another device", conflict: "Not kept in a conflict" };
+
+function Entry({ table, entry: { keptAt, texts, reason }, onPress }) {
+    const length = useMemo(
+        () => table === "versions" && describeLength(measureScript(texts)),
+        [table, texts],
+    );
+    const preview = texts.body || texts.description || Object.values(texts).find(Boolean);
     return (
         <Card className="px-4 py-3" onPress={onPress}>
             <Text variant="cardTitle">
-                {formatInstant(keptAt)} · {length}
+                {[formatInstant(keptAt), length].filter(Boolean).join(" · ")}
             </Text>
             <Text variant="supporting" numberOfLines={2}>
-                {titleFrom(texts.body) || titleFrom(texts.hook)}
+                {titleFrom(preview)}
             </Text>
+            {reason && (
+                <Text variant="meta" tone="muted">
+                    {REASONS[reason]}
+                </Text>
+            )}
         </Card>
     );
 }
 
+/** The earlier texts of a version or, with `table` in the address, of another record. */
 export function HistoryScreen() {
-    const { versionId } = useLocalSearchParams();
-    const workspace = useWorkspace();
+    const { versionId: id, table: named } = useLocalSearchParams();
+    const table = TYPED_TABLES.includes(named) ? named : "versions";
+    const record = useRecord(table, id);
+    const entries = useHistory(id);
+    const count = useGradualCount(entries?.length ?? 0);
     const [shown, setShown] = useState(null);
-    const { data: entries } = useLocalQuery(["history", versionId], ["history"], () =>
-        workspace.read((db) => listHistory(db, versionId)),
-    );
+    const rule = RULES[table] ?? RULES.others;
 
-    async function restore() {
-        await restoreTexts(workspace, versionId, shown.texts);
-        showToast({ message: "Restored. The text it replaced is in History." });
-        goBack();
-    }
-
-    if (shown) {
-        return (
-            <InnerScreen
-                scroll
-                title={formatInstant(shown.keptAt)}
-                onBack={() => setShown(null)}
-                footer={<Button label="Restore this text" onPress={() => attempt(restore)} />}
-            >
-                <StoredTexts table="versions" texts={shown.texts} />
-            </InnerScreen>
-        );
+    if (shown && record && !record.purged) {
+        const close = () => setShown(null);
+        return <EarlierText table={table} record={record} entry={shown} onBack={close} />;
     }
     return (
         <InnerScreen scroll title="History">
             {entries?.length === 0 && (
-                <EmptyState icon="time" title="No earlier text yet" message={RULE} />
+                <EmptyState icon="time" title="No earlier text yet" message={rule} />
             )}
-            {entries?.length > 0 && <Text variant="supporting">{RULE}</Text>}
-            {entries?.map((entry) => (
-                <Entry key={entry.id} entry={entry} onPress={() => setShown(entry)} />
+            {entries?.length > 0 && <Text variant="supporting">{rule}</Text>}
+            {entries?.slice(0, count).map((entry) => (
+                <Entry key={entry.id} table={table} entry={entry} onPress={() => setShown(entry)} />
             ))}
         </InnerScreen>
     );

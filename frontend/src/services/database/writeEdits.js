@@ -3,6 +3,7 @@ import { addsAgain, checkPayload, RuleError } from "../../../../domain/records.j
 import { editedParent, parentTable, typedChildTables } from "../../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { cleanText, nameKey } from "../../../../domain/text.js";
+import { deviceId, noteSeenTexts } from "./authorship.js";
 import { enqueueChanges, lastEntryFor, replaceEntry } from "./changeQueue.js";
 import { IN_LIST } from "./database.js";
 import { keepEarlierText } from "./history.js";
@@ -103,18 +104,23 @@ async function writeRun(db, table, edits) {
     const rivalsOf = await readRivals(db, table, edits, records);
     const changes = [];
     const written = new Map();
+    const removed = new Map();
+    let device;
     for (const edit of edits) {
         const stored = written.get(edit.id) ?? records.get(edit.id) ?? null;
         const before = stored?.purged && addsAgain(table, edit.payload) ? null : stored;
         if (!before && edit.op !== "upsert") continue;
         const change = await buildChange(db, edit, before, rivalsOf);
         const after = layOver(before, change);
-        if (table === "versions" && before && !after.purged) {
-            await keepEarlierText(db, before, after, { always: edit.keepEarlierText });
+        if (Object.keys(change.was).length > 0) change.device = device ??= await deviceId(db);
+        if (before && !after.purged) {
+            await keepEarlierText(db, table, before, after, { always: edit.keepEarlierText });
         }
         if (written.has(edit.id) || !(await joinLastChange(db, change))) changes.push(change);
+        if (edit.op !== "upsert" && !before.purged) removed.set(edit.id, before);
         written.set(edit.id, after);
     }
+    await noteSeenTexts(db, table, changes, removed);
     await db.run(
         `INSERT OR IGNORE INTO bases SELECT ${db.account}, ?, edited.value, coalesce(
             (SELECT data FROM ${table} WHERE account = ${db.account} AND id = edited.value), 'null')

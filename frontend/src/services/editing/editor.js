@@ -5,12 +5,13 @@ import { createQueue } from "../taskQueue.js";
 import { drafts } from "../database/keyedRows.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
+import { keepPurgedTexts } from "../sync/rejections.js";
 import { createFallbacks } from "./fallbacks.js";
+import { createHolds, IDLE_AFTER_MS } from "./holds.js";
 
 const PAUSE_MS = 400;
 const LONGEST_UNSAVED_MS = 2000;
 const RETRY_MS = 3000;
-const IDLE_AFTER_MS = 5000;
 
 const pick = (source, fields) => Object.fromEntries(fields.map((field) => [field, source[field]]));
 const isEmpty = (object) => Object.keys(object).length === 0;
@@ -34,8 +35,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const was = {};
     /** What a required text goes back to while it is empty, in place of the last fragment saved. */
     const fallbacks = createFallbacks(required);
-    /** Texts that must not be replaced by a pull yet: field -> time. */
-    const heldUntil = {};
+    const holds = createHolds(workspace.now);
     let taps = [];
     let record = null;
     let sending = {};
@@ -49,6 +49,9 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const changedFields = () => fields.filter((field) => texts[field] !== was[field]);
     const isValid = (field) => !fieldError(table, field, texts[field]);
     const emptied = () => (record && !record.deletedAt ? fallbacks.forEmpty(texts) : {});
+
+    /** All that the editor shows and that breaks no rule, as a new record would need it. */
+    const storable = () => ({ ...initial, ...pick(texts, fields.filter(isValid)) });
 
     function announce(next) {
         state = next;
@@ -77,10 +80,11 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
             if (!record) was[field] = "";
             if (!record || record.purged || texts[field] !== was[field]) continue;
             if (texts[field] === record[field]) continue;
-            if (workspace.now() < heldUntil[field]) {
+            if (holds.isHeld(field, texts[field], record[field])) {
                 clearTimeout(idleTimer);
                 idleTimer = setTimeout(refresh, IDLE_AFTER_MS);
             } else {
+                holds.noteReplaced(field, texts[field]);
                 texts[field] = was[field] = record[field];
                 fallbacks.settle(pick(record, [field]));
             }
@@ -136,7 +140,8 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         const draft = kept.length > 0 && draftOf(kept, taps.slice(savedTaps));
         try {
             record = await workspace.transact(async (db) => {
-                await writeEdits(db, edits);
+                if (!record?.purged) await writeEdits(db, edits);
+                else if (!isEmpty(sending)) await keepPurgedTexts(db, table, id, storable());
                 if (draft) await drafts.put(db, table, new Map([[id, draft]]));
                 else if (hasDraft) await drafts.remove(db, table, [id]);
                 return findRecord(db, table, id);
@@ -200,6 +205,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         stop,
         /** The required texts that are empty now, each with the text that the record keeps. */
         emptied,
+        storable,
         getState: () => state,
         subscribe(listener) {
             listeners.add(listener);
@@ -208,18 +214,21 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         /** Takes a keystroke. `composing` means that an input method has not finished its word. */
         type(field, text, { composing = false } = {}) {
             const now = workspace.now();
+            was[field] = holds.typedOver(field, texts[field], text) ?? was[field];
             texts[field] = text;
             if (isValid(field)) fallbacks.notice(field, text);
             typedAt = workspace.clock();
-            heldUntil[field] = composing ? Infinity : now + IDLE_AFTER_MS;
+            holds.noteTyping(field, composing);
             unsavedSince ??= now;
             clearTimeout(saveTimer);
             saveTimer = setTimeout(flush, now - unsavedSince < LONGEST_UNSAVED_MS ? PAUSE_MS : 0);
             publish(state.error);
         },
+        /** Where an input cannot say that a word is unfinished, the word at its caret is held. */
+        placeCaret: holds.noteCaret,
         /** The user left a field, so pulled text may show in it. */
         release(field) {
-            delete heldUntil[field];
+            holds.release(field);
             flush();
             refresh();
         },

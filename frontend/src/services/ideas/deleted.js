@@ -2,19 +2,6 @@ import { renumberAround } from "../campaigns/priorities.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
-/** Deleted ideas, and deleted versions of live ideas, latest first. */
-export const listDeleted = (db, limit) =>
-    db.all(
-        `SELECT 'ideas' AS "table", id, deletedAt, data ->> 'title' AS title, NULL AS format, NULL AS hook
-        FROM ideas WHERE account = ${db.account} AND deletedAt > '' AND stage IS NOT NULL
-        UNION ALL
-        SELECT 'versions', versions.id, versions.deletedAt, ideas.data ->> 'title',
-            versions.data ->> 'format', versions.data ->> 'hook'
-        FROM versions CROSS JOIN ideas ON ideas.account = versions.account AND ideas.id = ideaId
-        WHERE versions.account = ${db.account} AND versions.deletedAt > '' AND ideas.deletedAt IS NULL
-        ORDER BY deletedAt DESC LIMIT ${limit}`,
-    );
-
 /** The edit that makes a restored version the chosen one again, unless another has been chosen since. */
 async function choiceToRestore(db, versionId) {
     const { ideaId, wasChosen } = await findRecord(db, "versions", versionId);
@@ -35,3 +22,6 @@ export const restoreRecord = (workspace, table, id) =>
         await writeEdits(db, [{ table, id, payload: {} }, ...choice]);
         if (table === "ideas") await renumberAround(db, id);
     });
+
+export const deleteForever = (workspace, table, id) =>
+    workspace.write([{ table, id, op: "purge" }]);

@@ -1,18 +1,18 @@
-import { fieldError } from "../../../../domain/records.js";
+import { textsOf } from "../../../../domain/history.js";
 import { editedParent, parentTable, TYPED_TABLES } from "../../../../domain/relations.js";
-import { TABLES } from "../../../../domain/tables.js";
+import { TABLES, typedFields } from "../../../../domain/tables.js";
+import { findDeviceId } from "../database/authorship.js";
+import { keepTexts } from "../database/history.js";
 import { findRecord, listRecords } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
+import { keepBoth } from "./keepBoth.js";
 
 const CHILD_TABLES = TYPED_TABLES.filter(parentTable);
 
-/**
- * Kept copies of live records, as { copy, record, idea }. With an id, only those of that record
- * and, for an idea, of its children.
- */
-export async function listConflicts(db, id) {
-    const copies = await listRecords(db, "conflicts", {
-        orderBy: "createdAt DESC",
+/** Live copies, newest first: all, or those of one record and, for an idea, of its children. */
+const listCopies = (db, id) =>
+    listRecords(db, "conflicts", {
+        orderBy: "createdAt DESC, id",
         ...(id && {
             where: `recordId IN (SELECT ? ${CHILD_TABLES.map(
                 (table) => `UNION ALL SELECT id FROM ${table}
@@ -21,43 +21,94 @@ export async function listConflicts(db, id) {
             params: Array(CHILD_TABLES.length + 1).fill(id),
         }),
     });
+
+/** Of one record's copies, those that are settled with `first`: one a field, of the same two devices. */
+function settledTogether(first, copies) {
+    const isOfPair = ({ device, lostTo }) =>
+        device === first.device || (device === first.lostTo && lostTo === first.device);
+    return typedFields(first.table).flatMap(
+        (field) => [first, ...copies].find((copy) => copy.field === field && isOfPair(copy)) ?? [],
+    );
+}
+
+/** Who wrote each side of a copy's field, and when: { here, at }. Older copies do not say. */
+function authorsOf(copy, copies, thisDevice) {
+    const last = copies
+        .filter(({ field }) => field === copy.field)
+        .reduce((a, b) => (b.lostAt > a.lostAt ? b : a), copy);
+    const author = (device, at) => ({ here: copy.lostAt ? device === thisDevice : null, at });
+    return {
+        current: author(last.lostTo, last.lostAt),
+        other: author(copy.device, copy.createdAt),
+    };
+}
+
+/**
+ * One entry for each live record that has kept copies: { table, record, idea, copies, waiting }.
+ * `copies` are to be settled now, each with its `authors`, and `waiting` counts a third device's.
+ * With an id, only that record's entry and, for an idea, its children's.
+ */
+export async function listConflicts(db, id) {
+    const byRecord = new Map();
+    for (const copy of await listCopies(db, id))
+        byRecord.set(copy.recordId, [...(byRecord.get(copy.recordId) ?? []), copy]);
+    const thisDevice = byRecord.size > 0 && (await findDeviceId(db));
+
     const conflicts = [];
-    for (const copy of copies) {
-        const record = await findRecord(db, copy.table, copy.recordId);
+    for (const all of byRecord.values()) {
+        const [{ table, recordId }] = all;
+        const record = await findRecord(db, table, recordId);
         if (!record || record.deletedAt) continue;
-        const parent = editedParent(copy.table, record);
+        const parent = editedParent(table, record);
         const idea = parent && (await findRecord(db, ...parent));
-        if (!idea?.deletedAt) conflicts.push({ copy, record, idea });
+        if (idea?.deletedAt) continue;
+        const copies = settledTogether(all[0], all).map((copy) => ({
+            ...copy,
+            authors: authorsOf(copy, all, thisDevice),
+        }));
+        conflicts.push({ table, record, idea, copies, waiting: all.length - copies.length });
     }
     return conflicts;
 }
 
-/** An idea or file is more than its text, so the other text is added to what it has. */
-function keepBoth(db, { table, field, text }, record) {
-    const joined = (name, separator) => ({
-        table,
-        id: record.id,
-        payload: { [name]: [record[name], text].filter(Boolean).join(separator) },
-    });
-    if (table === "ideas") {
-        const edit = joined("description", "\n\n");
-        if (!fieldError(table, "description", edit.payload.description)) return edit;
-        const { title, categoryId } = record;
-        return { table, id: db.newId(), payload: { title, categoryId, [field]: text } };
-    }
-    if (table === "files") return joined(field, " / ");
-    if (TABLES[table].derivedId) return joined(field, "\n\n");
-    return { table, id: db.newId(), payload: { ...record, [field]: text } };
+export const textsOfCopies = (copies) =>
+    Object.fromEntries(copies.map(({ field, text }) => [field, text]));
+
+/** The edit that takes another back: a change to the record, or the making of a second one. */
+function reverse({ table, id, payload }, record) {
+    if (id !== record.id) return { table, id, op: "delete" };
+    const earlier = Object.keys(payload).map((field) => [field, record[field]]);
+    return { table, id, payload: Object.fromEntries(earlier), keepEarlierText: true };
 }
 
-/** Settles a conflict by keeping the "current" text, the "other" one, or "both". */
+/**
+ * Settles a copy and those that go with it, by keeping the "current" text, the "other" one, or "both".
+ * The text that is not kept goes to History. Resolves with a function that undoes it.
+ */
 export const settleConflict = (workspace, copy, keep) =>
     workspace.transact(async (db) => {
-        const { table, recordId: id, field, text } = copy;
-        const edits = {
-            current: [],
-            other: [{ table, id, payload: { [field]: text }, keepEarlierText: true }],
-            both: [keepBoth(db, copy, await findRecord(db, table, id))],
-        };
-        await writeEdits(db, [...edits[keep], { table: "conflicts", id: copy.id, op: "delete" }]);
+        const { table, recordId: id } = copy;
+        const record = await findRecord(db, table, id);
+        const own = (await listCopies(db, id)).filter(({ recordId }) => recordId === id);
+        const copies = settledTogether(copy, own);
+        const other = textsOfCopies(copies);
+
+        let edits = [];
+        if (keep === "both") edits = await keepBoth(db, record, copies);
+        else if (keep === "other") edits = [{ table, id, payload: other, keepEarlierText: true }];
+        else
+            await keepTexts(
+                db,
+                [{ id, texts: { ...textsOf(table, record), ...other } }],
+                "conflict",
+            );
+        const onCopies = (edit) =>
+            copies.map(({ id, text }) => ({ table: "conflicts", id, ...edit(text) }));
+        await writeEdits(db, [...onCopies(() => ({ op: "delete" })), ...edits]);
+
+        return () =>
+            workspace.write([
+                ...edits.map((edit) => reverse(edit, record)),
+                ...onCopies((text) => ({ payload: { text } })),
+            ]);
     });

@@ -1,7 +1,8 @@
 import { layOver } from "../../../../domain/changes.js";
 import { entriesFor } from "../database/changeQueue.js";
 import { bases } from "../database/keyedRows.js";
-import { dropRecords, storeRecords } from "../database/records.js";
+import { dropRecords } from "../database/records.js";
+import { storeArrivals } from "./arrivals.js";
 
 /**
  * Works out again what the user sees of some records: the last pulled state with the queued
@@ -24,7 +25,7 @@ export async function rebuildRecords(db, table, pulled, otherIds = []) {
         table,
         otherIds.filter((id) => !stillQueued.has(id)),
     );
-    await storeRecords(db, table, [...shown.values()].filter(Boolean));
+    await storeArrivals(db, table, [...shown.values()].filter(Boolean));
     await dropRecords(
         db,
         table,

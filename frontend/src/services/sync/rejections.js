@@ -1,8 +1,41 @@
 import { DEFAULT_FORMAT } from "../../../../domain/formats.js";
 import { titleFrom } from "../../../../domain/ideas.js";
-import { typedFields } from "../../../../domain/tables.js";
+import { recordName } from "../../../../domain/recordNames.js";
+import { editedParent, parentTable } from "../../../../domain/relations.js";
+import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { rejections } from "../database/keyedRows.js";
+import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
+
+/** What a refused text belonged to, while this device still has it: { table, values, idea }. */
+async function readSource(db, table, id, payload) {
+    const record = await findRecord(db, table, id);
+    if (table === "conflicts" && record && !record.purged) {
+        const source = await readSource(db, record.table, record.recordId, {});
+        return { ...source, values: { ...source.values, [record.field]: record.text } };
+    }
+    const values = record && !record.purged ? record : payload;
+    const parent = editedParent(table, values);
+    const idea = parent && (await findRecord(db, ...parent));
+    return { table, values, ideaId: table === "ideas" ? id : parent?.[1], idea };
+}
+
+/** Keeps a refused payload where the user can read it, joined with earlier ones for its record. */
+export async function keepRejected(db, table, id, payload, error) {
+    const earlier = (await rejections.find(db, table, [id])).get(id);
+    const source = earlier?.source ?? (await readSource(db, table, id, payload));
+    const { idea, values } = source;
+    const rejection = {
+        table,
+        id,
+        error: earlier?.error ?? error,
+        title: earlier?.title ?? idea?.title ?? values.title ?? (values.name || null),
+        format: earlier?.format ?? values.format ?? null,
+        payload: { ...earlier?.payload, ...payload },
+        source,
+    };
+    await rejections.put(db, table, new Map([[id, rejection]]));
+}
 
 /** All the typed text of a rejected change, as one. */
 export const rejectedText = ({ table, payload }) =>
@@ -11,31 +44,79 @@ export const rejectedText = ({ table, payload }) =>
         .filter(Boolean)
         .join("\n\n");
 
+/** The table and values of the record that a rejection would make. Older ones have no `source`. */
+function pieceOf({ table, payload, format, source }) {
+    if (table !== "conflicts") return { table, values: { format, ...source?.values, ...payload } };
+    if (source && source.table !== "conflicts") return source;
+    return { table: "versions", values: { body: payload.text } };
+}
+
+export function rejectionName(rejection) {
+    const { table, values } = pieceOf(rejection);
+    const title = rejection.title ?? `Untitled ${TABLES[table].noun}`;
+    const isNamedChild = parentTable(table) && (values.format || values.platform);
+    return isNamedChild ? recordName(table, values, { title }) : title;
+}
+
+/** The rejections that belong to the same idea as this one, itself included. */
+export const piecesOfIdea = (rejection, all) =>
+    all.filter(
+        (other) =>
+            other.id === rejection.id ||
+            (other.source?.ideaId && other.source.ideaId === rejection.source?.ideaId),
+    );
+
 export const discardRejection = (workspace, { table, id }) =>
     workspace.transact((db) => rejections.remove(db, table, [id]));
 
-/** Moves a rejected change's text into a new idea, and resolves with that idea's id. */
+function childEdit(db, ideaId, { table, values }) {
+    const { fields, derivedId } = TABLES[table];
+    const kept = Object.keys(fields).filter((name) => fields[name].typed || fields[name].fixed);
+    const payload = { ...Object.fromEntries(kept.map((name) => [name, values[name]])), ideaId };
+    if (table === "versions") payload.format = values.format ?? DEFAULT_FORMAT;
+    return { table, id: derivedId?.(payload) ?? db.newId(), payload };
+}
+
+async function saveAsIdea(db, rejection) {
+    const family = piecesOfIdea(rejection, await rejections.list(db)).reverse();
+    const pieces = family.filter(rejectedText).map(pieceOf);
+    const own = pieces.find(({ table }) => !parentTable(table));
+    const children = pieces.filter(({ table }) => parentTable(table));
+    // A note, to-do or file has only its text to give.
+    const known =
+        own && own.table !== "ideas"
+            ? { title: own.values.title, description: rejectedText(rejection) }
+            : { ...rejection.source?.idea, ...own?.values };
+    const title = titleFrom(known.title ?? rejection.title ?? rejectedText(rejection));
+
+    const id = db.newId();
+    const edits = children.map((piece) => childEdit(db, id, piece));
+    const chosen = children.findIndex(({ values }) => values.id === known.chosenVersionId);
+    const idea = {
+        title: title || "Recovered text",
+        description: known.description,
+        categoryId: known.categoryId,
+        chosenVersionId: known.chosenVersionId && edits[chosen]?.id,
+    };
+    await writeEdits(db, [{ table: "ideas", id, payload: idea }, ...edits]);
+    for (const piece of family) await rejections.remove(db, piece.table, [piece.id]);
+    return id;
+}
+
+/** Moves the rejected texts of one idea into one new idea, and resolves with its id. */
 export const saveRejectionAsIdea = (workspace, rejection) =>
+    workspace.transact((db) => saveAsIdea(db, rejection));
+
+/** Keeps what an editor shows of a record that was deleted forever. */
+export const keepPurgedTexts = (db, table, id, values) =>
+    keepRejected(db, table, id, values, {
+        code: "purged",
+        message: `This ${TABLES[table].noun} was deleted forever.`,
+    });
+
+/** Makes a new idea of what such an editor shows, and resolves with its id. */
+export const savePurgedAsIdea = (workspace, table, id, values) =>
     workspace.transact(async (db) => {
-        const { table, id, payload, format } = rejection;
-        const text = rejectedText(rejection);
-        const ideaId = db.newId();
-        const title = titleFrom(payload.title ?? rejection.title ?? text) || "Recovered text";
-        const isScript = table === "versions" || table === "conflicts";
-        const description = table === "ideas" ? (payload.description ?? "") : text;
-        const script = { ideaId, format: format ?? DEFAULT_FORMAT };
-        await writeEdits(db, [
-            { table: "ideas", id: ideaId, payload: { title, ...(!isScript && { description }) } },
-            ...(isScript
-                ? [
-                      {
-                          table: "versions",
-                          id: db.newId(),
-                          payload: { body: payload.text, ...payload, ...script },
-                      },
-                  ]
-                : []),
-        ]);
-        await rejections.remove(db, table, [id]);
-        return ideaId;
+        await keepPurgedTexts(db, table, id, values);
+        return saveAsIdea(db, (await rejections.find(db, table, [id])).get(id));
     });

@@ -38,6 +38,5 @@ export const branchIdea = (workspace, version) =>
         return ideaId;
     });
 
-/** Puts earlier texts back, keeping the ones that they replace in the history. */
-export const restoreTexts = (workspace, id, texts) =>
-    workspace.write([{ table: "versions", id, payload: texts, keepEarlierText: true }]);
+export const chooseVersion = (workspace, ideaId, chosenVersionId) =>
+    workspace.update("ideas", ideaId, { chosenVersionId });

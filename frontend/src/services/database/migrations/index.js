@@ -7,6 +7,7 @@ import { records } from "./records.js";
 import { shortChanges } from "./shortChanges.js";
 import { team } from "./team.js";
 import { tracking } from "./tracking.js";
+import { unseenText } from "./unseenText.js";
 import { writing } from "./writing.js";
 
 /** SQL scripts, applied in order. A released one never changes: add another at the end. */
@@ -21,4 +22,5 @@ export const migrations = [
     tracking,
     phrases,
     importReceipt,
+    unseenText,
 ];
