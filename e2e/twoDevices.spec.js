@@ -9,6 +9,7 @@ import {
     signIn,
     test,
 } from "./support/index.js";
+import { doubleTap } from "./support/taps.js";
 
 let ideaId;
 let versionId;
@@ -69,7 +70,7 @@ test("a rejected change is reached from the banner, and saved as a new idea", as
     await expect(page.getByText("This version was deleted forever.")).toBeVisible();
     await expect(page.getByText("Written on the phone")).toBeVisible();
     await expectAccessible(page);
-    await button(page, "Save as a new idea").click();
+    await doubleTap(page, button(page, "Save as a new idea"), 40);
 
     await expect(card(page, "Story")).toContainText("Written on the phone");
     await expect(card(page, "1 rejected change")).toBeHidden();

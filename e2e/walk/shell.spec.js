@@ -40,6 +40,7 @@ test("the error screen, and the way back from it", async ({ app }) => {
     });
     await app.keyboard.press("l");
     await expect(app.getByText("Something went wrong")).toBeVisible();
+    await expect(app.getByText("Numbers are out of order")).toBeHidden();
     await mend.evaluate((run) => run());
     await expectAccessible(app);
 

@@ -1,3 +1,4 @@
+import { explain } from "../services/explain.js";
 import { showToast } from "./useToast.js";
 
 /** Runs an action that writes, shows its error if it fails, and says whether it worked. */
@@ -6,7 +7,7 @@ export async function attempt(action) {
         await action();
         return true;
     } catch (error) {
-        showToast({ tone: "error", message: error.message });
+        showToast({ tone: "error", message: explain(error) });
         return false;
     }
 }

@@ -3,6 +3,7 @@ import { newLabel } from "../../../../domain/labels.js";
 import { isBlank } from "../../../../domain/text.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { explain } from "../../services/explain.js";
 import { addLabel, nameError } from "../../services/labels/labels.js";
 import { Button } from "../shared/Button.js";
 import { Dialog } from "../shared/Dialog.js";
@@ -36,7 +37,7 @@ export function NewLabelDialog({ kind, onCreated, onClose }) {
         try {
             await addLabel(workspace, kind.table, label);
         } catch (error) {
-            return refuse(error.message);
+            return refuse(explain(error));
         }
         onCreated(label.id);
         onClose();

@@ -109,11 +109,17 @@ export function PrompterControls({ take, pace, onStep, children }) {
                         className="mx-2 flex-1"
                     />
                     <IconButton
+                        repeats
                         icon="chevron-up"
                         label="Previous line"
                         onPress={() => onStep(-1)}
                     />
-                    <IconButton icon="chevron-down" label="Next line" onPress={() => onStep(1)} />
+                    <IconButton
+                        repeats
+                        icon="chevron-down"
+                        label="Next line"
+                        onPress={() => onStep(1)}
+                    />
                 </View>
             </View>
         </View>

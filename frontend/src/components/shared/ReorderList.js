@@ -4,6 +4,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 import { GUTTER } from "../../constants/tokens.js";
 import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
+import { explain } from "../../services/explain.js";
 import { tapFeedback } from "../../services/haptics.js";
 import { Icon } from "./Icon.js";
 import { guardSpot } from "./TapGuard";
@@ -94,7 +95,7 @@ export function ReorderList({ data, renderItem, onReorder, ...props }) {
             await onReorder(moved, { lastToEnd: to === Infinity });
         } catch (error) {
             setPending(null);
-            showToast({ tone: "error", message: `The order was not saved. ${error.message}` });
+            showToast({ tone: "error", message: `The order was not saved. ${explain(error)}` });
         }
     };
     const openMenu = async (item, index) => {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { resumeSession } from "../../context/useAuth.js";
-import { takeOverStorage } from "../../services/database/claimStorage";
+import { explain } from "../../services/explain.js";
+import { takeOverStorage } from "../../services/session/startSession.js";
 import { EmptyState } from "../shared/EmptyState.js";
 
 const TITLES = {
@@ -27,7 +28,7 @@ export function BlockedScreen({ error }) {
             message={
                 inOtherTab && busy
                     ? "Waiting for the other tab. Closing it also works."
-                    : error.message
+                    : explain(error)
             }
             action={{ label: inOtherTab ? "Use here" : "Try again", busy, onPress: retry }}
         />

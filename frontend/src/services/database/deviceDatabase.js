@@ -4,10 +4,16 @@ import { openDatabase } from "./database.js";
 
 let opening = null;
 
+function explainRefusal(cause) {
+    const message =
+        "This device's storage cannot be used. Free some room, or leave private browsing.";
+    throw new Error(message, { cause });
+}
+
 /** The device's one database, which every account shares. */
 export function deviceDatabase() {
     opening ??= claimStorage()
-        .then(() => openDatabaseAsync("planner.db"))
+        .then(() => openDatabaseAsync("planner.db").catch(explainRefusal))
         .then(openDatabase)
         .catch((error) => {
             opening = null;

@@ -13,6 +13,8 @@ import { createSyncEngine } from "../sync/engine.js";
 import { startSyncTriggers } from "../sync/triggers.js";
 import { FEATURES } from "./features.js";
 
+export { takeOverStorage } from "../database/claimStorage";
+
 async function describeUnsyncedRecords(db, editors) {
     const counts = {
         "unsaved edit": editors.unsavedWork().length,
