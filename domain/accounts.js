@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { cleanText, fitsLimit, textLength } from "./text.js";
+import { cleanText, cutText, fitsLimit, isBlank, textLength } from "./text.js";
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
@@ -33,13 +33,25 @@ export const newPasswordSchema = z
         `Use at most ${MAX_PASSWORD_LENGTH} characters for your password.`,
     );
 
+// Also the marks that turn the direction of the text after them.
+const NAME_GAPS = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
+const NAME_LENGTH_IN_MAIL = 40;
+
+export const oneLineName = (name) => cleanText(name).replace(NAME_GAPS, " ").trim();
+
+/** Words alone, so that a mail program finds no link in it and it cannot close its quotes. */
+export const nameInMail = (name) =>
+    cutText(name.replace(/[^\p{L}\p{M}\p{N}'’-]+/gu, " ").trim(), NAME_LENGTH_IN_MAIL).trim();
+
 export const displayNameSchema = z
     .string("Your name must be text.")
-    .overwrite((name) => cleanText(name).trim())
+    .overwrite(oneLineName)
     .refine(
         (name) => fitsLimit(name, MAX_NAME_LENGTH),
         `Use at most ${MAX_NAME_LENGTH} characters for your name.`,
     );
+
+export const newNameSchema = displayNameSchema.refine((name) => !isBlank(name), "Enter your name.");
 
 /** Only the server knows each country's numbers, so it checks the rest. */
 export const phoneSchema = z

@@ -52,10 +52,12 @@ export function textIn(bytes) {
 }
 
 const MAX_NAME_BYTES = 255;
+// Android reads a file's address as a java.net.URI, which refuses brackets and bars.
+const UNSAFE_IN_NAME = /[/\\[\]|^\p{Cc}]|^\.+$/gu;
 
 /** The file's name as a folder can hold it. A long one loses its start, and keeps its extension. */
 export function nameOnDisk({ fileName, title }) {
-    const characters = [...(fileName || title).replace(/[/\\\p{Cc}]|^\.+$/gu, "_")];
+    const characters = [...(fileName || title).replace(UNSAFE_IN_NAME, "_")];
     while (new TextEncoder().encode(characters.join("")).length > MAX_NAME_BYTES)
         characters.shift();
     return characters.join("");

@@ -84,6 +84,13 @@ test("converting titles the idea with the first line, cut between characters, an
     await expect(field(app, "Title")).toHaveValue("a".repeat(119));
     await expect.poll(() => account.records("ideas")).toMatchObject([{ description: text }]);
     expect(await account.records("notes")).toMatchObject([{ text }]);
+
+    await goBack(app);
+    await button(app, "Convert to idea").click();
+    await expect(dialog(app)).toContainText("This note is already an idea");
+    await button(app, "Open that idea").click();
+    await expect(field(app, "Title")).toHaveValue("a".repeat(119));
+    expect(await account.records("ideas")).toHaveLength(1);
 });
 
 test("deleting asks and can be undone, and a note over the limit is kept as a draft", async ({

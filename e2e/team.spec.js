@@ -64,10 +64,15 @@ test("acceptance 10: a collaborator sees one of five ideas and marks it recorded
     await expect(shown(camera, "You are invited to a team.")).toBeVisible();
     await camera.reload();
     const credentials = { email: newEmail(), password: PASSWORD };
+    await camera.setViewportSize({ width: 375, height: 667 });
+    await expect(button(camera, "Create account")).toBeInViewport({ ratio: 1 });
     await button(camera, "Create account").click();
+    await expect(button(camera, "Create account")).toBeInViewport({ ratio: 1 });
     await field(camera, "Email").fill(credentials.email);
     await field(camera, "Password").fill(PASSWORD);
     await button(camera, "Create account").click();
+    await expect(shown(camera, `’s team as ${credentials.email}?`)).toBeVisible();
+    await button(camera, "Join").click();
     await expect(shown(camera, "Nothing to record yet.")).toBeVisible();
 
     await syncNow(app);
@@ -92,6 +97,7 @@ test("acceptance 10: a collaborator sees one of five ideas and marks it recorded
     await expect(shown(onSet, "Three looks").last()).toBeVisible();
     await expect(onSet.getByRole("textbox")).toHaveCount(0);
     await button(onSet, "Mark recorded").click();
+    await button(dialog(onSet), "Mark recorded").click();
 
     const statusIds = [await account.statusId("recorded")];
     await expect
@@ -150,6 +156,7 @@ test("revoking removes the ideas, and a queued mark does not jam", async ({
     await card(camera, "Lamp").click();
     await camera.context().setOffline(true);
     await button(camera, "Mark recorded").click();
+    await button(dialog(camera), "Mark recorded").click();
     await expect(shown(camera, "1 pending change")).toBeVisible();
 
     await openFromMore(app, "Team");
@@ -161,6 +168,7 @@ test("revoking removes the ideas, and a queued mark does not jam", async ({
     await syncNow(camera);
     await expect(shown(camera, "This idea is no longer assigned to you.")).toBeVisible();
     await expect(shown(camera, /pending change|Not synced/)).toBeHidden();
+    await expect(shown(camera, "“Lamp” was not marked recorded")).toBeVisible();
     await goBack(camera);
     await expect(tab(camera, "Ideas")).toBeVisible();
     expect((await owner.record("ideas", id)).stage).toBe("ready");
@@ -207,8 +215,13 @@ test("an owner who follows a link keeps their tabs, and a dead link says why", a
     await goBack(app);
     await expect(card(app, "My own")).toBeVisible();
 
-    for (const message of ["under More, in Assigned", "You have already used this invitation"]) {
+    for (const [answer, message] of [
+        ["Decline", "Invitation declined"],
+        ["Join", "under More, in Assigned"],
+        [null, "You have already used this invitation"],
+    ]) {
         await app.goto(good.link);
+        if (answer) await button(app, answer).click();
         await expect(shown(app, message)).toBeVisible();
         await expect(card(app, "My own")).toBeVisible();
     }
@@ -249,7 +262,7 @@ test("several ideas are assigned offline, with their gaps fixed", async ({
     expect(await owner.record("ideas", bareId)).toMatchObject({ assigneeId, stage: "published" });
 });
 
-test("a link opened offline is kept, and joins once the server is back", async ({
+test("a link opened offline is kept, and asks once the server is back", async ({
     app,
     server,
     newAccount,
@@ -263,6 +276,7 @@ test("a link opened offline is kept, and joins once the server is back", async (
 
     server.setOffline(false);
     await app.reload();
+    await button(app, "Join").click();
     await expect(tab(app, "Assigned")).toBeVisible();
 });
 
@@ -273,5 +287,6 @@ test("a link opened beside a running tab is followed after taking over", async (
     const second = await app.context().newPage();
     await second.goto((await invite(await newAccount())).link);
     await button(second, "Use here").click();
+    await button(second, "Join").click();
     await expect(tab(second, "Assigned")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+const { withEntitlementsPlist } = require("expo/config-plugins");
 const { PALETTES } = require("./src/constants/tokens.js");
 
 const APP_ID = "app.videoscriptplanner";
@@ -14,6 +15,17 @@ const googlePlugins = googleIosClientId
       ]
     : [];
 
+// Only a paid Apple team can sign an app that has this entitlement.
+const appleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN !== "off";
+
+/** Plugins add these whether or not the app uses them, and it sends no remote notifications. */
+const withoutUnusedEntitlements = (config) =>
+    withEntitlementsPlist(config, (mod) => {
+        delete mod.modResults["aps-environment"];
+        if (!appleSignIn) delete mod.modResults["com.apple.developer.applesignin"];
+        return mod;
+    });
+
 module.exports = {
     name: "Video Script Planner",
     slug: "video-script-planner",
@@ -22,7 +34,13 @@ module.exports = {
     orientation: "default",
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        usesAppleSignIn: appleSignIn,
+        // The share sheet's "Save Image" ends an app that lacks this.
+        infoPlist: { NSPhotoLibraryAddUsageDescription: "Save a stored picture to your photos." },
+    },
     android: {
         package: APP_ID,
         adaptiveIcon: {
@@ -32,9 +50,15 @@ module.exports = {
         },
         // Without it, Android may deliver a reminder up to an hour late.
         permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+        blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     },
     web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
     plugins: [
+        // The first plugin's changes are made last.
+        withoutUnusedEntitlements,
+        // An app built with the iOS 27 SDK ends at launch without it.
+        ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+        "./plugins/withReleaseSigning.js",
         "expo-router",
         "expo-apple-authentication",
         "expo-font",

@@ -45,6 +45,7 @@ const expectationsFor = (owned) => ({
     },
     "POST /auth/forgot": { statuses: anyone(202), body: { email: owned.email } },
     "POST /auth/reset": { statuses: anyone(400), body: { token: "a guess", password: PASSWORD } },
+    "POST /auth/reset/check": { statuses: anyone(400), body: { token: "a guess" } },
     "POST /auth/oauth": { statuses: anyone(400), body: { provider: "google", token: "a guess" } },
     "POST /auth/whatsapp/code": { statuses: anyone(400), body: { phone: "+1 202 555 0123" } },
     "POST /auth/apple/start": {
@@ -72,6 +73,10 @@ const expectationsFor = (owned) => ({
     "GET /team": { statuses: signedIn(200) },
     "POST /team/invite": { statuses: signedIn(201), body: { role: "editor" } },
     "POST /team/accept": { statuses: signedIn(410), body: { code: owned.revokedCode } },
+    "POST /team/preview": { statuses: signedIn(410), body: { code: owned.revokedCode } },
+    "POST /team/:id/leave": { statuses: signedIn(404), ids: [owned.invitationId] },
+    "GET /account/name": { statuses: signedIn(200) },
+    "POST /account/name": { statuses: signedIn(400), body: { displayName: " " } },
     "DELETE /team/:id": { statuses: signedIn(404), ids: owned.membershipIds },
     "GET /assigned": { statuses: signedIn(200), shares: true },
     "POST /assigned/:id/recorded": {
@@ -122,6 +127,7 @@ async function fillWorkspace(owner, active, revoked) {
         versionId: (await owner.find("ideas", sharedId)).chosenVersionId,
         fileId: await owner.addFile(SECRET, { title: SECRET, ideaId: sharedId }),
         membershipIds: [active.membershipId, revoked.membershipId],
+        invitationId: invitation.id,
         revokedCode: invitation.inviteCode,
     };
 }

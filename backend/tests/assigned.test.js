@@ -171,3 +171,18 @@ test("a move that the owner made offline wins over a later mark", async (t) => {
     const [{ stage, recorded }] = await assignedTo(member);
     assert.deepEqual({ stage, recorded }, { stage: "scripting", recorded: true });
 });
+
+test("an idea that is moved back after its mark waits again, and can be marked again", async (t) => {
+    const { owner, member, advance } = await teamFor(t);
+    const id = await assign(owner, member);
+    for (const stage of ["ready", "scripting"]) {
+        await mark(member, id);
+        assert.equal((await assignedTo(member))[0].recorded, true);
+        const seen = Date.parse((await owner.find("ideas", id)).updatedAt);
+        advance(1000);
+        await owner.apply(edit(id, { stage }, { updatedAt: new Date(seen + 1).toISOString() }));
+        assert.equal((await assignedTo(member))[0].recorded, false);
+    }
+    await mark(member, id);
+    assert.equal((await assignedTo(member))[0].recorded, true);
+});

@@ -131,15 +131,31 @@ for (const [provider, proofOf] of Object.entries({ google: googleProof, apple: a
     });
 }
 
-test("Google's phone tokens have no nonce, and may name the iOS client or the short issuer", async (t) => {
+test("Google's tokens from Android have no nonce, and those from iOS one that the app cannot know", async (t) => {
     const { providers, oauth } = await serverWithProviders(t);
+    const ios = { azp: providers.settings.googleIosClientId, nonce: "made by AppAuth" };
     for (const claims of [
-        {},
-        { aud: providers.settings.googleIosClientId },
+        { azp: "1-android.apps.googleusercontent.com" },
         { iss: "accounts.google.com" },
+        ios,
+        { ...ios, aud: ios.azp },
     ]) {
         const token = await providers.google.token({ name: "Video Editor", ...claims });
         assert.equal((await oauth("google", { token })).body.user.displayName, "Video Editor");
+        assertRefused(await oauth("google", { token }), 401, "invalid_token");
+    }
+});
+
+test("only a token that Google's iOS client asked for is spared the nonce", async (t) => {
+    const { providers, oauth } = await serverWithProviders(t);
+    const { googleIosClientId } = providers.settings;
+    const token = (claims) => providers.google.token({ nonce: "unknown", ...claims });
+    for (const proof of [
+        { token: await token({ aud: googleIosClientId }) },
+        { token: await token({ azp: undefined }) },
+        { token: await token({ azp: googleIosClientId }), nonce: newNonce().nonce },
+    ]) {
+        assertRefused(await oauth("google", proof), 401, "invalid_token");
     }
 });
 

@@ -49,6 +49,15 @@ test("a link through SMTP sets a new password, ends every session and is followe
     assert.match(received[1].text, /^Subject: .* password was changed$/m);
 });
 
+test("a link can be checked without using it, until it is used", async (t) => {
+    const { guest, newToken, reset } = await setUp(t);
+    const token = await newToken();
+    const check = () => guest.post("/auth/reset/check", { token });
+    assert.equal((await check()).status, 204);
+    assert.equal((await reset(token)).status, 204);
+    assertRefused(await check(), 400, "invalid_link", /already used/);
+});
+
 test("the answer waits for no mail server, and does not tell that one refused", async (t) => {
     let refuse;
     const verdict = new Promise((resolve) => (refuse = resolve));

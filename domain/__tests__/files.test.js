@@ -21,6 +21,7 @@ test("any picked name and type make a valid record", () => {
 
 test("a name on disk stays in its folder and within 255 bytes, with its extension", () => {
     assert.equal(nameOnDisk({ fileName: "../a\\b.txt" }), ".._a_b.txt");
+    assert.equal(nameOnDisk({ fileName: "Script [final|2].pdf" }), "Script _final_2_.pdf");
     assert.equal(nameOnDisk({ fileName: null, title: ".." }), "_");
     assert.equal(nameOnDisk({ fileName: `${"脚".repeat(200)}.pdf` }), `${"脚".repeat(83)}.pdf`);
 });

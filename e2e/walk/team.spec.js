@@ -8,7 +8,6 @@ import {
     field,
     goBack,
     openFromMore,
-    signIn,
     syncNow,
     tab,
     test,
@@ -52,7 +51,11 @@ test("the collaborator's app", async ({ page, account, newAccount }) => {
     const member = await newAccount();
     await page.goto((await invite(account)).link);
     await expectAccessibleWith(page, page.getByText("You are invited to a team."));
-    await signIn(page, member, "Assigned");
+    await field(page, "Email").fill(member.email);
+    await field(page, "Password").fill(member.password);
+    await button(page, "Sign in").click();
+    await expectAccessibleWith(page, button(page, "Decline"));
+    await button(page, "Join").click();
     await expectAccessibleWith(page, page.getByText("Nothing to record yet."));
     await tab(page, "Teleprompter").click();
     await expectAccessibleWith(page, page.getByText("No script is waiting"));
@@ -69,5 +72,6 @@ test("the collaborator's app", async ({ page, account, newAccount }) => {
     await expectAccessibleWith(page, button(page, "Back"));
     await goBack(page);
     await button(page, "Settings").click();
+    await expectAccessibleDialog(page, card(page, "Your name"));
     await expectAccessibleDialog(page, button(page, "Delete account"));
 });

@@ -13,6 +13,7 @@ export function createRecordingNotifier() {
             pending.delete(id);
         },
         permission: async () => "granted",
+        mayRunLate: () => false,
         scheduled: async () => [...pending.values()],
     };
 }

@@ -30,6 +30,10 @@ jest.mock(
     "expo-notifications/build/NotificationChannelManager",
     () => require("./native/notifications.js").channelManager,
 );
+jest.mock(
+    "expo-notifications/build/NotificationsEmitterModule",
+    () => require("./native/notifications.js").emitter,
+);
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 // It registers for remote push, which the app does not use, and warns of that in every test.
 jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));

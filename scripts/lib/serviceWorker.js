@@ -24,6 +24,7 @@ export async function writeServiceWorker(folder) {
         navigateFallback: "index.html",
         navigateFallbackAllowlist: [screenAddresses(listFiles(path.join(FRONTEND, "app")))],
         swDest: path.join(folder, "sw.js"),
+        importScripts: ["reminder-taps.js"],
         clientsClaim: true,
         inlineWorkboxRuntime: true,
         mode: "production",

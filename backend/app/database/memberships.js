@@ -7,6 +7,8 @@ const contactOf = (user) =>
 const nameOf = (user) =>
     sql`coalesce(nullif(${sql.ref(`${user}.display_name`)}, ''), ${contactOf(user)}, ${sql.ref(`${user}.display_name`)})`;
 
+const shownState = sql`case when state = 'lapsed' then 'revoked' else state end`.as("state");
+
 const withOwners = (db) =>
     db
         .selectFrom("memberships")
@@ -17,7 +19,7 @@ const withOwners = (db) =>
             nameOf("owner").as("ownerName"),
             "member_id as memberId",
             "role",
-            "state",
+            shownState,
             "expires_at as expiresAt",
         ]);
 
@@ -66,7 +68,7 @@ export const membersOf = (db, ownerId) =>
             contactOf("person").as("contact"),
             "invite_email as inviteEmail",
             "role",
-            "state",
+            shownState,
             "expires_at as expiresAt",
         ])
         .where("owner_id", "=", ownerId)
@@ -74,18 +76,35 @@ export const membersOf = (db, ownerId) =>
         .orderBy("memberships.id")
         .execute();
 
-const revoking = (db) => db.updateTable("memberships").set({ state: "revoked" });
-
-/** Answers false when the owner has no such membership. */
-export async function revokeMembership(db, ownerId, id) {
-    const { numUpdatedRows } = await revoking(db)
-        .where("owner_id", "=", ownerId)
-        .where("id", "=", id)
+/** Ends the membership with these column values. Answers false when there is none. */
+async function endMembership(db, columns) {
+    const { numUpdatedRows } = await db
+        .updateTable("memberships")
+        .set({ state: "revoked" })
+        .where((eb) => eb.and(columns))
         .executeTakeFirst();
     return numUpdatedRows > 0;
 }
 
-export const revokeAllMemberships = (db) => revoking(db).execute();
+export const revokeMembership = (db, ownerId, id) => endMembership(db, { owner_id: ownerId, id });
+
+export const leaveMembership = (db, memberId, id) => endMembership(db, { member_id: memberId, id });
+
+/** After a restore. A member whom nobody meant to remove is "lapsed", and shows as revoked. */
+export const revokeAllMemberships = (db) =>
+    db
+        .updateTable("memberships")
+        .set({
+            state: sql`case when state in ('active', 'lapsed') then 'lapsed' else 'revoked' end`,
+        })
+        .execute();
+
+/** Closes someone's past on an owner's team, and says whether they last left it on purpose. */
+export async function settleFormerMemberships(db, ownerId, memberId) {
+    const former = { owner_id: ownerId, member_id: memberId };
+    if (await endMembership(db, { ...former, state: "lapsed" })) return false;
+    return endMembership(db, { ...former, state: "revoked" });
+}
 
 /** Invitations to this address stay usable, as plain links. */
 export const forgetInvitedAddress = (db, email) =>
@@ -94,3 +113,6 @@ export const forgetInvitedAddress = (db, email) =>
         .set({ invite_email: null })
         .where("invite_email", "=", email)
         .execute();
+
+export const renamePerson = (db, userId, name) =>
+    db.updateTable("users").set({ display_name: name }).where("id", "=", userId).execute();

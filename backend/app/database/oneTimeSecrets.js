@@ -31,6 +31,15 @@ export async function addSecret(db, secret) {
     return Boolean(added);
 }
 
+export const isLiveSecret = (db, key, now) =>
+    db
+        .selectFrom(TABLE)
+        .select("key")
+        .where("key", "=", key)
+        .where("expires_at", ">", now)
+        .executeTakeFirst()
+        .then(Boolean);
+
 /** Removes a live secret and gives its data. Of callers that race, one gets it. */
 export const takeSecret = (db, key, now) =>
     db

@@ -26,10 +26,20 @@ export async function assignedRouter(app, { assigned }) {
     app.get("/assigned", {
         schema: {
             summary: "Get your teams, and the ideas that are assigned to you",
-            querystring: z.object({ tag: z.string("A tag is text.").optional() }),
+            querystring: z.object({
+                tag: z.string("A tag is text.").optional(),
+                changes: z
+                    .stringbool("Send changes=true, or leave it out.")
+                    .optional()
+                    .describe("Send only the ideas that changed since the tag"),
+            }),
             response: {
                 200: z.object({
                     ideas: z.array(ideaSchema),
+                    order: z
+                        .array(z.string())
+                        .nullish()
+                        .describe("With changes: every idea's id in order, or null if as before"),
                     teams: z.array(teamSchema),
                     tag: z.string(),
                 }),
@@ -37,7 +47,7 @@ export async function assignedRouter(app, { assigned }) {
             },
         },
         async handler({ user, query }, reply) {
-            const snapshot = await assigned.snapshot(user.id, query.tag);
+            const snapshot = await assigned.snapshot(user.id, query);
             return snapshot ?? reply.code(204).send();
         },
     });

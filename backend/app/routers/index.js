@@ -4,6 +4,7 @@ import { authRouter } from "./auth.js";
 import { filesRouter } from "./files.js";
 import { healthRouter } from "./health.js";
 import { passwordResetRouter } from "./passwordReset.js";
+import { profileRouter } from "./profile.js";
 import { providersRouter } from "./providers.js";
 import { syncRouter } from "./sync.js";
 import { teamRouter } from "./team.js";
@@ -22,5 +23,6 @@ export const ROUTERS = [
     filesRouter,
     teamRouter,
     assignedRouter,
+    profileRouter,
     accountRouter,
 ];

@@ -7,6 +7,8 @@ const LINKS_PER_NETWORK = { name: "forgot-network", attempts: 50, minutes: 15 };
 const LINKS_PER_ADDRESS = { name: "forgot-address", attempts: 5, minutes: 15 };
 const RESETS_PER_NETWORK = { name: "reset-network", attempts: 50, minutes: 15 };
 
+const tokenSchema = z.string("Send the token from the link.");
+
 export async function passwordResetRouter(app, { passwordReset, limiter, mail }) {
     app.post("/auth/forgot", {
         config: { public: true },
@@ -23,12 +25,26 @@ export async function passwordResetRouter(app, { passwordReset, limiter, mail })
         },
     });
 
+    app.post("/auth/reset/check", {
+        config: { public: true },
+        schema: {
+            summary: "Ask whether a mailed token still works, without using it",
+            body: jsonBody({ token: tokenSchema }),
+            response: { 204: noContent },
+        },
+        async handler(request, reply) {
+            await limiter.spend(RESETS_PER_NETWORK, networkOf(request));
+            await passwordReset.check(request.body.token);
+            return reply.code(204).send();
+        },
+    });
+
     app.post("/auth/reset", {
         config: { public: true },
         schema: {
             summary: "Set a new password with a mailed token, and end every session",
             body: jsonBody({
-                token: z.string("Send the token from the link."),
+                token: tokenSchema,
                 password: newPasswordSchema,
             }),
             response: { 204: noContent },

@@ -3,54 +3,30 @@ import { raiseUpdatedAt, toTime } from "../../../domain/merge/entries.js";
 import { activeMemberships } from "../database/memberships.js";
 import { recordsOf } from "../database/records.js";
 import { notFound } from "../errors.js";
+import { readChanges } from "./assignedChanges.js";
 import { digest } from "./secrets.js";
+import {
+    assignedEntries,
+    byRecordingDate,
+    isAssigned,
+    isRecorded,
+    recordedStatusId,
+    shareIdeas,
+    shareTeam,
+} from "./sharedIdeas.js";
 
 const TAGS_KEPT = 10_000;
 
-const isAssigned = (entry, userId) =>
-    entry?.record.assigneeId === userId && !entry.record.deletedAt;
-
-async function recordedStatusId(records) {
-    const statuses = await records.all("statuses");
-    return statuses.find(({ record }) => record.builtInKey === "recorded").record.id;
+async function readWhole(db, memberships, userId) {
+    const lists = [];
+    for (const { ownerId, ownerName } of memberships) {
+        const records = recordsOf(db, ownerId);
+        lists.push(await shareIdeas(records, await assignedEntries(records, userId), ownerName));
+    }
+    const ideas = lists.flat().sort(byRecordingDate);
+    const teams = memberships.map(shareTeam);
+    return { ideas, teams, tag: digest(JSON.stringify([ideas, teams])) };
 }
-
-// Fields are named one by one, so that one added later stays with the owner.
-const shareVersion = ({ id, name, format, hook, body, whyItWorks }) => ({
-    id,
-    name,
-    format,
-    hook,
-    body,
-    whyItWorks,
-});
-
-async function ideasFrom(records, userId, ownerName) {
-    const ideas = (await records.assignedTo(userId))
-        .filter((entry) => isAssigned(entry, userId))
-        .map(({ record }) => record);
-    if (ideas.length === 0) return [];
-    const recordedId = await recordedStatusId(records);
-    const chosenIds = ideas.map((idea) => idea.chosenVersionId).filter(Boolean);
-    const chosen = await records.withIds("versions", chosenIds);
-    const versions = new Map(chosen.map(({ record }) => [record.id, record]));
-
-    return ideas.map(({ id, title, description, recordDate, stage, ...idea }) => {
-        const version = versions.get(idea.chosenVersionId);
-        return {
-            id,
-            title,
-            description,
-            recordDate,
-            stage,
-            recorded: idea.statusIds.includes(recordedId),
-            ownerName,
-            version: version?.ideaId === id && !version.deletedAt ? shareVersion(version) : null,
-        };
-    });
-}
-
-const sortKey = ({ recordDate, id }) => `${recordDate ?? "undated"} ${id}`;
 
 /** The stage's stamp stays, so that a move which the owner made offline still wins. */
 function setRecorded(entry, statusId, now) {
@@ -76,8 +52,7 @@ export function createAssigned({ db, now, workspaces }) {
                 throw notFound("idea");
             }
             const statusId = await recordedStatusId(records);
-            const { statusIds, stage } = entry.record;
-            if (!statusIds.includes(statusId) || stage === "ready") {
+            if (!isRecorded(entry, statusId) || entry.record.stage === "ready") {
                 setRecorded(entry, statusId, now());
                 await save([entry]);
             }
@@ -85,20 +60,18 @@ export function createAssigned({ db, now, workspaces }) {
         });
 
     return {
-        /** The user's teams and ideas with a tag that changes when they do, or null if it is held. */
-        async snapshot(userId, heldTag) {
+        /**
+         * The user's teams and ideas with a tag that changes when they do, or null if it is held.
+         * With `changes`, the ideas that the tag's holder has are left out.
+         */
+        async snapshot(userId, { tag: heldTag, changes }) {
             const memberships = await activeMemberships(db, userId);
-            const source = digest(JSON.stringify(memberships));
+            const source = digest(JSON.stringify([memberships, changes]));
             if (heldTag && tags.get(source) === heldTag) return null;
-            const lists = [];
-            for (const { ownerId, ownerName } of memberships) {
-                lists.push(await ideasFrom(recordsOf(db, ownerId), userId, ownerName));
-            }
-            const ideas = lists.flat().sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
-            const teams = memberships.map(({ id, ownerName, role }) => ({ id, ownerName, role }));
-            const tag = digest(JSON.stringify([ideas, teams]));
-            tags.set(source, tag);
-            return tag === heldTag ? null : { ideas, teams, tag };
+            const read = changes ? readChanges : readWhole;
+            const snapshot = await read(db, memberships, userId, heldTag);
+            tags.set(source, snapshot.tag);
+            return snapshot.tag === heldTag ? null : snapshot;
         },
 
         async markRecorded(userId, ideaId) {

@@ -1,6 +1,11 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { deleteSessionsOf, findIdentity, replaceSecret } from "../database/accounts.js";
-import { deleteSecretsOf, putSecret, takeSecret } from "../database/oneTimeSecrets.js";
+import {
+    deleteSecretsOf,
+    isLiveSecret,
+    putSecret,
+    takeSecret,
+} from "../database/oneTimeSecrets.js";
 import { ApiError } from "../errors.js";
 import { PASSWORD } from "./accounts.js";
 import { digest, hashPassword, newToken } from "./secrets.js";
@@ -9,6 +14,13 @@ const LINK_MINUTES = 30;
 const ANSWER_AFTER = 300;
 
 const keyOf = (token) => digest(`reset:${token}`);
+
+const deadLink = () =>
+    new ApiError(
+        400,
+        "invalid_link",
+        "This link has expired or was already used. Ask for a new one.",
+    );
 
 const linkMail = (link) => ({
     subject: "Reset your Video Script Planner password",
@@ -49,15 +61,17 @@ export function createPasswordReset({ db, now, settings, mail, background }) {
             return pause;
         },
 
+        /** Throws what `complete` would, and leaves the link as it is. */
+        async check(token) {
+            if (!(await isLiveSecret(db, keyOf(token), now()))) throw deadLink();
+        },
+
         /** Sets the password, ends the user's sessions and other links, and gives their address. */
         async complete({ token, password }) {
             const secret = await hashPassword(password);
             const email = await db.transaction().execute(async (trx) => {
                 const link = await takeSecret(trx, keyOf(token), now());
-                if (!link) {
-                    const message = "This link has expired or was already used. Ask for a new one.";
-                    throw new ApiError(400, "invalid_link", message);
-                }
+                if (!link) throw deadLink();
                 await replaceSecret(trx, { provider: PASSWORD, subject: link.email, secret });
                 await deleteSessionsOf(trx, link.userId);
                 await deleteSecretsOf(trx, link.userId);

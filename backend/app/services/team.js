@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { nameInMail } from "../../../domain/accounts.js";
 import { toInstant } from "../../../domain/merge/entries.js";
 import { CODE_LENGTH, codeFrom, groupCode, INVITATION_DAYS } from "../../../domain/team.js";
 import {
@@ -6,8 +7,11 @@ import {
     activeMemberships,
     findInvitation,
     insertInvitation,
+    leaveMembership,
     membersOf,
+    renamePerson,
     revokeMembership,
+    settleFormerMemberships,
 } from "../database/memberships.js";
 import { ApiError, notFound } from "../errors.js";
 import { digest } from "./secrets.js";
@@ -43,12 +47,20 @@ function refusal({ ownerId, ownerName, memberId, state, expiresAt }, userId, tea
 const invitationMail = ({ ownerName, link, inviteCode }) => ({
     subject: "You are invited to a team on Video Script Planner",
     text: [
-        `${ownerName} has invited you to record their videos. Open this link to join:`,
+        "You are invited to join a team on Video Script Planner, and record its videos. Open this link:",
         link,
         `Or choose “Join a team” in the app, and type the code ${inviteCode}.`,
         `It works once, within ${INVITATION_DAYS} days.`,
+        `Its sender chose the name “${nameInMail(ownerName)}”. If you do not know them, ignore this message.`,
     ].join("\n\n"),
 });
+
+/** Leaves none of the owner's ideas assigned to this user. Takes the writer of `writeAs`. */
+export async function unassignAll({ records, save }, userId) {
+    const entries = await records.assignedTo(userId);
+    for (const entry of entries) entry.record.assigneeId = null;
+    await save(entries);
+}
 
 /** Invitations and memberships. Only a code's hash is stored. */
 export function createTeam({ db, now, settings, log, mail, workspaces }) {
@@ -61,6 +73,13 @@ export function createTeam({ db, now, settings, log, mail, workspaces }) {
             log.error(error);
             return false;
         }
+    }
+
+    async function requireUsable(source, userId, code) {
+        const invitation = await requireInvitation(source, code);
+        const refused = refusal(invitation, userId, await activeMemberships(source, userId), now());
+        if (refused) throw refused;
+        return invitation;
     }
 
     return {
@@ -78,18 +97,29 @@ export function createTeam({ db, now, settings, log, mail, workspaces }) {
             return { id, inviteCode, link, expiresAt: toInstant(expiresAt), mailed };
         },
 
+        /** Whose team a code leads to. It is refused as `accept` would refuse it, and not used up. */
+        preview: (userId, code) => requireUsable(db, userId, code),
+
         async accept(userId, code) {
             const { ownerId } = await requireInvitation(db, code);
             // Read again under the owner's lock, which lets one of two racers through.
-            return workspaces.writeAs(ownerId, async ({ trx }) => {
-                const invitation = await requireInvitation(trx, code);
-                const teams = await activeMemberships(trx, userId);
-                const refused = refusal(invitation, userId, teams, now());
-                if (refused) throw refused;
+            return workspaces.writeAs(ownerId, async (writer) => {
+                const { trx } = writer;
+                const invitation = await requireUsable(trx, userId, code);
+                // Only now, so that it covers what an offline owner assigned after they had gone.
+                if (await settleFormerMemberships(trx, ownerId, userId)) {
+                    await unassignAll(writer, userId);
+                }
                 await activateMembership(trx, invitation.id, userId);
                 return invitation;
             });
         },
+
+        async leave(userId, id) {
+            if (!(await leaveMembership(db, userId, id))) throw notFound("team");
+        },
+
+        rename: (userId, name) => renamePerson(db, userId, name),
 
         async list(ownerId) {
             const members = await membersOf(db, ownerId);

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { LabelsProvider } from "../../src/components/shell/LabelsProvider.js";
 import { StandingProvider } from "../../src/components/team/StandingProvider.js";
+import { ReminderTaps } from "../../src/components/todos/ReminderTaps.js";
 import { useTodayTicker } from "../../src/context/useToday.js";
 
 export const unstable_settings = { anchor: "(owner)" };
@@ -17,6 +18,7 @@ export default function SignedInLayout() {
         <LabelsProvider>
             <StandingProvider>
                 <Stack screenOptions={screenOptions} />
+                <ReminderTaps />
             </StandingProvider>
         </LabelsProvider>
     );

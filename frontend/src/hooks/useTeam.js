@@ -10,10 +10,19 @@ export const useStanding = () => use(StandingContext);
 
 export const useTeamActions = () => useSession().features.team;
 
+const useTeamState = () =>
+    useLocalQuery(["teamState"], ["teamState"], (workspace) => workspace.read(readTeamState)).data;
+
 /** Everyone whom this account invited: undefined while loading, null before the first sync. */
-export const useMembers = () =>
-    useLocalQuery(
-        ["members"],
-        ["teamState"],
-        async (workspace) => (await workspace.read(readTeamState)).members ?? null,
-    ).data;
+export function useMembers() {
+    const state = useTeamState();
+    return state && (state.members ?? null);
+}
+
+/** The titles of ideas whose "Mark recorded" reached the server too late. */
+export const useLostMarks = () => useTeamState()?.lostMarks ?? [];
+
+export function useDisplayName() {
+    const { user } = useSession();
+    return useTeamState()?.displayName ?? user.displayName;
+}

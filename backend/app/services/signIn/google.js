@@ -9,6 +9,7 @@ export function createGoogle(services) {
         name: "Google",
         keysUrl: googleKeysUrl,
         issuer: ["https://accounts.google.com", "accounts.google.com"],
+        clientWithOwnNonce: googleIosClientId,
     });
 
     return {

@@ -9,8 +9,11 @@ const CLOCK_TOLERANCE_SECONDS = 60;
 /** The app gives the provider only this hash, so a token is no use to anyone who lacks the nonce. */
 export const challengeOf = (nonce) => createHash("sha256").update(nonce).digest("hex");
 
-/** Makes a check of one provider's ID tokens that passes each token once, and gives its claims. */
-export function idTokenCheck({ db, now, log }, { name, keysUrl, issuer }) {
+/**
+ * Makes a check of one provider's ID tokens that passes each token once, and gives its claims.
+ * `clientWithOwnNonce` is a client whose library makes a nonce that the app cannot set or read.
+ */
+export function idTokenCheck({ db, now, log }, { name, keysUrl, issuer, clientWithOwnNonce }) {
     const keys = createRemoteJWKSet(new URL(keysUrl), { timeoutDuration: PROVIDER_PATIENCE });
 
     const findKey = (header) =>
@@ -32,7 +35,11 @@ export function idTokenCheck({ db, now, log }, { name, keysUrl, issuer }) {
         }).catch((error) => {
             throw error instanceof errors.JOSEError ? notAccepted(name) : error;
         });
-        if (payload.nonce !== (nonce ? challengeOf(nonce) : undefined)) throw notAccepted(name);
+        // By `azp`, who asked for the token. Its audience may be the web client on any platform.
+        const unknowable = !nonce && clientWithOwnNonce && payload.azp === clientWithOwnNonce;
+        if (!unknowable && payload.nonce !== (nonce ? challengeOf(nonce) : undefined)) {
+            throw notAccepted(name);
+        }
 
         // Known by its claims, because one signature can be spelled in several ways.
         const key = digest(`id-token:${JSON.stringify(payload)}`);

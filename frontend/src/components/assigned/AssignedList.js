@@ -26,7 +26,7 @@ function Opening({ text = "", ...props }) {
     );
 }
 
-function AssignedCard({ idea, asks }) {
+function AssignedCard({ idea }) {
     return (
         <Card>
             <Touchable
@@ -45,7 +45,7 @@ function AssignedCard({ idea, asks }) {
                 <Opening text={idea.version?.body} numberOfLines={3} />
             </Touchable>
             <View className="px-4 pb-4">
-                <AssignmentActions idea={idea} asks={asks} />
+                <AssignmentActions idea={idea} />
             </View>
         </Card>
     );
@@ -89,7 +89,7 @@ export function AssignedList() {
                 items={items}
                 loadMore={loadMore}
                 top={4}
-                renderItem={(idea) => <AssignedCard idea={idea} asks={onlyAwaited} />}
+                renderItem={(idea) => <AssignedCard idea={idea} />}
                 empty={<NothingAssigned />}
             />
         </>

@@ -6,7 +6,7 @@ import { Button } from "../shared/Button.js";
 import { MarkRecorded } from "./MarkRecorded.js";
 
 /** The two things that a collaborator can do with an idea. */
-export function AssignmentActions({ idea, asks }) {
+export function AssignmentActions({ idea }) {
     return (
         <View className="flex-row flex-wrap gap-3">
             {hasScript(idea.version) && (
@@ -20,7 +20,7 @@ export function AssignmentActions({ idea, asks }) {
             {idea.recorded ? (
                 <RecordedMark />
             ) : (
-                <MarkRecorded idea={idea} asks={asks} className="grow" />
+                <MarkRecorded idea={idea} className="grow" />
             )}
         </View>
     );

@@ -6,11 +6,8 @@ import { tapFeedback } from "../../services/haptics.js";
 import { queueMark } from "../../services/team/assignedIdeas.js";
 import { Button } from "../shared/Button.js";
 
-/**
- * A collaborator cannot undo a mark. It `asks` first where the next idea takes this one's place, as
- * a double tap would mark both.
- */
-export function MarkRecorded({ idea: { id, title }, asks, ...props }) {
+/** It asks first, since a collaborator cannot undo a mark. */
+export function MarkRecorded({ idea: { id, title }, ...props }) {
     const workspace = useWorkspace();
     async function mark() {
         const question = {
@@ -19,8 +16,8 @@ export function MarkRecorded({ idea: { id, title }, asks, ...props }) {
             tone: "success",
             confirmLabel: "Mark recorded",
         };
-        if (asks && !(await confirm(question))) return;
-        await workspace.transact((db) => queueMark(db, id));
+        if (!(await confirm(question))) return;
+        await queueMark(workspace, id);
         tapFeedback();
         showToast({ message: `“${title}” marked recorded` });
     }

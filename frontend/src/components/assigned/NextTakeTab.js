@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useAssignedQuery } from "../../hooks/useAssigned.js";
-import { nextToRecord } from "../../services/team/assignedIdeas.js";
+import { findAssigned, listWaitingIds } from "../../services/team/assignedIdeas.js";
 import { Prompter } from "../prompter/Prompter.js";
 import { Column } from "../shared/Column.js";
 import { EmptyState } from "../shared/EmptyState.js";
@@ -11,13 +11,13 @@ import { MarkRecorded } from "./MarkRecorded.js";
 
 /** The next idea to record. While the tab shows, a sync that brings an earlier one leaves it be. */
 function useNextIdea() {
+    const waiting = useAssignedQuery(["waiting"], listWaitingIds);
     const [heldId, setHeldId] = useState(null);
-    const idea = useAssignedQuery(["next", heldId], (db) => nextToRecord(db, heldId), {
-        keepShowing: true,
-    });
-    const idToHold = (useIsFocused() && idea?.id) || null;
+    const id = waiting?.includes(heldId) ? heldId : (waiting?.[0] ?? null);
+    const idToHold = useIsFocused() ? id : null;
     if (idToHold !== heldId) setHeldId(idToHold);
-    return idea;
+    const idea = useAssignedQuery(["idea", id], (db) => findAssigned(db, id));
+    return waiting && idea;
 }
 
 /** The collaborator's second tab. */
@@ -40,7 +40,7 @@ export function NextTakeTab() {
                 <Text heading={1} variant="cardTitle" numberOfLines={1} className="flex-1">
                     {idea.title}
                 </Text>
-                <MarkRecorded asks idea={idea} variant="text" />
+                <MarkRecorded idea={idea} variant="text" />
             </Column>
             <Prompter key={idea.id} script={idea.version} />
         </>

@@ -17,9 +17,11 @@ export function AuthPage({ icon, title, subtitle, children }) {
         >
             <View className="w-full max-w-md grow justify-center gap-4 self-center p-6">
                 <View className="items-center gap-1">
-                    <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-brand">
-                        <Icon name={icon} size={44} tone="onBrand" />
-                    </View>
+                    {icon && (
+                        <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-brand">
+                            <Icon name={icon} size={44} tone="onBrand" />
+                        </View>
+                    )}
                     <Text heading={1} variant="hero" tone="accent" className="text-center">
                         {title}
                     </Text>

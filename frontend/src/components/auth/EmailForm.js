@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import {
     displayNameSchema,
@@ -7,12 +7,15 @@ import {
     passwordSchema,
 } from "../../../../domain/accounts.js";
 import { completeSignIn } from "../../context/useAuth.js";
+import { useHeldCode } from "../../context/useInvitation.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useServerInfo } from "../../hooks/useServerInfo.js";
 import { signInWithEmail, signUpWithEmail } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
 import { EmailField } from "../shared/EmailField.js";
 import { FormField } from "../shared/FormField.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
+import { InvitationField, isSignUpClosed } from "./InvitationField.js";
 
 /** Signs in with an email and password, or with `creating` makes the account. */
 export function EmailForm({ creating, email, onForgot }) {
@@ -22,6 +25,9 @@ export function EmailForm({ creating, email, onForgot }) {
         completeSignIn(await (creating ? signUpWithEmail : signInWithEmail)(values)),
     );
     const { form, submit, setRefusal } = request;
+
+    const [cameWithCode] = useState(Boolean(useHeldCode()));
+    const needsCode = useServerInfo().signUp === "invited" && !cameWithCode;
 
     // What was typed serves both forms, but neither's errors hold for the other.
     useEffect(() => {
@@ -61,6 +67,9 @@ export function EmailForm({ creating, email, onForgot }) {
                 enterKeyHint="go"
                 onSubmitEditing={submit}
             />
+            {creating && (needsCode || isSignUpClosed(request.refusal)) && (
+                <InvitationField hint="This server makes accounts only by invitation. Paste its link, or type its code." />
+            )}
             <View className="mt-2 gap-3">
                 <SubmitButton request={request} label={creating ? "Create account" : "Sign in"} />
             </View>

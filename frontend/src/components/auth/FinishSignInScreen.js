@@ -5,6 +5,7 @@ import { finishFromBrowser } from "../../services/auth/browserSignIn.js";
 import { Notice } from "../shared/Notice.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn, returnToSignIn } from "./BackToSignIn.js";
+import { InvitationField, isSignUpClosed } from "./InvitationField.js";
 import { useLinkValues } from "./useLinkValues.js";
 
 /** Where Google's and Apple's pages lead back to. */
@@ -29,6 +30,7 @@ export function FinishSignInScreen() {
             ) : (
                 <ActivityIndicator aria-label="Signing in" />
             )}
+            {isSignUpClosed(failure) && <InvitationField />}
             <BackToSignIn />
         </AuthPage>
     );

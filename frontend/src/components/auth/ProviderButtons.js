@@ -1,13 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { Fragment } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { completeSignIn } from "../../context/useAuth.js";
 import { signInWithApple } from "../../services/auth/apple.js";
 import { signInWithGoogle } from "../../services/auth/google";
 import { requireProvider } from "../../services/auth/providers.js";
 import { Button } from "../shared/Button.js";
 import { Notice } from "../shared/Notice.js";
+import { AppleButton } from "./AppleButton.js";
+import { InvitationField, isSignUpClosed } from "./InvitationField.js";
 
 async function openWhatsapp() {
     await requireProvider("whatsapp");
@@ -15,9 +17,24 @@ async function openWhatsapp() {
 }
 
 const OPTIONS = [
-    { label: "Continue with Google", icon: "logo-google", begin: signInWithGoogle },
-    { label: "Continue with Apple", icon: "logo-apple", begin: signInWithApple },
-    { label: "Continue with WhatsApp", icon: "logo-whatsapp", begin: openWhatsapp },
+    {
+        label: "Continue with Google",
+        icon: "logo-google",
+        begin: signInWithGoogle,
+        Control: Button,
+    },
+    {
+        label: "Continue with Apple",
+        icon: "logo-apple",
+        begin: signInWithApple,
+        Control: Platform.OS === "ios" ? AppleButton : Button,
+    },
+    {
+        label: "Continue with WhatsApp",
+        icon: "logo-whatsapp",
+        begin: openWhatsapp,
+        Control: Button,
+    },
 ];
 
 async function signInThrough({ begin }) {
@@ -35,7 +52,8 @@ export function ProviderButtons() {
             {OPTIONS.map((option) => (
                 <Fragment key={option.label}>
                     {error && option === chosen && <Notice tone="error" message={error.message} />}
-                    <Button
+                    {isSignUpClosed(error) && option === chosen && <InvitationField />}
+                    <option.Control
                         variant="outlined"
                         label={option.label}
                         icon={option.icon}

@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { NEW_PASSWORD_HINT, newPasswordSchema } from "../../../../domain/accounts.js";
 import { useAuth } from "../../context/useAuth.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
-import { resetPassword } from "../../services/auth/emailSignIn.js";
+import { checkResetLink, resetPassword } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
+import { Notice } from "../shared/Notice.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { ForgotPassword } from "./ForgotPassword.js";
@@ -13,8 +14,11 @@ import { useLinkValues } from "./useLinkValues.js";
 
 const leave = () => router.replace(useAuth.getState().phase === "signedIn" ? "/" : "/sign-in");
 
+const isDeadLink = (error) => error?.code === "invalid_link";
+
 function ResetSteps({ token }) {
     const [step, setStep] = useState(token ? "choose" : "newLink");
+    const [deadLink, setDeadLink] = useState(null);
     const request = useRequestForm({ password: "" }, async ({ password }) => {
         await resetPassword(token, password);
         setStep("done");
@@ -22,6 +26,13 @@ function ResetSteps({ token }) {
         const { phase, session } = useAuth.getState();
         if (phase === "signedIn") session.sync();
     });
+
+    useEffect(() => {
+        if (!token) return;
+        // Any other failure shows when the password is saved.
+        checkResetLink(token).catch((error) => isDeadLink(error) && setDeadLink(error));
+    }, [token]);
+    const refusal = deadLink ?? request.refusal;
 
     if (step === "newLink") return <ForgotPassword email="" onBack={leave} />;
     if (step === "done") {
@@ -32,6 +43,19 @@ function ResetSteps({ token }) {
                 subtitle="Sign in with it on each device. Work that is saved there will then sync."
             >
                 <Button label="Continue" onPress={leave} />
+            </AuthPage>
+        );
+    }
+    if (isDeadLink(refusal)) {
+        return (
+            <AuthPage
+                icon="key"
+                title="Link no longer works"
+                subtitle="Each one sets a password once"
+            >
+                <Notice tone="error" message={refusal.message} />
+                <Button label="Get a new link" onPress={() => setStep("newLink")} />
+                <Button variant="text" label="Cancel" onPress={leave} />
             </AuthPage>
         );
     }
@@ -50,13 +74,6 @@ function ResetSteps({ token }) {
                 onSubmitEditing={request.submit}
             />
             <SubmitButton request={request} label="Save password" />
-            {request.refusal?.code === "invalid_link" && (
-                <Button
-                    variant="outlined"
-                    label="Get a new link"
-                    onPress={() => setStep("newLink")}
-                />
-            )}
             <Button variant="text" label="Cancel" onPress={leave} />
         </AuthPage>
     );

@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { useAuth } from "../../context/useAuth.js";
+import { useHeldCode } from "../../context/useInvitation.js";
+import { canChooseServer } from "../../services/api/serverAddress";
 import { Button } from "../shared/Button.js";
 import { Notice } from "../shared/Notice.js";
 import { Text } from "../shared/Text.js";
@@ -8,12 +11,16 @@ import { InvitationNotice } from "../team/InvitationNotice.js";
 import { AuthPage } from "./AuthPage.js";
 import { EmailForm } from "./EmailForm.js";
 import { ForgotPassword } from "./ForgotPassword.js";
+import { PrivacyLink } from "./PrivacyLink.js";
 import { ProviderButtons } from "./ProviderButtons.js";
+import { ServerLine } from "./ServerLine.js";
 
 export function SignInScreen() {
     const expiredUser = useAuth((state) => state.expiredUser);
     const [step, setStep] = useState("signIn");
     const [email, setEmail] = useState(expiredUser?.email ?? "");
+    const { server } = useLocalSearchParams();
+    const invited = Boolean(useHeldCode());
     const creating = step === "create";
 
     const goTo = (next) => (typedEmail) => {
@@ -24,17 +31,17 @@ export function SignInScreen() {
     if (step === "forgot") return <ForgotPassword email={email} onBack={goTo("signIn")} />;
     return (
         <AuthPage
-            icon="videocam"
+            // With the invitation's notice too, a small phone would not show the form's button.
+            icon={invited ? null : "videocam"}
             title="Video Script Planner"
             subtitle="From first idea to published video"
         >
+            {canChooseServer && <ServerLine key={server} suggested={server} />}
             <InvitationNotice />
             {expiredUser && (
                 <Notice message="You were signed out. Sign in again, and the work saved on this device will sync." />
             )}
-            <EmailForm creating={creating} email={email} onForgot={goTo("forgot")} />
-            <ProviderButtons />
-            <View className="-mt-2 flex-row flex-wrap items-center justify-center">
+            <View className="-my-3 flex-row flex-wrap items-center justify-center">
                 <Text variant="supporting">
                     {creating ? "Already have an account?" : "New here?"}
                 </Text>
@@ -44,6 +51,9 @@ export function SignInScreen() {
                     onPress={() => setStep(creating ? "signIn" : "create")}
                 />
             </View>
+            <EmailForm creating={creating} email={email} onForgot={goTo("forgot")} />
+            <ProviderButtons />
+            <PrivacyLink />
         </AuthPage>
     );
 }

@@ -11,6 +11,7 @@ import { Notice } from "../shared/Notice.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn } from "./BackToSignIn.js";
+import { InvitationField, isSignUpClosed } from "./InvitationField.js";
 
 function PhoneStep({ phone, onSent }) {
     const request = useRequestForm(
@@ -61,6 +62,7 @@ function CodeStep({ phone, onChangeNumber }) {
                 autoFocus
                 onSubmitEditing={request.submit}
             />
+            {isSignUpClosed(request.refusal) && <InvitationField />}
             <SubmitButton request={request} label="Continue" />
             {resend.isSuccess && <Notice tone="success" message="A new code is on its way." />}
             {resend.error && <Notice tone="error" message={resend.error.message} />}

@@ -1,14 +1,18 @@
+import { serverName } from "../../../../domain/servers.js";
 import { attempt } from "../../context/attempt.js";
 import { signOut } from "../../context/useAuth.js";
 import { usePreferences } from "../../context/usePreferences.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useSession } from "../../hooks/useSession.js";
 import { EXPORT_OFFER } from "../importExport/exportOffer.js";
+import { canChooseServer, serverAddress } from "../../services/api/serverAddress";
+import { PrivacyLink } from "../auth/PrivacyLink.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Section } from "../shared/Section.js";
 import { SegmentedControl } from "../shared/SegmentedControl.js";
+import { NameRow } from "../team/NameRow.js";
 import { DeleteAccountRow } from "./DeleteAccountRow.js";
 
 const APPEARANCES = [
@@ -51,6 +55,14 @@ export function SettingsScreen() {
             <Section small title="Account">
                 <RowGroup>
                     <Row icon="person-outline" label={email ?? displayName} />
+                    <NameRow />
+                    {canChooseServer && (
+                        <Row
+                            icon="server-outline"
+                            label="Server"
+                            value={serverName(serverAddress())}
+                        />
+                    )}
                     <Row
                         icon="log-out-outline"
                         label="Sign out"
@@ -59,6 +71,7 @@ export function SettingsScreen() {
                     <DeleteAccountRow name={email ?? displayName} />
                 </RowGroup>
             </Section>
+            <PrivacyLink />
         </InnerScreen>
     );
 }

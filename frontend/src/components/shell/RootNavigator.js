@@ -9,7 +9,8 @@ import { TopBar } from "./TopBar.js";
 
 // A mailed link opens in a new tab, often while another one holds the database.
 function WhileBlocked({ error, children }) {
-    return usePathname() === "/reset-password" ? children : <BlockedScreen error={error} />;
+    const resetting = usePathname() === "/reset-password" && error.code !== "insecure_page";
+    return resetting ? children : <BlockedScreen error={error} />;
 }
 
 /** Shows the signed-in or the signed-out routes. Each session has a query cache of its own. */

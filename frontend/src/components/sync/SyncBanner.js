@@ -4,6 +4,7 @@ import { countOf } from "../../../../domain/text.js";
 import { useSyncState } from "../../context/useSyncState.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
+import { LostMarksLine } from "../assigned/LostMarksLine.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
@@ -69,6 +70,7 @@ export function SyncBanner() {
             <ConnectionLine />
             <RejectedLine />
             <DeletedTextLine className={LINE} />
+            <LostMarksLine />
         </>
     );
 }

@@ -1,14 +1,18 @@
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
+import { ActivityIndicator } from "react-native-paper";
 import { inviteCodeSchema } from "../../../../domain/team.js";
-import { useInvitation, useUntriedCode } from "../../context/useInvitation.js";
+import { useUntriedCode } from "../../context/useInvitation.js";
 import { showToast } from "../../context/useToast.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useStanding, useTeamActions } from "../../hooks/useTeam.js";
+import { dropInvitation, setInvitationTried } from "../../services/team/heldInvitation.js";
 import { FormField } from "../shared/FormField.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
 import { Text } from "../shared/Text.js";
+import { JoinQuestion } from "./JoinQuestion.js";
 
 function goHome(message) {
     showToast({ message });
@@ -27,48 +31,41 @@ function useLeaveOnceJoined(joined) {
     }, [joined, known, tabSet]);
 }
 
-/** A link's code is kept for later unless the server has answered it. */
-function settleLink(error) {
-    if (error?.status === 401) useInvitation.setState({ tried: false });
-    else if (!error?.offline) useInvitation.setState({ code: null });
+/** A link's code is kept for later unless the server has turned it down. */
+function settleRefusal(error) {
+    if ([400, 404, 409, 410].includes(error.status)) dropInvitation();
+    if (error.code !== "already_member") throw error;
+    goHome(error.message);
 }
 
-/** Takes a typed code, or tries the one from a link that was opened. */
-export function JoinScreen() {
-    const team = useTeamActions();
-    const linkCode = useUntriedCode();
-    const [joined, setJoined] = useState(null);
-    useLeaveOnceJoined(joined);
-
-    async function join({ code }) {
-        try {
-            setJoined(await team.join(code));
-            settleLink();
-        } catch (error) {
-            settleLink(error);
-            if (error.code !== "already_member") throw error;
-            goHome(error.message);
-        }
-    }
-    const request = useRequestForm({ code: "" }, join, { not_found: "code" });
-    const { form } = request;
-
+/** The team that an opened link leads to: undefined while it is looked up, null with no link. */
+function useInvitingTeam({ form, setRefusal }) {
+    const { preview } = useTeamActions();
+    const code = useUntriedCode();
+    const { mutate, data, isPending } = useMutation({
+        mutationFn: (linkCode) => preview(linkCode).catch(settleRefusal),
+        onError: setRefusal,
+        networkMode: "always",
+    });
     useEffect(() => {
-        if (!linkCode) return;
-        useInvitation.setState({ tried: true });
-        if (!inviteCodeSchema.safeParse(linkCode).success) settleLink();
-        form.setFieldValue("code", linkCode);
-        form.handleSubmit();
-    }, [form, linkCode]);
+        if (!code) return;
+        setInvitationTried(true);
+        setRefusal(null);
+        form.setFieldValue("code", code);
+        mutate(code);
+    }, [code, form, mutate, setRefusal]);
+    return code || isPending ? undefined : (data ?? null);
+}
 
+function CodeForm({ request }) {
     return (
-        <InnerScreen scroll title="Join a team">
+        <>
             <Text tone="secondary">
                 Type the code from your invitation, or paste its link. You will see the ideas that
                 are assigned to you.
             </Text>
             <FormField
-                form={form}
+                form={request.form}
                 name="code"
                 schema={inviteCodeSchema}
                 label="Invitation code"
@@ -79,6 +76,33 @@ export function JoinScreen() {
                 onSubmitEditing={request.submit}
             />
             <SubmitButton request={request} label="Join" />
+        </>
+    );
+}
+
+function decline() {
+    dropInvitation();
+    goHome("Invitation declined");
+}
+
+/** Takes a typed code, or asks about the one from a link that was opened. */
+export function JoinScreen() {
+    const team = useTeamActions();
+    const [joined, setJoined] = useState(null);
+    useLeaveOnceJoined(joined);
+
+    async function join({ code }) {
+        await team.join(code).then(setJoined, settleRefusal);
+        dropInvitation();
+    }
+    const request = useRequestForm({ code: "" }, join, { not_found: "code" });
+    const inviting = useInvitingTeam(request);
+
+    return (
+        <InnerScreen scroll title="Join a team">
+            {inviting === undefined && <ActivityIndicator aria-label="Opening the invitation" />}
+            {inviting === null && <CodeForm request={request} />}
+            {inviting && <JoinQuestion team={inviting} request={request} onDecline={decline} />}
         </InnerScreen>
     );
 }

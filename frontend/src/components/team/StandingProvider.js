@@ -1,13 +1,12 @@
 import { useEffect, useMemo, useRef } from "react";
-import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { tabSetFor } from "../../../../domain/team.js";
 import { useSyncState } from "../../context/useSyncState.js";
 import { showToast } from "../../context/useToast.js";
 import { useLocalQuery } from "../../hooks/useLocalQuery.js";
 import { StandingContext } from "../../hooks/useTeam.js";
-import { readStanding } from "../../services/team/teamState.js";
+import { readStanding, WORK_TABLES } from "../../services/team/teamState.js";
 
-const TABLES = [...TABLE_NAMES, "teamState", "syncState"];
+const TABLES = [...WORK_TABLES, "teamState", "syncState"];
 
 function useLostTeamNotice(teams) {
     const before = useRef(teams);

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useMembers, useTeamActions } from "../../hooks/useTeam.js";
+import { useMembers, useStanding, useTeamActions } from "../../hooks/useTeam.js";
 import { formatDay } from "../../services/days.js";
 import { Button } from "../shared/Button.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
@@ -11,6 +11,7 @@ import { Row } from "../shared/Row.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Section } from "../shared/Section.js";
 import { Text } from "../shared/Text.js";
+import { askToLeave } from "./askToLeave.js";
 import { InvitationCard } from "./InvitationCard.js";
 import { InviteForm } from "./InviteForm.js";
 import { memberDetail } from "./members.js";
@@ -75,6 +76,33 @@ function Members({ members }) {
     );
 }
 
+function JoinedTeams() {
+    const actions = useTeamActions();
+    const { teams } = useStanding();
+    if (teams.length === 0) return null;
+    return (
+        <Section title="Teams you joined">
+            <RowGroup>
+                {teams.map((team) => (
+                    <Row
+                        key={team.id}
+                        icon="people-outline"
+                        label={team.ownerName}
+                        detail={memberDetail(team)}
+                    >
+                        <Button
+                            variant="text"
+                            label="Leave team"
+                            aria-label={`Leave team of ${team.ownerName}`}
+                            onPress={() => askToLeave(actions, team)}
+                        />
+                    </Row>
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}
+
 export function TeamScreen() {
     const { sync } = useSession();
     const members = useMembers();
@@ -91,6 +119,7 @@ export function TeamScreen() {
             <Section title="Members">
                 {members !== undefined && <Members members={members} />}
             </Section>
+            <JoinedTeams />
         </InnerScreen>
     );
 }

@@ -16,7 +16,7 @@ import { Notice } from "../shared/Notice.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Text } from "../shared/Text.js";
 import { InstantRows } from "./InstantRows.js";
-import { ReminderNotice } from "./ReminderNotice.js";
+import { ExactTimesLink, ReminderNotice } from "./ReminderNotice.js";
 
 function Reminder({ value, onChange }) {
     const { workspace, features } = useSession();
@@ -41,6 +41,7 @@ function Reminder({ value, onChange }) {
             />
             {error && <Notice tone="error" message={error} />}
             {value && <ReminderNotice />}
+            {value && <ExactTimesLink />}
             {value && Platform.OS === "web" && (
                 <Text variant="meta">
                     In a browser, reminders alert only while this page is open.

@@ -7,6 +7,7 @@ import {
     requireFullBuild,
     requireProvider,
     signInWithProof,
+    unavailable,
     unfinished,
 } from "./providers.js";
 import { deleteSecret, readSecret, writeSecret } from "./secretStorage";
@@ -22,6 +23,9 @@ async function askApple(challenge) {
 }
 
 async function signInOnIos() {
+    if (process.env.EXPO_PUBLIC_APPLE_SIGN_IN === "off") {
+        throw unavailable("apple", "is not set up in this build of the app");
+    }
     const { nonce, challenge } = await newNonce();
     const credential = await askApple(challenge);
     if (!credential) return null;

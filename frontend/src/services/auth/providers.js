@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { publicApi } from "../api/publicApi.js";
+import { withInvitation } from "../team/heldInvitation.js";
 
 const NAMES = { google: "Google", apple: "Apple", whatsapp: "WhatsApp" };
 
@@ -12,9 +13,11 @@ export const unavailable = (provider, why) =>
 export const unfinished = (provider) =>
     refusal(provider, "did not finish. Try again, or use another way to sign in.");
 
+export const readServerInfo = () => publicApi().get("/auth/providers");
+
 /** The server's sign-in settings. Throws if it is not set up for this provider. */
 export async function requireProvider(provider) {
-    const settings = await publicApi().get("/auth/providers");
+    const settings = await readServerInfo();
     if (!settings[provider]) throw unavailable(provider, "is not set up on this server");
     return settings;
 }
@@ -32,4 +35,4 @@ export async function newNonce() {
 }
 
 /** Trades { provider, token, ... } for our own { token, user }. */
-export const signInWithProof = (proof) => publicApi().post("/auth/oauth", proof);
+export const signInWithProof = (proof) => publicApi().post("/auth/oauth", withInvitation(proof));

@@ -20,13 +20,6 @@ const refusal = (code, message) => Object.assign(new Error(message), { code });
 
 export async function claimStorage() {
     if (claimed) return;
-    if (!window.isSecureContext) {
-        throw refusal(
-            "insecure_page",
-            "Browsers keep data offline only for https:// addresses and localhost. " +
-                "Open this server through its https:// address.",
-        );
-    }
     await holdLock({ signal: AbortSignal.timeout(WAIT_MS) }).catch(() => {
         throw refusal("other_tab", "Your scripts can be open in one tab at a time.");
     });

@@ -3,9 +3,13 @@ import {
     launchImageLibraryAsync,
     UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
+import { Platform } from "react-native";
+
+/** Expo Go on Android may not read a cached copy, and Android's own address serves every build. */
+export const PICKER_OPTIONS = { base64: false, copyToCacheDirectory: Platform.OS !== "android" };
 
 /** Lets the user pick a file, and gives { uri, name, size, mimeType, file } or undefined. */
-export const pickDocument = async () => (await getDocumentAsync({ base64: false })).assets?.[0];
+export const pickDocument = async () => (await getDocumentAsync(PICKER_OPTIONS)).assets?.[0];
 
 /** The same, from the photo library. The system's picker shares one image without a prompt. */
 export async function pickImage() {

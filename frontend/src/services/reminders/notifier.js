@@ -1,7 +1,13 @@
+import { isRunningInExpoGo } from "expo";
+import Constants from "expo-constants";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import {
+    addNotificationResponseReceivedListener,
     AndroidImportance,
     cancelScheduledNotificationAsync,
+    clearLastNotificationResponse,
     getAllScheduledNotificationsAsync,
+    getLastNotificationResponse,
     getPermissionsAsync,
     IosAuthorizationStatus,
     requestPermissionsAsync,
@@ -13,6 +19,7 @@ import {
 import { Platform } from "react-native";
 
 const CHANNEL = "reminders";
+const ANDROID_14 = 34;
 const QUIETLY_ALLOWED = [IosAuthorizationStatus.PROVISIONAL, IosAuthorizationStatus.EPHEMERAL];
 
 // Without a handler, nothing shows while the app is open.
@@ -25,15 +32,22 @@ setNotificationHandler({
     }),
 });
 
+// Expo Go refuses channels, and has Android permissions of its own.
+const isAndroidBuild = () => Platform.OS === "android" && !isRunningInExpoGo();
+
 async function createChannel() {
-    if (Platform.OS !== "android") return;
+    if (!isAndroidBuild()) return;
     await setNotificationChannelAsync(CHANNEL, {
         name: "To-do reminders",
         importance: AndroidImportance.HIGH,
     });
 }
 
-const statusOf = ({ status, ios }) => (QUIETLY_ALLOWED.includes(ios?.status) ? "granted" : status);
+function statusOf({ status, granted, canAskAgain, ios }) {
+    if (QUIETLY_ALLOWED.includes(ios?.status)) return "granted";
+    // Before its first prompt, Android 13 and later says "denied".
+    return status === "denied" && canAskAgain && !granted ? "undetermined" : status;
+}
 
 /** The Notifier: alerts that the device raises by itself, with no network. `at` is an ISO instant. */
 export const notifier = {
@@ -46,7 +60,7 @@ export const notifier = {
             trigger: {
                 type: SchedulableTriggerInputTypes.DATE,
                 date: Date.parse(at),
-                channelId: CHANNEL,
+                channelId: isAndroidBuild() ? CHANNEL : undefined,
             },
         });
     },
@@ -60,6 +74,27 @@ export const notifier = {
         // Android shows no prompt until the app has a channel.
         await createChannel();
         return statusOf(await requestPermissionsAsync());
+    },
+
+    /** Android 14 and later alerts up to an hour late without leave, which the app cannot check. */
+    mayRunLate: () => isAndroidBuild() && Platform.Version >= ANDROID_14,
+
+    /** Opens the system's page for that leave, and resolves once the user is back. */
+    askForExactTimes: () =>
+        startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+            data: `package:${Constants.expoConfig.android.package}`,
+        }),
+
+    /** Calls `open` with the id of each tapped reminder, also one that started the app. */
+    onTap(open) {
+        function take({ notification }) {
+            clearLastNotificationResponse();
+            open(notification.request.identifier);
+        }
+        const launchedBy = getLastNotificationResponse();
+        if (launchedBy) take(launchedBy);
+        const subscription = addNotificationResponseReceivedListener(take);
+        return () => subscription.remove();
     },
 
     /** The { id, title, at } of each reminder that has yet to alert. */

@@ -2,13 +2,19 @@
 const LONGEST_WAIT_MS = 15_000;
 
 const waiting = new Map();
+let openTapped = null;
 
 async function show({ id, title }) {
     const options = { body: "To-do reminder", tag: id, icon: "/icon-192.png" };
     // Phone browsers show notifications only through a service worker.
     const registration = await navigator.serviceWorker?.getRegistration();
     if (registration?.active) await registration.showNotification(title, options);
-    else new Notification(title, options);
+    else {
+        new Notification(title, options).onclick = () => {
+            window.focus();
+            openTapped?.(id);
+        };
+    }
 }
 
 function wait(reminder) {
@@ -38,6 +44,19 @@ export const notifier = {
         if (!globalThis.Notification) return "unsupported";
         const status = ask ? await Notification.requestPermission() : Notification.permission;
         return status === "default" ? "undetermined" : status;
+    },
+
+    mayRunLate: () => false,
+
+    /** public/reminder-taps.js passes on the taps that reach the service worker. */
+    onTap(open) {
+        const onMessage = ({ data }) => data?.tappedReminder && open(data.tappedReminder);
+        openTapped = open;
+        navigator.serviceWorker?.addEventListener("message", onMessage);
+        return () => {
+            openTapped = null;
+            navigator.serviceWorker?.removeEventListener("message", onMessage);
+        };
     },
 
     scheduled: async () => [...waiting.values()].map(({ reminder }) => reminder),

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
 import { createStore } from "zustand";
 import {
@@ -8,6 +9,10 @@ import {
 } from "../../../../domain/reminders.js";
 import { findRecords, listRecords } from "../database/records.js";
 import { oneAtATime } from "../taskQueue.js";
+
+const EXACT_TIMES_ASKED = "exactTimesAsked";
+
+const isAhead = (at, now) => Date.parse(at) > now + SHORTEST_NOTICE_MS;
 
 async function wantedReminders(db, scheduled, now) {
     const earliest = new Date(now + SHORTEST_NOTICE_MS).toISOString();
@@ -30,11 +35,13 @@ async function wantedReminders(db, scheduled, now) {
 
 /**
  * Keeps a Notifier's reminders equal to the nearest ones of the open to-dos. `state` is a store of
- * { permission, hasReminders, error }.
+ * { permission, hasReminders, offerExactTimes, error }.
  */
 export function startReminders({ workspace, notifier }) {
     const state = createStore(() => ({ permission: null, hasReminders: false, error: null }));
     let stopped = false;
+    /** From outside the app, where the user may have allowed exact times. */
+    let cameBack = true;
 
     async function bringUpToDate() {
         const [permission, scheduled] = await Promise.all([
@@ -44,8 +51,14 @@ export function startReminders({ workspace, notifier }) {
         const wanted = await workspace.read((db) =>
             wantedReminders(db, scheduled, workspace.now()),
         );
-        state.setState({ permission, hasReminders: wanted.length > 0 });
+        const mayRunLate = notifier.mayRunLate();
+        const offerExactTimes = mayRunLate && !(await AsyncStorage.getItem(EXACT_TIMES_ASKED));
+        state.setState({ permission, hasReminders: wanted.length > 0, offerExactTimes });
         const plan = planReminders(scheduled, wanted);
+        // An alarm keeps the exactness that it was set with. Android replaces one of the same id.
+        if (mayRunLate && cameBack)
+            plan.schedule = wanted.filter(({ at }) => isAhead(at, workspace.now()));
+        cameBack = false;
         for (const { id } of plan.cancel) await notifier.cancel(id);
         if (permission !== "granted") return;
         await Promise.all(
@@ -62,7 +75,11 @@ export function startReminders({ workspace, notifier }) {
     });
 
     const unsubscribe = workspace.subscribe((tables) => tables.has("todos") && reconcile());
-    const foreground = AppState.addEventListener("change", (to) => to === "active" && reconcile());
+    function onReturn() {
+        cameBack = true;
+        return reconcile();
+    }
+    const foreground = AppState.addEventListener("change", (to) => to === "active" && onReturn());
     reconcile();
 
     return {
@@ -71,6 +88,12 @@ export function startReminders({ workspace, notifier }) {
         async askPermission() {
             await notifier.permission({ ask: true });
             await reconcile();
+        },
+        mayRunLate: notifier.mayRunLate,
+        async askForExactTimes() {
+            await notifier.askForExactTimes();
+            await AsyncStorage.setItem(EXACT_TIMES_ASKED, "true");
+            await onReturn();
         },
         syncStep: () => void reconcile(),
         // Reminders outlive an expired sign-in, as the to-dos do.

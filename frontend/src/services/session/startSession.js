@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { countOf } from "../../../../domain/text.js";
 import { createApi } from "../api/client.js";
-import { serverAddress } from "../api/serverAddress";
+import { deviceAccountId, serverAddress } from "../api/serverAddress";
 import { countPending } from "../database/changeQueue.js";
 import { onStorageWanted } from "../database/claimStorage";
 import { deviceDatabase } from "../database/deviceDatabase.js";
@@ -29,7 +29,7 @@ async function describeUnsyncedRecords(db, editors) {
 export async function startSession({ token, user }, onSyncState) {
     const workspace = await openWorkspace({
         database: await deviceDatabase(),
-        userId: user.id,
+        userId: deviceAccountId(user.id),
         now: Date.now,
         newId: randomUUID,
         sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),

@@ -25,10 +25,13 @@ export const listAssigned = (db, { onlyAwaited, limit }) =>
 
 export const findAssigned = async (db, id) => (await select(db, "AND id = ?", [id]))[0] ?? null;
 
-/** The earliest script that is still to be recorded, unless the held one still is. */
-export async function nextToRecord(db, heldId) {
-    const clauses = `AND hasScript AND ${isAwaited(db)} ORDER BY id IS ? DESC, position LIMIT 1`;
-    return (await select(db, clauses, [heldId]))[0] ?? null;
+/** The ids of the scripts that are still to be recorded, earliest first. */
+export async function listWaitingIds(db) {
+    const rows = await db.all(
+        `SELECT id FROM assignedIdeas
+        WHERE account = ${db.account} AND hasScript AND ${isAwaited(db)} ORDER BY position`,
+    );
+    return rows.map(({ id }) => id);
 }
 
 /** The next script to record for the same owner on the same day, going round that day's ideas. */
@@ -46,14 +49,34 @@ export const countAssigned = (db) =>
         FROM assignedIdeas WHERE account = ${db.account}`,
     );
 
-export async function replaceAssigned(db, ideas) {
-    await db.run(`DELETE FROM assignedIdeas WHERE account = ${db.account}`);
+async function storedOrder(db) {
+    const sql = `SELECT id FROM assignedIdeas WHERE account = ${db.account} ORDER BY position`;
+    return (await db.all(sql)).map(({ id }) => id);
+}
+
+async function arrange(db, order) {
+    const ids = [JSON.stringify(order)];
+    await db.run(
+        `DELETE FROM assignedIdeas WHERE account = ${db.account} AND id NOT ${IN_LIST}`,
+        ids,
+    );
+    await db.run(
+        `UPDATE assignedIdeas SET position = wanted.key FROM json_each(?) AS wanted
+        WHERE account = ${db.account} AND assignedIdeas.id = wanted.value AND position != wanted.key`,
+        ids,
+    );
+}
+
+/** Takes the changed ideas, and the `order` of them all unless it is null. A 1.0 server sends all. */
+export async function storeAssigned(db, { ideas, order = ideas.map(({ id }) => id) }) {
+    if (order) await arrange(db, order);
+    const positions = new Map((order ?? (await storedOrder(db))).map((id, index) => [id, index]));
     await db.put(
         "assignedIdeas",
-        ideas.map((idea, position) => ({
+        ideas.map((idea) => ({
             account: db.account,
             id: idea.id,
-            position,
+            position: positions.get(idea.id),
             awaited: Number(awaitsRecording(idea)),
             hasScript: Number(hasScript(idea.version)),
             data: JSON.stringify(idea),
@@ -67,11 +90,12 @@ function touchMarks(db) {
     db.touch("changes");
 }
 
-export async function queueMark(db, id) {
-    await db.put("recordedMarks", [{ account: db.account, id }]);
-    touchMarks(db);
-    db.touch(LOCAL_EDIT);
-}
+export const queueMark = (workspace, id) =>
+    workspace.transact(async (db) => {
+        await db.put("recordedMarks", [{ account: db.account, id }]);
+        touchMarks(db);
+        db.touch(LOCAL_EDIT);
+    });
 
 export const queuedMarks = async (db) =>
     (await db.all(`SELECT id ${marks(db)}`)).map(({ id }) => id);

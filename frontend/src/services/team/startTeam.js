@@ -1,7 +1,7 @@
 import { unexpectedReply } from "../api/client.js";
 import { createQueue } from "../taskQueue.js";
-import { queuedMarks, removeMarks, replaceAssigned } from "./assignedIdeas.js";
-import { readTeamState, saveTeamState } from "./teamState.js";
+import { findAssigned, queuedMarks, removeMarks, storeAssigned } from "./assignedIdeas.js";
+import { readStanding, readTeamState, saveTeamState } from "./teamState.js";
 
 function unlessAccessEnded(error) {
     if (error.code !== "not_found") throw error;
@@ -13,20 +13,38 @@ export function startTeam({ workspace, api, sync }) {
     const inTurn = createQueue();
     const stored = () => workspace.read(readTeamState);
     const save = (changes) => workspace.transact((db) => saveTeamState(db, changes));
+    const saveName = ({ displayName }) => save({ displayName });
+
+    /** Keeps the title of an idea whose mark came too late, until the user has been told. */
+    const loseMark = (id) =>
+        workspace.transact(async (db) => {
+            const { lostMarks = [] } = await readTeamState(db);
+            const idea = await findAssigned(db, id);
+            if (idea) await saveTeamState(db, { lostMarks: [...lostMarks, idea.title] });
+            await removeMarks(db, [id]);
+        });
+
+    async function sendMark(id) {
+        try {
+            await api.post(`/assigned/${id}/recorded`);
+        } catch (error) {
+            unlessAccessEnded(error);
+            await loseMark(id);
+        }
+    }
 
     async function refreshAssigned() {
         const marked = await workspace.read(queuedMarks);
-        for (const id of marked) {
-            await api.post(`/assigned/${id}/recorded`).catch(unlessAccessEnded);
-        }
-        const snapshot = await api.get("/assigned", { params: { tag: (await stored()).tag } });
-        if (snapshot && !Array.isArray(snapshot.ideas)) throw unexpectedReply();
-        // A mark stays until the snapshot that shows it is stored.
+        for (const id of marked) await sendMark(id);
+        const params = { changes: true, tag: (await stored()).tag };
+        const reply = await api.get("/assigned", { params });
+        if (reply && !Array.isArray(reply.ideas)) throw unexpectedReply();
+        // A mark stays until the reply that shows it is stored.
         await workspace.transact(async (db) => {
             await removeMarks(db, marked);
-            if (!snapshot) return;
-            await replaceAssigned(db, snapshot.ideas);
-            await saveTeamState(db, { teams: snapshot.teams, tag: snapshot.tag });
+            if (!reply) return;
+            await storeAssigned(db, reply);
+            await saveTeamState(db, { teams: reply.teams, tag: reply.tag });
         });
     }
 
@@ -59,14 +77,40 @@ export function startTeam({ workspace, api, sync }) {
             await tryNow(refreshMembers);
         },
 
+        /** The { ownerName, role } of an invitation, which stays unused. */
+        preview: (code) => api.post("/team/preview", { code }),
+
         /** Resolves with the joined team, once the device knows of it. */
         join: (code) =>
             inTurn(async () => {
                 const team = await api.post("/team/accept", { code });
-                await save({ teams: [...((await stored()).teams ?? []), team], tag: undefined });
+                await workspace.transact(async (db) => {
+                    // A draft can be discarded later, and must not take the owner's tabs with it.
+                    const { teams = [], hasWorkspace } = await readStanding(db);
+                    await saveTeamState(db, {
+                        teams: [...teams, team],
+                        startedWorkspace: hasWorkspace,
+                    });
+                });
                 sync();
                 return team;
             }),
+
+        /** Waiting marks are sent first, while they still count. */
+        leave: (id) =>
+            inTurn(async () => {
+                await refreshAssigned();
+                await api.post(`/team/${id}/leave`).catch(unlessAccessEnded);
+                await refreshAssigned();
+            }),
+
+        /** Another device may have changed the name that came with the sign-in. */
+        refreshName: () => tryNow(async () => saveName(await api.get("/account/name"))),
+
+        rename: (displayName) =>
+            inTurn(async () => saveName(await api.post("/account/name", { displayName }))),
+
+        dismissLostMarks: () => save({ lostMarks: [] }),
 
         startWorkspace: () => save({ startedWorkspace: true }),
     };

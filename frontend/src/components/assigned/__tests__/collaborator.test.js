@@ -9,7 +9,7 @@ import {
     server,
     syncNow,
 } from "../../../../testing/renderApp.js";
-import { find, press } from "../../../../testing/user.js";
+import { find, press, type } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 import { deviceDatabase } from "../../../services/database/deviceDatabase.js";
 
@@ -33,6 +33,15 @@ const tablesHolding = async (account) =>
         return holding;
     });
 
+/** Presses the button, and then its namesake in the dialog that asks. */
+async function pressAndConfirm(name, question) {
+    await press(name);
+    await screen.findByText(question);
+    await press(name);
+}
+
+const markRecorded = () => pressAndConfirm("Mark recorded", /recorded\?$/);
+
 const accountNumber = () => useAuth.getState().session.workspace.read((db) => db.account);
 
 test("a collaborator lands on Assigned, and a mark made offline is sent later", async () => {
@@ -42,7 +51,7 @@ test("a collaborator lands on Assigned, and a mark made offline is sent later", 
     expect(screen.queryByLabelText("Ideas")).toBeNull();
 
     await server.setOffline(true);
-    await press("Mark recorded");
+    await markRecorded();
     await screen.findByText("Recorded");
     await restartApp();
     await screen.findByText("1 pending change");
@@ -66,6 +75,48 @@ test("the Teleprompter tab shows the next script, and revoking takes it off the 
     expect(await tablesHolding(await accountNumber())).not.toContain("assignedIdeas");
 });
 
+test("the Teleprompter tab empties after the last mark, and fills when the idea is sent back", async () => {
+    const { owner, member, ideaId } = await newTeam();
+    await renderApp({ account: member, url: "/next-take" });
+    await markRecorded();
+    await screen.findByText(/No script is waiting/);
+    await waitFor(async () => expect((await owner.record("ideas", ideaId)).stage).toBe("recorded"));
+
+    await owner.update("ideas", ideaId, { stage: "ready" });
+    await syncNow();
+    await find("Mark recorded");
+    await owner.update("ideas", ideaId, { assigneeId: null });
+    await syncNow();
+    await screen.findByText(/No script is waiting/);
+});
+
+test("a mark that came too late is told until dismissed, and a member can rename and leave", async () => {
+    const { owner, member, ideaId } = await newTeam();
+    const listed = async () => (await owner.request("GET", "/team")).members[0];
+    await renderApp({ account: member });
+    await screen.findByText("Lamp hook");
+    await owner.update("ideas", ideaId, { assigneeId: null });
+    await markRecorded();
+    await screen.findByText(/“Lamp” was not marked recorded/);
+    await press("Dismiss");
+    await waitFor(() => expect(screen.queryByText(/was not marked/)).not.toBeOnTheScreen());
+
+    await press("Settings");
+    await press(/^Your name/);
+    await type("Name", "Camera One");
+    await press("Save");
+    await find("Your name, Camera One");
+    expect((await listed()).displayName).toBe("Camera One");
+
+    await press("Back");
+    await press("More options");
+    await press(/^Leave team/);
+    await screen.findByText(/^Leave .* team\?$/);
+    await press("Leave team");
+    await screen.findByText("No ideas yet. Tap + to capture one.");
+    expect((await listed()).state).toBe("revoked");
+});
+
 test("a link that starts the app is followed after signing in", async () => {
     const [owner, member] = [await newAccount(), await newAccount()];
     const { inviteCode } = await invite(owner);
@@ -74,6 +125,8 @@ test("a link that starts the app is followed after signing in", async () => {
     fireEvent.changeText(screen.getByLabelText("Email"), member.email);
     fireEvent.changeText(screen.getByLabelText("Password"), member.password);
     await press("Sign in");
+    await screen.findByText(`Join ${owner.user.displayName}’s team as ${member.email}?`);
+    await press("Join");
     await screen.findByText(/Nothing to record yet/);
 });
 
@@ -84,6 +137,7 @@ test("a link in the app's scheme is followed while the app is open", async () =>
     await screen.findByText("Sign out");
     const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === "url");
     await act(() => onLink({ url: `videoscriptplanner://join?code=${inviteCode}` }));
+    await press("Join");
     await screen.findByText(/Nothing to record yet/);
     expect(router.canGoBack()).toBe(false);
 });

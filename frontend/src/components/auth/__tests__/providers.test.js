@@ -91,7 +91,10 @@ test("Google signs in after a cancel and a failure, and is left signed out itsel
     await press("Continue with Google");
     await screen.findByText(/Google sign-in did not finish/);
 
-    const idToken = await ask("googleToken", { name: "Video Editor" });
+    const idToken = await ask("googleToken", {
+        name: "Video Editor",
+        ...(onIos && { azp: IOS_CLIENT_ID, nonce: "made by AppAuth" }),
+    });
     mockGoogle.signIn.mockResolvedValueOnce({ idToken, user: { id: "unsigned" } });
     await press("Continue with Google");
     expect((await signedInUser()).displayName).toBe("Video Editor");

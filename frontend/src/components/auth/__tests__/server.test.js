@@ -1,0 +1,93 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { invite } from "../../../../../e2e/support/team.js";
+import { createAccount } from "../../../../../e2e/support/account.js";
+import { processForTests } from "../../../../testing/processForTests.js";
+import { newAccount, renderApp, restartApp, server } from "../../../../testing/renderApp.js";
+import { press, type } from "../../../../testing/user.js";
+import { useAuth } from "../../../context/useAuth.js";
+import { serverAddress } from "../../../services/api/serverAddress";
+import { forgetSignIn } from "../../../services/auth/savedSignIn.js";
+import { deleteSecret } from "../../../services/auth/secretStorage";
+
+const other = processForTests(require.resolve("../../../../testing/standInProcess.mjs"));
+
+const NO_IDEAS = "No ideas yet. Tap + to capture one.";
+const session = () => useAuth.getState().session;
+
+async function changeServer(address) {
+    await press(/^(Change|Choose) server$/);
+    await type("Server address", address);
+    await press("Use this server");
+    await waitFor(() => expect(screen.queryByLabelText("Server address")).not.toBeOnTheScreen());
+    await screen.findByText(address);
+}
+
+async function signIn({ email, password }) {
+    await type("Email", email);
+    await type("Password", password);
+    await press("Sign in");
+}
+
+afterEach(async () => {
+    process.env.EXPO_PUBLIC_API_URL = server.url;
+    await deleteSecret("server");
+});
+
+test("a build with no address asks for one, checks it, and keeps it", async () => {
+    process.env.EXPO_PUBLIC_API_URL = "";
+    const account = await createAccount(other.url);
+    await renderApp();
+    await signIn(account);
+    await screen.findByText("Choose your server first.");
+
+    await server.setOffline(true);
+    await press("Choose server");
+    await type("Server address", server.url);
+    await press("Use this server");
+    await screen.findByText(/Can't reach .* Check the address/);
+    await press("Cancel");
+
+    await changeServer(other.url);
+    await signIn(account);
+    await screen.findByText(NO_IDEAS);
+    await restartApp({ url: "/settings" });
+    await screen.findByText(other.url);
+    expect(await session().sync()).toBeNull();
+});
+
+test("a queue waits for its own server, even if another has an account of the same id", async () => {
+    const account = await newAccount();
+    await renderApp({ account });
+    await screen.findByText(NO_IDEAS);
+    await server.setOffline(true);
+    await session().workspace.create("ideas", { title: "Queued" });
+    async function signInAt(address) {
+        await forgetSignIn();
+        await restartApp();
+        await server.setOffline(false);
+        await changeServer(address);
+        await signIn(account);
+        await waitFor(() => expect(useAuth.getState().phase).toBe("signedIn"));
+        expect(await session().sync()).toBeNull();
+    }
+
+    // To the app, this other name for the same machine is another server.
+    await signInAt(server.url.replace("127.0.0.1", "localhost"));
+    expect(await account.records("ideas")).toEqual([]);
+    await signInAt(server.url);
+    expect(await account.records("ideas")).toMatchObject([{ title: "Queued" }]);
+});
+
+test("an invitation from another server offers that server, and changes nothing unasked", async () => {
+    const { inviteCode } = await invite(await createAccount(other.url));
+    await renderApp({
+        url: `/join?${new URLSearchParams({ code: inviteCode, server: other.url })}`,
+    });
+    await screen.findByDisplayValue(other.url);
+    expect(serverAddress()).toBe(server.url);
+    await press("Use this server");
+    await screen.findByText(other.url);
+    await signIn(await createAccount(other.url));
+    await press("Decline");
+    await screen.findByText(NO_IDEAS);
+});
