@@ -7,7 +7,7 @@ import { useVersions } from "../../hooks/useVersions.js";
 import { Notice } from "../shared/Notice.js";
 import { Row } from "../shared/Row.js";
 import { addVersion } from "../versions/addVersion.js";
-import { versionNames } from "../versions/versionNames.js";
+import { versionNames } from "../../../../domain/versions.js";
 import { activeMembers, assigneeOptions } from "./members.js";
 import { offerInvitation } from "./offerInvitation.js";
 
