@@ -17,11 +17,7 @@ export function AssignmentActions({ idea }) {
                     onPress={() => router.push(`/take/${idea.id}`)}
                 />
             )}
-            {idea.recorded ? (
-                <RecordedMark />
-            ) : (
-                <MarkRecorded idea={idea} className="grow" />
-            )}
+            {idea.recorded ? <RecordedMark /> : <MarkRecorded idea={idea} className="grow" />}
         </View>
     );
 }
