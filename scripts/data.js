@@ -8,4 +8,6 @@ const [command, ...words] = process.argv.slice(2);
 const fromCaller = (word) =>
     word.startsWith("-") ? word : path.resolve(process.env.INIT_CWD ?? "", word);
 
-await runTask(() => runCommand([command, ...words.map(fromCaller)]));
+const takesFolder = ["backup", "restore"].includes(command);
+
+await runTask(() => runCommand([command, ...(takesFolder ? words.map(fromCaller) : words)]));

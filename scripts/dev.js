@@ -1,18 +1,34 @@
 import { announce, expo, runTask, succeeds } from "./lib/commands.js";
 import { installApp } from "./lib/dependencies.js";
+import { expoArguments, startDevServer } from "./lib/devServer.js";
 import { FRONTEND } from "./lib/paths.js";
-import { loadServer } from "./lib/server.js";
 
 await runTask(async () => {
-    const { settings, startServer } = await loadServer();
-    const server = await startServer({ ...settings, host: "0.0.0.0" });
+    const { settings, server } = await startDevServer();
     try {
         await installApp();
-        const port = String(server.app.server.address().port);
-        announce(`The API is on port ${port}, open to every device on this network.`);
-        const ok = await succeeds(expo("start", "--go", ...process.argv.slice(2)), {
+        const { isEveryAddress, isLoopback } = await import("../backend/app/addresses.js");
+        const { host, dataDir } = settings;
+        const isPrivate = isLoopback(host);
+        announce(`This is a development server. It has its own data, in ${dataDir}`);
+        announce(
+            isPrivate
+                ? `Its API is on port ${server.port}, for this computer only (HOST=${host}).`
+                : `Its API is on port ${server.port}, open to this network over plain HTTP. Use no real password.`,
+        );
+        announce("For a development build in place of Expo Go: npm run dev -- --dev-client");
+
+        const words = expoArguments(process.argv.slice(2), { isPrivate });
+        const ok = await succeeds(expo("start", ...words), {
             cwd: FRONTEND,
-            env: { EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_PORT: port, EXPO_PUBLIC_API_URL: "" },
+            env: {
+                EXPO_NO_TELEMETRY: "1",
+                EXPO_PUBLIC_API_PORT: String(server.port),
+                EXPO_PUBLIC_API_URL: "",
+                // The app looks for the API at the address that it was loaded from.
+                ...(!isPrivate &&
+                    !isEveryAddress(host) && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
+            },
         });
         process.exitCode = ok ? 0 : 1;
     } finally {

@@ -7,7 +7,7 @@ import { startNewEpoch } from "./epoch.js";
 import { SetupError } from "./errors.js";
 import { filesFolder, syncToDisk, unlessMissing } from "./services/storage.js";
 
-function requireEmbedded({ databaseUrl }) {
+export function requireEmbedded({ databaseUrl }) {
     if (databaseUrl) {
         throw new SetupError(
             "DATABASE_URL is set: use pg_dump and pg_restore, and run new-epoch after a restore.",
@@ -55,9 +55,7 @@ const copyUploads = (file, fromFolder, toFolder) =>
 
 /** Copies the embedded database and the uploaded files into an empty folder, while serving. */
 export async function backUp(settings, folder) {
-    requireEmbedded(settings);
     const source = databaseFile(settings.dataDir);
-    if (!existsSync(source)) throw new SetupError(`There is no database in ${settings.dataDir}.`);
     await mkdir(folder, { recursive: true, mode: 0o700 });
     if ((await readdir(folder)).length > 0) {
         throw new SetupError(`${folder} is not empty. Give each backup a new folder.`);
@@ -115,7 +113,7 @@ export async function restore(settings, folder) {
             if (verdict !== "ok") throw new Error(verdict.replaceAll("\n", " "));
         });
         await copyUploads(databaseFile(staging), folder, staging);
-        await startNewEpoch({ dataDir: staging });
+        await startNewEpoch({ ...settings, dataDir: staging });
     } catch (error) {
         await rm(staging, { recursive: true });
         throw new SetupError(`Cannot restore ${folder}, and nothing was changed: ${error.message}`);

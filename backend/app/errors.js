@@ -16,6 +16,16 @@ export const signedOut = () =>
         "www-authenticate": "Bearer",
     });
 
+export const diskFull = () =>
+    new ApiError(
+        507,
+        "storage_full",
+        "The server's disk is full, so this was not saved there. Try again later.",
+    );
+
+// From the file system, SQLite and PostgreSQL.
+export const isDiskFull = ({ code }) => ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"].includes(code);
+
 /** A problem that the operator can fix. The command prints its message as one line. */
 export class SetupError extends Error {
     name = "SetupError";

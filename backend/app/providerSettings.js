@@ -11,12 +11,12 @@ export const PROVIDER_DEFAULTS = {
     whatsappDailyLimit: 250,
 };
 
-const like = (pattern, expected) => [z.string().regex(pattern), expected];
+const like = (pattern, expected) => ({ schema: z.string().regex(pattern), expected });
 
-const ADDRESS = [
-    z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, "")),
-    "an http or https address",
-];
+const ADDRESS = {
+    schema: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, "")),
+    expected: "an http or https address",
+};
 const GOOGLE_ID = like(/^\S+\.googleusercontent\.com$/, "an id that ends in googleusercontent.com");
 const APPLE_ID = like(/^[A-Z\d]{10}$/, "10 capital letters and digits");
 const APPLE_CLIENT = like(/^[\w.-]+$/, "an identifier such as com.example.planner");
@@ -33,30 +33,48 @@ function readAppleKey(text) {
 
 /** The sign-in providers' variables, in the same form as the server's own. */
 export const PROVIDER_VARIABLES = {
-    GOOGLE_CLIENT_ID: ["googleClientId", ...GOOGLE_ID],
-    GOOGLE_IOS_CLIENT_ID: ["googleIosClientId", ...GOOGLE_ID],
-    GOOGLE_AUTH_URL: ["googleAuthUrl", ...ADDRESS],
-    GOOGLE_KEYS_URL: ["googleKeysUrl", ...ADDRESS],
-    APPLE_TEAM_ID: ["appleTeamId", ...APPLE_ID],
-    APPLE_KEY_ID: ["appleKeyId", ...APPLE_ID],
-    APPLE_PRIVATE_KEY: [
-        "appleKey",
-        z.string().transform(readAppleKey).refine(Boolean),
-        "the text of the .p8 file from Apple",
-    ],
-    APPLE_BUNDLE_ID: ["appleBundleId", ...APPLE_CLIENT],
-    APPLE_SERVICES_ID: ["appleServicesId", ...APPLE_CLIENT],
-    APPLE_URL: ["appleUrl", ...ADDRESS],
-    WHATSAPP_TOKEN: ["whatsappToken", ...like(/^[!-~]+$/, "an access token, with no spaces")],
-    WHATSAPP_PHONE_NUMBER_ID: ["whatsappPhoneNumberId", ...like(/^\d+$/, "an id made of digits")],
-    WHATSAPP_TEMPLATE: ["whatsappTemplate", ...like(/^\w+$/, "a name such as sign_in_code")],
-    WHATSAPP_LANGUAGE: ["whatsappLanguage", ...like(/^\w+$/, "a code such as en_US")],
-    WHATSAPP_DAILY_LIMIT: [
-        "whatsappDailyLimit",
-        z.coerce.number().int().min(1),
-        "a number above 0",
-    ],
-    WHATSAPP_URL: ["whatsappUrl", ...ADDRESS],
+    GOOGLE_CLIENT_ID: { name: "googleClientId", help: "The web client's id", ...GOOGLE_ID },
+    GOOGLE_IOS_CLIENT_ID: { name: "googleIosClientId", help: "The iOS client's id", ...GOOGLE_ID },
+    GOOGLE_AUTH_URL: { name: "googleAuthUrl", help: "Google's sign-in page", ...ADDRESS },
+    GOOGLE_KEYS_URL: { name: "googleKeysUrl", help: "Google's keys", ...ADDRESS },
+    APPLE_TEAM_ID: { name: "appleTeamId", help: "Your team's id", ...APPLE_ID },
+    APPLE_KEY_ID: { name: "appleKeyId", help: "The sign-in key's id", ...APPLE_ID },
+    APPLE_PRIVATE_KEY: {
+        name: "appleKey",
+        help: "The text of that key's .p8 file",
+        schema: z.string().transform(readAppleKey).refine(Boolean),
+        expected: "the text of the .p8 file from Apple",
+    },
+    APPLE_BUNDLE_ID: { name: "appleBundleId", help: "The iOS app's identifier", ...APPLE_CLIENT },
+    APPLE_SERVICES_ID: { name: "appleServicesId", help: "For Android and web", ...APPLE_CLIENT },
+    APPLE_URL: { name: "appleUrl", help: "Apple's service", ...ADDRESS },
+    WHATSAPP_TOKEN: {
+        name: "whatsappToken",
+        help: "A system user's access token",
+        ...like(/^[!-~]+$/, "an access token, with no spaces"),
+    },
+    WHATSAPP_PHONE_NUMBER_ID: {
+        name: "whatsappPhoneNumberId",
+        help: "The id of the sending number",
+        ...like(/^\d+$/, "an id made of digits"),
+    },
+    WHATSAPP_TEMPLATE: {
+        name: "whatsappTemplate",
+        help: "An approved authentication template",
+        ...like(/^\w+$/, "a name such as sign_in_code"),
+    },
+    WHATSAPP_LANGUAGE: {
+        name: "whatsappLanguage",
+        help: "The template's language",
+        ...like(/^\w+$/, "a code such as en_US"),
+    },
+    WHATSAPP_DAILY_LIMIT: {
+        name: "whatsappDailyLimit",
+        help: "The most codes sent in a day",
+        schema: z.coerce.number().int().min(1),
+        expected: "a number above 0",
+    },
+    WHATSAPP_URL: { name: "whatsappUrl", help: "Meta's service", ...ADDRESS },
 };
 
 const PROVIDERS = {
@@ -73,7 +91,7 @@ const PROVIDERS = {
 
 /** Throws a SetupError for a provider that has only some of its settings. */
 export function requireWholeProviders(settings) {
-    const isSet = (variable) => Boolean(settings[PROVIDER_VARIABLES[variable][0]]);
+    const isSet = (variable) => Boolean(settings[PROVIDER_VARIABLES[variable].name]);
     for (const [name, { needs, extras }] of Object.entries(PROVIDERS)) {
         const missing = needs.filter((variable) => !isSet(variable));
         if (missing.length > 0 && [...needs, ...extras].some(isSet)) {

@@ -1,9 +1,10 @@
-import { isIPv6 } from "node:net";
 import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import Fastify from "fastify";
+import { addressesOf } from "./addresses.js";
+import { readCertificate } from "./certificate.js";
 import { SetupError } from "./errors.js";
 import { api } from "./http/api.js";
 import { replyWithError } from "./http/errorReplies.js";
@@ -18,8 +19,9 @@ const SLOWEST_UPLOAD = 15 * 60 * 1000;
 const CLOSING_GRACE = 3000;
 const ZLIB_CHUNK = 128 * 1024;
 
-async function buildApp(db, settings) {
+async function buildApp(db, settings, certificate) {
     const app = Fastify({
+        https: certificate,
         logger: loggerOptions(settings.logLevel),
         trustProxy: settings.trustProxy,
         requestTimeout: SLOWEST_UPLOAD,
@@ -59,15 +61,15 @@ async function listen(app, { host, port }) {
                 : `Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`,
         );
     }
-    const name = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;
-    return `http://${isIPv6(name) ? `[${name}]` : name}:${app.server.address().port}`;
+    return app.server.address().port;
 }
 
 /** Serves the API and the web build. Settings that are left out take their defaults. */
 export async function startServer(chosenSettings) {
     const settings = { ...DEFAULT_SETTINGS, ...chosenSettings };
+    const certificate = readCertificate(settings);
     const db = await openData(settings);
-    const app = await buildApp(db, settings);
+    const app = await buildApp(db, settings, certificate);
     const { housekeeping, background } = app.services;
 
     async function close() {
@@ -83,10 +85,11 @@ export async function startServer(chosenSettings) {
     }
 
     try {
-        const url = await listen(app, settings);
-        settings.publicUrl ??= url;
+        const port = await listen(app, settings);
+        const { url, publicUrl } = addressesOf({ ...settings, port });
+        settings.publicUrl = publicUrl;
         housekeeping.start();
-        return { url, app, close };
+        return { url, port, app, close };
     } catch (error) {
         await close();
         throw error;

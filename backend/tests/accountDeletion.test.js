@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { readdir, readFile } from "node:fs/promises";
 import { join as joinPath } from "node:path";
 import { test } from "node:test";
+import { sql } from "kysely";
 import { digest } from "../app/services/secrets.js";
 import { assertRefused, change, create, logIn, PASSWORD, signUp } from "./support/client.js";
 import { accept, assign, assignedTo, invite, join, newMember } from "./support/team.js";
-import { POSTGRES_URL, serverFor } from "./support/testServer.js";
+import { DAY, MINUTE, POSTGRES_URL, serverFor } from "./support/testServer.js";
 
 const EMAIL = "leaving@example.com";
 const WORDS = "words of the leaving owner";
@@ -64,6 +65,31 @@ test("nothing of a deleted account is left in the database or on disk", async (t
 
     assert.equal((await staying.all("notes")).length, 240);
     assert.equal(String((await staying.get(`/files/${keptFile}`)).body), "Kept");
+});
+
+test("a large database is not rewritten for a deletion, yet is clean within a day", async (t) => {
+    const { url, owner: staying, services, advance } = await serverOnDisk(t);
+    const leaving = await signUp(url, EMAIL);
+    const large = () => create("notes", { text: "Kept ".repeat(1000) });
+    await staying.apply(...Array.from({ length: 1000 }, large));
+    await writeAmong(leaving, staying);
+    // Only a rewrite changes this number.
+    const rewrites = async () =>
+        POSTGRES_URL
+            ? 0
+            : (await sql`pragma schema_version`.execute(services.db)).rows[0].schema_version;
+    const before = await rewrites();
+
+    assert.equal((await leaving.send("DELETE", "/account")).status, 204);
+    await services.housekeeping.run();
+    assert.equal(await rewrites(), before);
+    const owners = await services.db.selectFrom("records").select("owner_id").distinct().execute();
+    assert.deepEqual(owners, [{ owner_id: staying.user.id }]);
+
+    advance(DAY - 60 * MINUTE);
+    await services.housekeeping.run();
+    assert.deepEqual(await placesHolding(services, [leaving.user.id, "leaving"]), []);
+    assert.equal((await staying.all("notes")).length, 1240);
 });
 
 test("every session ends, and the address can start afresh", async (t) => {

@@ -25,6 +25,8 @@ test("a provider that is not set up says so and lets nobody in", async (t) => {
         whatsapp: false,
         mail: false,
         googleClient: null,
+        signUp: "open",
+        privacyUrl: null,
     });
     const token = await providers.google.token();
     for (const [path, body] of [
@@ -48,6 +50,8 @@ test("the list of providers holds only what is public", async (t) => {
         whatsapp: true,
         mail: false,
         googleClient: { id, authUrl },
+        signUp: "open",
+        privacyUrl: null,
     });
 });
 
@@ -85,7 +89,8 @@ test("Apple's key may be on one line, and the public address may end in a slash"
 
 test("each flow can begin on one instance and end on another, and no log holds a secret", async (t) => {
     const installation = await installationFor(t);
-    const serve = () => installation.serve({ ...providers.variables, LOG_LEVEL: "info" });
+    const serve = () =>
+        installation.serve({ ...providers.variables, LOG_LEVEL: "info", SIGN_UP: "open" });
     const instances = [await serve(), await serve()];
     const [first, second] = instances.map(({ url }) => clientOf(url));
     const secrets = [PHONE, providers.variables.WHATSAPP_TOKEN];

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
 import { temporaryFolder } from "../../scripts/__tests__/folders.js";
@@ -59,6 +59,11 @@ export async function assertRunsCoreJob(t, { installed, script }) {
         filesBefore.filter((file) => /tests?(?:__)?\/|\.env$|^frontend\/(?!dist\/)/.test(file)),
         [],
     );
+
+    const readme = readFileSync(path.join(installed, "README.md"), "utf8");
+    const linked = [...readme.matchAll(/\]\(([\w./-]+)[#)]/g)].map(([, file]) => file);
+    assert.ok(linked.includes("docs/self-hosting.md"));
+    for (const file of linked) assert.ok(existsSync(path.join(installed, file)), file);
 
     const home = temporaryFolder(t);
     const server = await startServerProcess(script, {

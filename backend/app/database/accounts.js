@@ -1,3 +1,6 @@
+import { sql } from "kysely";
+import { isEmbedded } from "./connection.js";
+
 const USER_COLUMNS = [
     "users.id",
     "users.email",
@@ -75,3 +78,25 @@ export const hasSecret = (db, provider, subject, secret) =>
 
 export const deleteSessionsOf = (db, userId) =>
     db.deleteFrom("sessions").where("user_id", "=", userId).execute();
+
+/** Every account with its way to sign in, oldest first. */
+export const listAccounts = (db) =>
+    db
+        .selectFrom("users")
+        .innerJoin("identities", "users.id", "identities.user_id")
+        .select([...USER_COLUMNS, "provider", "subject", "text_bytes as textBytes"])
+        .orderBy("users.created_at")
+        .execute();
+
+export async function countUsers(db) {
+    const query = db.selectFrom("users").select((eb) => eb.fn.countAll().as("count"));
+    return (await query.executeTakeFirst()).count;
+}
+
+export const hasUsers = (db) =>
+    db.selectFrom("users").select("id").limit(1).executeTakeFirst().then(Boolean);
+
+/** Makes other sign-ups wait for this transaction, so that only one can be the first. */
+export async function lockSignUps(trx) {
+    if (!isEmbedded(trx)) await sql`select pg_advisory_xact_lock(hashtext('sign-up'))`.execute(trx);
+}

@@ -18,6 +18,12 @@ export const databaseFile = (folder) => join(folder, "planner.sqlite");
 
 export const isEmbedded = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
+const embeddedDatabases = new WeakMap();
+
+/** Runs `work` with better-sqlite3's own handle, between transactions. */
+export const withEmbedded = (db, work) =>
+    db.connection().execute(async () => work(embeddedDatabases.get(db)));
+
 const QUIET_MS = 500;
 
 class EmbeddedDriver extends SqliteDriver {
@@ -57,8 +63,11 @@ class TransactionalAdapter extends SqliteAdapter {
     }
 }
 
-function sqliteDialect(file) {
+function connectEmbedded(file) {
     const database = openSqlite(file, { timeout: 10_000 });
+    // Lets free pages go back to a full disk. An older file takes this on when it is rewritten.
+    if (!database.pragma("auto_vacuum", { simple: true }))
+        database.pragma("auto_vacuum = INCREMENTAL");
     database.pragma("journal_mode = WAL");
     // better-sqlite3's default for WAL does not sync a commit to disk.
     database.pragma("synchronous = FULL");
@@ -66,13 +75,16 @@ function sqliteDialect(file) {
     database.pragma("wal_autocheckpoint = 4096");
     database.pragma("foreign_keys = ON");
     database.pragma("secure_delete = ON");
-    return Object.assign(new SqliteDialect({ database }), {
+    const dialect = Object.assign(new SqliteDialect({ database }), {
         createDriver: () => new EmbeddedDriver(database),
         createAdapter: () => new TransactionalAdapter(),
     });
+    const db = new Kysely({ dialect });
+    embeddedDatabases.set(db, database);
+    return db;
 }
 
-function postgresDialect(connectionString) {
+function connectPostgres(connectionString) {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
     const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 15_000 });
@@ -80,17 +92,18 @@ function postgresDialect(connectionString) {
     // would end the process.
     pool.on("error", () => {});
     pool.on("connect", (client) => client.on("error", () => {}));
-    return new PostgresDialect({ pool });
+    return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-/** Opens PostgreSQL or the embedded database, and brings its tables up to date. */
-export async function openDatabase({ databaseUrl, dataDir }) {
-    const embedded = !databaseUrl || databaseUrl === IN_MEMORY;
-    const db = new Kysely({
-        dialect: embedded
-            ? sqliteDialect(databaseUrl ?? databaseFile(dataDir))
-            : postgresDialect(databaseUrl),
-    });
+/** Connects to PostgreSQL or the embedded database, and leaves its tables as they are. */
+export const connectDatabase = ({ databaseUrl, dataDir }) =>
+    !databaseUrl || databaseUrl === IN_MEMORY
+        ? connectEmbedded(databaseUrl ?? databaseFile(dataDir))
+        : connectPostgres(databaseUrl);
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(settings) {
+    const db = connectDatabase(settings);
     const provider = { getMigrations: async () => MIGRATIONS };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
     if (error) {

@@ -1,15 +1,54 @@
-import { sql } from "kysely";
-import { isEmbedded } from "./connection.js";
+import { batchesOf } from "./batches.js";
+import { recordsOf } from "./records.js";
 
-/** Every other row of the account goes with its user, by cascade. */
-export async function deleteUser(trx, userId) {
-    await trx.deleteFrom("users").where("id", "=", userId).execute();
+const STEP = { rows: 500, bytes: 2 ** 20 };
+
+/** Ends every way into an account and its teams. What it holds is then deleted step by step. */
+export async function closeAccount(trx, userId, now) {
+    for (const table of ["sessions", "identities", "one_time_secrets"]) {
+        await trx.deleteFrom(table).where("user_id", "=", userId).execute();
+    }
+    for (const column of ["owner_id", "member_id"]) {
+        await trx.deleteFrom("memberships").where(column, "=", userId).execute();
+    }
     await trx
         .insertInto("erasures")
-        .values({ user_id: userId })
+        .values({ user_id: userId, deleted_at: now })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
 }
+
+/** Deletes about a megabyte of an owner's records, and answers false when none was left. */
+export async function deleteSomeRecords(db, ownerId) {
+    let bytes = 0;
+    const sizes = await recordsOf(db, ownerId).sizesAfter(0, STEP.rows);
+    const last = sizes.find(({ size }) => (bytes += size) >= STEP.bytes) ?? sizes.at(-1);
+    if (!last) return false;
+    await db
+        .deleteFrom("records")
+        .where("owner_id", "=", ownerId)
+        .where("number", "<=", last.number)
+        .execute();
+    return true;
+}
+
+/** Answers false when none was left. */
+export async function deleteSomeChangeIds(db, ownerId) {
+    const some = db
+        .selectFrom("applied_changes")
+        .select("id")
+        .where("owner_id", "=", ownerId)
+        .limit(STEP.rows);
+    const { numDeletedRows } = await db
+        .deleteFrom("applied_changes")
+        .where("owner_id", "=", ownerId)
+        .where("id", "in", some)
+        .executeTakeFirst();
+    return numDeletedRows > 0;
+}
+
+/** Every other row of the account goes with its user, by cascade. */
+export const deleteUser = (db, userId) => db.deleteFrom("users").where("id", "=", userId).execute();
 
 export async function signInSubjectsOf(db, userId) {
     const rows = await db
@@ -20,24 +59,16 @@ export async function signInSubjectsOf(db, userId) {
     return rows.map(({ subject }) => subject);
 }
 
-export async function unfinishedErasures(db) {
-    const rows = await db.selectFrom("erasures").select("user_id").execute();
-    return rows.map((row) => row.user_id);
-}
+/** Deleted accounts whose bytes may still be on disk, earliest first. */
+export const unfinishedErasures = (db) =>
+    db
+        .selectFrom("erasures")
+        .select(["user_id as userId", "deleted_at as deletedAt"])
+        .orderBy("deleted_at")
+        .execute();
 
-async function emptyLog(db) {
-    const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    if (rows[0].busy) throw new Error("The database is being read, so its log was not emptied.");
-}
-
-/** Rewrites the embedded database without the bytes of deleted rows. PostgreSQL vacuums itself. */
-export async function finishErasures(db, userIds) {
-    const embedded = isEmbedded(db);
-    if (embedded) {
-        // secure_delete alone misses the copies that a row leaves when it moves between pages.
-        await sql`vacuum`.execute(db);
-        await emptyLog(db);
+export async function forgetErasures(db, userIds) {
+    for (const batch of batchesOf(userIds)) {
+        await db.deleteFrom("erasures").where("user_id", "in", batch).execute();
     }
-    await db.deleteFrom("erasures").where("user_id", "in", userIds).execute();
-    if (embedded) await emptyLog(db);
 }

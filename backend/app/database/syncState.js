@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { insertRows } from "./insertRows.js";
 
+const CHANGE_IDS_KEPT = 100_000;
+const TRIM_EVERY = 10_000;
+
 /** Holds the owner's row until the transaction ends, and reads their counter. */
 export async function lockCounter(trx, ownerId) {
     const row = await trx
@@ -36,9 +39,34 @@ export async function findApplied(db, ownerId, ids) {
     return new Set(rows.map(({ id }) => id));
 }
 
-export function rememberApplied(db, ownerId, ids, now) {
+/** A change that stores nothing counts against no quota, so an owner's ids have a limit of their own. */
+async function trimApplied(db, ownerId, added) {
+    const user = db.updateTable("users").where("id", "=", ownerId);
+    const { untrimmed } = await user
+        .set((eb) => ({ untrimmed_changes: eb("untrimmed_changes", "+", added) }))
+        .returning("untrimmed_changes as untrimmed")
+        .executeTakeFirst();
+    if (untrimmed < TRIM_EVERY) return;
+    const oldestKept = db
+        .selectFrom("applied_changes")
+        .select("applied_at")
+        .where("owner_id", "=", ownerId)
+        .orderBy("applied_at", "desc")
+        .limit(1)
+        .offset(CHANGE_IDS_KEPT - 1);
+    await db
+        .deleteFrom("applied_changes")
+        .where("owner_id", "=", ownerId)
+        .where("applied_at", "<", oldestKept)
+        .execute();
+    await user.set({ untrimmed_changes: 0 }).execute();
+}
+
+export async function rememberApplied(db, ownerId, ids, now) {
+    if (ids.length === 0) return;
     const rows = ids.map((id) => ({ owner_id: ownerId, id, applied_at: now }));
-    return insertRows(db, "applied_changes", rows);
+    await insertRows(db, "applied_changes", rows);
+    await trimApplied(db, ownerId, ids.length);
 }
 
 export const forgetAppliedBefore = (db, time) =>

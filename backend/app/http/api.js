@@ -5,7 +5,7 @@ import {
     validatorCompiler,
 } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { signedOut } from "../errors.js";
+import { isDiskFull, signedOut } from "../errors.js";
 import { PRODUCT } from "../product.js";
 import { ROUTERS } from "../routers/index.js";
 import { errorSchema } from "../routers/schemas.js";
@@ -42,6 +42,13 @@ export async function api(app, services) {
         request.token = BEARER.exec(request.headers.authorization)?.[1];
         request.user = request.token && (await services.sessions.userOf(request.token));
         if (!request.user) throw signedOut();
+    });
+
+    app.addHook("preHandler", async ({ method }) => {
+        if (method !== "GET") await services.disk.prepare();
+    });
+    app.addHook("onError", async (request, reply, error) => {
+        if (isDiskFull(error)) services.disk.noteRefusal();
     });
 
     await app.register(swagger, {

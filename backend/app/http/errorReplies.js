@@ -1,15 +1,9 @@
-import { ApiError } from "../errors.js";
-
-// From the file system, SQLite and PostgreSQL.
-const DISK_FULL = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"];
+import { ApiError, diskFull, isDiskFull } from "../errors.js";
 
 function explain(error, request) {
     if (error instanceof ApiError) return error;
     if (error.validation) return new ApiError(400, "invalid", error.validation[0].message);
-    if (DISK_FULL.includes(error.code)) {
-        const message = "The server's disk is full, so this was not saved there. Try again later.";
-        return new ApiError(507, "storage_full", message);
-    }
+    if (isDiskFull(error)) return diskFull();
     if (error.statusCode === 413) {
         const limit = request.routeOptions.bodyLimit / 2 ** 20;
         return new ApiError(413, "too_large", `This request is over its limit of ${limit} MiB.`);

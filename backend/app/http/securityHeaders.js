@@ -24,6 +24,6 @@ export const securityHeaders = (scriptHashes = []) => ({
     },
     // It would cut sign-in popups off from the page that opened them.
     crossOriginOpenerPolicy: false,
-    // HTTPS is the proxy's business.
+    // It would hold for every port of the host, and other programs there may serve plain HTTP.
     strictTransportSecurity: false,
 });

@@ -2,7 +2,7 @@ import formBody from "@fastify/formbody";
 import { z } from "zod";
 import { phoneSchema } from "../../../domain/accounts.js";
 import { networkOf } from "../services/limiter.js";
-import { jsonBody, signedInSchema } from "./schemas.js";
+import { inviteCodeField, jsonBody, signedInSchema } from "./schemas.js";
 
 const FAILURES_PER_NETWORK = { name: "oauth-network", attempts: 100, minutes: 15 };
 const APPLE_STARTS_PER_NETWORK = { name: "apple-start", attempts: 100, minutes: 15 };
@@ -32,12 +32,13 @@ async function appleCallback(app, { appleBrowser }) {
 
 export async function providersRouter(app, services) {
     const { settings, limiter, sessions, mail, google, apple, appleBrowser, whatsapp } = services;
+    const { signUpPolicy } = services;
     const providers = { google, apple, whatsapp };
 
     app.get("/auth/providers", {
         config: { public: true },
         schema: {
-            summary: "Say which ways to sign in are set up, and whether mail is sent",
+            summary: "Say which ways to sign in are set up, who can sign up, and if mail is sent",
             response: {
                 200: z.object({
                     google: z.boolean(),
@@ -45,10 +46,12 @@ export async function providersRouter(app, services) {
                     whatsapp: z.boolean(),
                     mail: z.boolean(),
                     googleClient: z.object({ id: z.string(), authUrl: z.string() }).nullable(),
+                    signUp: z.enum(["open", "invited"]).describe("What holds for this caller"),
+                    privacyUrl: z.string().nullable(),
                 }),
             },
         },
-        handler: () => ({
+        handler: async (request) => ({
             google: google.isSetUp,
             apple: apple.isSetUp,
             whatsapp: whatsapp.isSetUp,
@@ -56,6 +59,8 @@ export async function providersRouter(app, services) {
             googleClient: google.isSetUp
                 ? { id: settings.googleClientId, authUrl: settings.googleAuthUrl }
                 : null,
+            signUp: await signUpPolicy.stateFor(request),
+            privacyUrl: settings.privacyUrl ?? null,
         }),
     });
 
@@ -71,13 +76,16 @@ export async function providersRouter(app, services) {
                 authorizationCode: text("authorizationCode").nullish(),
                 displayName: text("displayName").nullish(),
                 phone: phoneSchema.optional(),
+                inviteCode: inviteCodeField,
             }),
             response: { 200: signedInSchema },
         },
         async handler(request) {
-            await limiter.spend(FAILURES_PER_NETWORK, networkOf(request));
-            const user = await providers[request.body.provider].signIn(request.body);
-            await limiter.refund(FAILURES_PER_NETWORK, networkOf(request));
+            const network = networkOf(request);
+            await limiter.spend(FAILURES_PER_NETWORK, network);
+            const caller = { network, admission: signUpPolicy.admissionOf(request) };
+            const user = await providers[request.body.provider].signIn(request.body, caller);
+            await limiter.refund(FAILURES_PER_NETWORK, network);
             return sessions.start(user);
         },
     });

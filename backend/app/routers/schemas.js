@@ -15,6 +15,13 @@ export function requireId({ id }, noun) {
     return id;
 }
 
+/** Its form is the sign-up policy's business, as an open server has no use for it. */
+export const inviteCodeField = z
+    .string("Send inviteCode as text.")
+    .max(2000, "inviteCode is too long.")
+    .nullish()
+    .describe("An invitation's code or link, which a published server needs for a new account");
+
 export const noContent = z.undefined().describe("Done");
 
 export const errorSchema = z.object({ code: z.string(), message: z.string() });

@@ -22,11 +22,15 @@ function starterEntries(createdAt) {
 
 /** Accounts, each reached through a (provider, subject) identity and never by its email alone. */
 export function createAccounts({ db, now, sessions }) {
-    /** Makes a user with the starter items. `identity` is { provider, subject, secret? }. */
-    async function create(identity, { email, displayName }) {
+    /**
+     * Makes a user with the starter items. `identity` is { provider, subject, secret? }, and
+     * `admission` is the sign-up policy's check, which only the operator's accounts go without.
+     */
+    async function create(identity, { email, displayName }, admission) {
         const createdAt = new Date(now()).toISOString();
         const user = { id: randomUUID(), email, displayName, createdAt };
         await db.transaction().execute(async (trx) => {
+            await admission?.(trx);
             await insertUser(trx, user);
             if (!(await insertIdentity(trx, user.id, identity))) {
                 const message = "You already have an account. Sign in instead.";
@@ -42,11 +46,13 @@ export function createAccounts({ db, now, sessions }) {
     return {
         create,
 
-        async signUp({ email, password, displayName }) {
-            const secret = await hashPassword(password);
+        /** An account with no password opens only after a reset. */
+        async signUp({ email, password, displayName }, admission) {
+            const secret = password && (await hashPassword(password));
             return create(
                 { provider: PASSWORD, subject: email, secret },
                 { email, displayName: displayName || email.split("@")[0] },
+                admission,
             );
         },
 

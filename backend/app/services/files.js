@@ -12,30 +12,34 @@ async function liveFile(records, id) {
 }
 
 /** The bytes behind an owner's file records. */
-export function createFiles({ db, storage, workspaces }) {
+export function createFiles({ db, storage, quotas, workspaces }) {
+    async function store(ownerId, id, stream) {
+        await liveFile(recordsOf(db, ownerId), id);
+        // The parser would read an oversized file to its end, then hand over the start as whole.
+        stream.once("limit", () => stream.destroy());
+        const received = await storage.receive(stream).catch((error) => {
+            throw stream.truncated ? fileTooLarge() : error;
+        });
+        try {
+            if (stream.truncated) throw fileTooLarge();
+            await quotas.recountFilesFor(ownerId, received.bytes);
+            await workspaces.writeAs(ownerId, async ({ trx, records, save }) => {
+                const entry = await liveFile(records, id);
+                if (entry.record.remoteStorageId && (await storage.has(ownerId, id))) return;
+                await quotas.chargeFile(trx, ownerId, received.bytes);
+                await received.keep(ownerId, id);
+                entry.record.remoteStorageId = id;
+                await save([entry]);
+            });
+        } finally {
+            await received.discard();
+        }
+        return { remoteStorageId: id };
+    }
+
     return {
         /** Stores a multipart file stream for a record. The first complete upload is the one kept. */
-        async upload(ownerId, id, stream) {
-            await liveFile(recordsOf(db, ownerId), id);
-            // The parser would read an oversized file to its end, then hand over the start as whole.
-            stream.once("limit", () => stream.destroy());
-            const received = await storage.receive(stream).catch((error) => {
-                throw stream.truncated ? fileTooLarge() : error;
-            });
-            try {
-                if (stream.truncated) throw fileTooLarge();
-                await workspaces.writeAs(ownerId, async ({ records, save }) => {
-                    const entry = await liveFile(records, id);
-                    if (entry.record.remoteStorageId && (await storage.has(ownerId, id))) return;
-                    await received.keep(ownerId, id);
-                    entry.record.remoteStorageId = id;
-                    await save([entry]);
-                });
-            } finally {
-                await received.discard();
-            }
-            return { remoteStorageId: id };
-        },
+        upload: (ownerId, id, stream) => quotas.asUpload(ownerId, () => store(ownerId, id, stream)),
 
         async download(ownerId, id) {
             const { record } = await liveFile(recordsOf(db, ownerId), id);

@@ -4,6 +4,7 @@ import { deleteExpiredAttempts } from "../database/attempts.js";
 import { deleteExpiredSecrets } from "../database/oneTimeSecrets.js";
 import { findDueForPurge } from "../database/records.js";
 import { forgetAppliedBefore } from "../database/syncState.js";
+import { keepReserve } from "../diskSpace.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
 
 const HOUR = 60 * 60 * 1000;
@@ -13,7 +14,8 @@ const PURGES_PER_BATCH = 200;
 
 /** Hourly clearing-up. Any number of instances may run it at once. */
 export function createHousekeeping(services) {
-    const { db, now, log, mail, apple, storage, workspaces, accountDeletion } = services;
+    const { db, now, log, settings, disk, mail, apple, storage, workspaces, accountDeletion } =
+        services;
     let timer;
     let running;
 
@@ -49,19 +51,28 @@ export function createHousekeeping(services) {
         }
     }
 
+    const chores = [
+        disk.prepare,
+        () => keepReserve(settings),
+        purgeExpired,
+        () => deleteExpiredAttempts(db, now()),
+        () => deleteExpiredSecrets(db, now()),
+        () => forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT),
+        () => mail.removeBefore(now() - 7 * DAY),
+        () => storage.removeIncomingBefore(now() - DAY),
+        () => accountDeletion.finishAll(),
+        () => apple.revokeForDeletedUsers(),
+    ];
+
+    // On a full disk, a chore that fails must not hold up those that free it.
     async function run() {
-        await purgeExpired();
-        await deleteExpiredAttempts(db, now());
-        await deleteExpiredSecrets(db, now());
-        await forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT);
-        await mail.removeBefore(now() - 7 * DAY);
-        await storage.removeIncomingBefore(now() - DAY);
-        await apple.revokeForDeletedUsers();
-        await accountDeletion.erase();
+        for (const chore of chores) {
+            await chore().catch((error) => log.error(error));
+        }
     }
 
     function start() {
-        running = run().catch((error) => log.error(error));
+        running = run();
         timer = setTimeout(() => running.then(start), HOUR).unref();
     }
 

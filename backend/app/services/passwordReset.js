@@ -41,19 +41,24 @@ const changedMail = (publicUrl) => ({
 
 /** Mailed links that each set a new password once. */
 export function createPasswordReset({ db, now, settings, mail, background }) {
+    async function linkFor({ id: userId, email }, minutes) {
+        const token = newToken();
+        const expiresAt = now() + minutes * 60_000;
+        await putSecret(db, { key: keyOf(token), userId, data: { userId, email }, expiresAt });
+        // Browsers send a fragment to no server, and put it in no referrer.
+        return `${settings.publicUrl}/reset-password#token=${token}`;
+    }
+
     async function mailLink(email) {
         const identity = await findIdentity(db, PASSWORD, email);
         if (!identity) return;
-        const token = newToken();
-        const userId = identity.user.id;
-        const expiresAt = now() + LINK_MINUTES * 60_000;
-        await putSecret(db, { key: keyOf(token), userId, data: { userId, email }, expiresAt });
-        // Browsers send a fragment to no server, and put it in no referrer.
-        const link = `${settings.publicUrl}/reset-password#token=${token}`;
+        const link = await linkFor(identity.user, LINK_MINUTES);
         await mail.send({ to: email, ...linkMail(link) });
     }
 
     return {
+        linkFor,
+
         /** Takes the same time whether or not the address has an account. */
         request(email) {
             const pause = delay(ANSWER_AFTER);

@@ -7,6 +7,10 @@ import { ApiError } from "../errors.js";
 
 export const filesFolder = (dataDir) => join(dataDir, "files");
 
+// Even an empty file takes about a block.
+const BLOCK = 4096;
+const roomTakenBy = (stats) => (stats ? Math.max(stats.size, BLOCK) : 0);
+
 export function unlessMissing(error) {
     if (error.code !== "ENOENT") throw error;
 }
@@ -49,7 +53,7 @@ export function createStorage({ settings }) {
                 await rename(path, target);
                 await syncToDisk(dirname(target));
             }
-            return { keep, discard };
+            return { keep, discard, bytes: roomTakenBy(await stat(path)) };
         },
 
         has: (ownerId, id) => stat(pathOf(ownerId, id)).then(Boolean, unlessMissing),
@@ -60,6 +64,15 @@ export function createStorage({ settings }) {
             return (
                 handle && { size: (await handle.stat()).size, stream: handle.createReadStream() }
             );
+        },
+
+        /** The room that an owner's files take. */
+        async bytesOf(ownerId) {
+            let bytes = 0;
+            for (const id of (await readdir(join(root, ownerId)).catch(unlessMissing)) ?? []) {
+                bytes += roomTakenBy(await stat(pathOf(ownerId, id)).catch(unlessMissing));
+            }
+            return bytes;
         },
 
         remove: (ownerId, id) => rm(pathOf(ownerId, id), { force: true }),

@@ -5,19 +5,22 @@ import { lockCounter, setCounter } from "../database/syncState.js";
 import { notFound } from "../errors.js";
 
 /** The one way to change an owner's records. */
-export function createWorkspaces({ db, storage, log }) {
+export function createWorkspaces({ db, storage, disk, quotas, log }) {
     /**
      * Runs `work({ trx, records, save })` in a transaction that first locks the owner's counter, so
      * that numbers are committed in order. `save(entries)` gives each entry the next number. Inside,
      * query through `trx` alone: the embedded database has a single connection.
+     *
+     * A `metered` write is undone and refused if the account or the disk has no room for it.
      */
-    async function writeAs(ownerId, work) {
+    async function writeAs(ownerId, work, { metered = false } = {}) {
         const deletedFiles = [];
         const result = await db.transaction().execute(async (trx) => {
             const firstCounter = await lockCounter(trx, ownerId);
             if (firstCounter === undefined) throw notFound("account");
             let counter = firstCounter;
             const records = recordsOf(trx, ownerId);
+            const meter = metered ? await quotas.meter(trx, ownerId) : undefined;
 
             async function sweep({ table, apply }, causes) {
                 // One pass serves any number of causes; for a single one, the database filters.
@@ -33,6 +36,7 @@ export function createWorkspaces({ db, storage, log }) {
             async function save(entries) {
                 await records.store(entries, counter);
                 counter += entries.length;
+                meter?.note(entries);
                 for (const { table, record } of entries) {
                     if (table === "files" && record.deletedAt) deletedFiles.push(record.id);
                 }
@@ -43,9 +47,11 @@ export function createWorkspaces({ db, storage, log }) {
             }
 
             const outcome = await work({ trx, records, save });
+            await meter?.enforce();
             if (counter > firstCounter) await setCounter(trx, ownerId, counter);
             return outcome;
         });
+        if (metered) disk.noteGrowth();
         // The delete is committed either way, and the record's purge tries again.
         for (const id of deletedFiles) {
             await storage.remove(ownerId, id).catch((error) => log.error(error));

@@ -10,9 +10,9 @@ const COMMAND = fileURLToPath(new URL("../../../bin/video-script-planner.js", im
 
 /**
  * The real command with a folder and a database of its own, all gone after the test. `embedded`
- * keeps it off PostgreSQL.
+ * keeps it off PostgreSQL, and `wrapper` is a command that the real one is run through.
  */
-export async function installationFor(t, { embedded } = {}) {
+export async function installationFor(t, { embedded, wrapper = [] } = {}) {
     const folder = await mkdtemp(join(tmpdir(), "planner-test-"));
     const dataDir = join(folder, "data");
     const database = embedded ? undefined : await createTestDatabase();
@@ -26,7 +26,8 @@ export async function installationFor(t, { embedded } = {}) {
     function launch(words, variables) {
         const DATABASE_URL = database?.settings.databaseUrl ?? "";
         const env = { PORT: "0", HOST: "", DATA_DIR: dataDir, DATABASE_URL, ...variables };
-        const child = spawn(process.execPath, [COMMAND, ...words], { cwd: folder, env });
+        const [program, ...args] = [...wrapper, process.execPath, COMMAND, ...words];
+        const child = spawn(program, args, { cwd: folder, env });
         const running = { child, output: "" };
         for (const stream of [child.stdout, child.stderr]) {
             stream.on("data", (text) => (running.output += text));

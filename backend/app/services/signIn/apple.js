@@ -13,6 +13,8 @@ const CLIENT_SECRET_SECONDS = 300;
 
 const reasonOf = ({ status, body }) => [status, body?.error].filter(Boolean).join(" ");
 
+const revocationOf = (token) => ({ token, token_type_hint: "refresh_token" });
+
 /** Signs in with Apple, and keeps the grant that must be revoked when the account is deleted. */
 export function createApple(services) {
     const { db, now, log, settings, identities, appleBrowser } = services;
@@ -60,7 +62,7 @@ export function createApple(services) {
         isSetUp,
 
         /** `token` is an ID token from iOS, or a ticket from the browser flow, which has no dots. */
-        async signIn(request) {
+        async signIn(request, { admission }) {
             const { token, nonce } = request;
             if (!isSetUp) throw notSetUp("Apple sign-in");
             if (!nonce) throw new ApiError(400, "invalid", "Send the nonce.");
@@ -71,7 +73,14 @@ export function createApple(services) {
             const claims = await check({ token: idToken, nonce, audience: clientId });
             const refreshToken = await exchangeCode(proof, claims.sub);
             const email = verifiedEmail(claims);
-            const user = await identities.userFor("apple", claims.sub, { email, name });
+            const user = await identities
+                .userFor("apple", claims.sub, { email, name }, admission)
+                .catch(async (error) => {
+                    if (error.code !== "sign_up_closed") throw error;
+                    // Apple sends the name again only once this grant is revoked.
+                    await call("/auth/revoke", clientId, revocationOf(refreshToken));
+                    throw error;
+                });
             await saveGrant(db, { userId: user.id, clientId, refreshToken });
             return user;
         },
@@ -80,8 +89,7 @@ export function createApple(services) {
         async revokeForDeletedUsers() {
             if (!isSetUp) return;
             for (const { clientId, refreshToken } of await findGrantsOfDeletedUsers(db)) {
-                const fields = { token: refreshToken, token_type_hint: "refresh_token" };
-                const reply = await call("/auth/revoke", clientId, fields);
+                const reply = await call("/auth/revoke", clientId, revocationOf(refreshToken));
                 if (reply.ok) await deleteRevokedGrant(db, refreshToken);
                 else log.warn(`Apple has not revoked a token yet: ${reasonOf(reply)}`);
                 // A refusal is about this token, but an outage would meet the rest too.

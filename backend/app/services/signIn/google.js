@@ -15,13 +15,11 @@ export function createGoogle(services) {
     return {
         isSetUp: Boolean(googleClientId),
 
-        async signIn({ token, nonce }) {
+        async signIn({ token, nonce }, { admission }) {
             if (!googleClientId) throw notSetUp("Google sign-in");
             const claims = await check({ token, nonce, audience });
-            return services.identities.userFor("google", claims.sub, {
-                email: verifiedEmail(claims),
-                name: claims.name,
-            });
+            const profile = { email: verifiedEmail(claims), name: claims.name };
+            return services.identities.userFor("google", claims.sub, profile, admission);
         },
     };
 }

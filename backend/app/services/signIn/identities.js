@@ -12,15 +12,18 @@ function profileOf({ email: reported, name }) {
 export function createIdentities({ db, accounts }) {
     const find = async (provider, subject) => (await findIdentity(db, provider, subject))?.user;
     return {
-        /** Finds the user, or makes them from `profile`, which is { email?, name? }. */
-        async userFor(provider, subject, profile) {
+        /** Finds the user or, given `admission`, makes them from `profile`: { email?, name? }. */
+        async userFor(provider, subject, profile, admission) {
             const known = await find(provider, subject);
             if (known) return known;
-            return accounts.create({ provider, subject }, profileOf(profile)).catch((error) => {
-                // Two first sign-ins raced.
-                if (error.code === "account_exists") return find(provider, subject);
+            try {
+                return await accounts.create({ provider, subject }, profileOf(profile), admission);
+            } catch (error) {
+                // Two first sign-ins may have raced.
+                const winner = await find(provider, subject);
+                if (winner) return winner;
                 throw error;
-            });
+            }
         },
     };
 }

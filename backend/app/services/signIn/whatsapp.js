@@ -24,7 +24,7 @@ const spentCode = () =>
     new ApiError(401, "invalid_code", "This code no longer works. Ask for a new one.");
 
 /** Signs in with a one-time code, which Meta's Cloud API only delivers. */
-export function createWhatsapp({ db, now, log, settings, limiter, identities }) {
+export function createWhatsapp({ db, now, log, settings, limiter, knownNetworks, identities }) {
     const isSetUp = Boolean(settings.whatsappToken);
     const allCodes = {
         name: "code-server",
@@ -76,11 +76,12 @@ export function createWhatsapp({ db, now, log, settings, limiter, identities }) 
             const phone = numberFrom(typed);
             await limiter.spend(CODES_PER_NETWORK, network);
             const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+            const fromHere = (limit) => knownNetworks.scope(limit, phone.number, network);
             const spent = [];
             try {
                 for (const cap of [
-                    [CODES_PER_NUMBER, phone.number],
-                    [CODES_PER_NUMBER_A_DAY, phone.number],
+                    [await fromHere(CODES_PER_NUMBER), phone.number],
+                    [await fromHere(CODES_PER_NUMBER_A_DAY), phone.number],
                     [allCodes, "all"],
                 ]) {
                     await limiter.spend(...cap);
@@ -97,7 +98,7 @@ export function createWhatsapp({ db, now, log, settings, limiter, identities }) 
             return phone.formatInternational();
         },
 
-        async signIn({ phone: typed, token }) {
+        async signIn({ phone: typed, token }, { admission, network }) {
             const phone = numberFrom(typed);
             const sent = await trySecret(db, keyOf(phone), now(), TRIES_PER_CODE);
             if (!sent) throw spentCode();
@@ -106,7 +107,9 @@ export function createWhatsapp({ db, now, log, settings, limiter, identities }) 
             }
             if (!(await takeSecret(db, keyOf(phone), now()))) throw spentCode();
             const name = phone.formatInternational();
-            return identities.userFor("whatsapp", phone.number, { name });
+            const user = await identities.userFor("whatsapp", phone.number, { name }, admission);
+            await knownNetworks.remember(user, phone.number, network);
+            return user;
         },
     };
 }

@@ -30,7 +30,7 @@ export async function startProviders() {
         ...Object.values(served).map((provider) => provider.variables(url)),
     );
     const read = readSettings(variables);
-    const names = Object.values(PROVIDER_VARIABLES).map(([name]) => name);
+    const names = Object.values(PROVIDER_VARIABLES).map(({ name }) => name);
     return {
         ...served,
         variables,
