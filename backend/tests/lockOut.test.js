@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { newEmail, PASSWORD } from "./support/client.js";
+import { keptMail, linkIn } from "./support/mail.js";
 import { serverWithProviders } from "./support/signIn.js";
 
 const [HOME, CAFE, NEW_PLACE] = ["192.0.2.1", "2001:db8:1:2::1", "192.0.2.3"];
@@ -19,7 +20,7 @@ async function setUp(t) {
         }
         return taken;
     }
-    return { ...server, post, logIn, guessesTaken };
+    return { ...server, email, post, logIn, guessesTaken };
 }
 
 test("strangers get ten guesses between them, and the owner still gets in from known places", async (t) => {
@@ -46,6 +47,15 @@ test("signing in to one's own account makes a place known for no other", async (
     await post(NEW_PLACE, "/auth/signup", { email: newEmail(), password: PASSWORD });
     await guessesTaken((count) => `198.51.100.${count}`);
     assert.equal(await logIn(NEW_PLACE), 429);
+});
+
+test("a reset leaves only its own place known", async (t) => {
+    const { logIn, guessesTaken, post, email, services } = await setUp(t);
+    await post(NEW_PLACE, "/auth/forgot", { email });
+    const [, token] = linkIn((await keptMail(services, email))[0]).split("#token=");
+    assert.equal(await post(NEW_PLACE, "/auth/reset", { token, password: PASSWORD }), 204);
+    await guessesTaken((count) => `198.51.100.${count}`);
+    assert.deepEqual([await logIn(NEW_PLACE), await logIn(HOME)], [200, 429]);
 });
 
 test("strangers cannot use up the WhatsApp codes of a known place", async (t) => {

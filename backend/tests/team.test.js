@@ -10,7 +10,10 @@ const membersOf = async (owner) => (await owner.get("/team")).body.members;
 const statuses = (replies) => replies.map(({ status }) => status).sort();
 
 test("an invitation is listed, accepted and revoked", async (t) => {
-    const { url, owner } = await serverFor(t, { publicUrl: "https://planner.example.com" });
+    const { url, owner } = await serverFor(t, {
+        publicUrl: "https://planner.example.com",
+        signUp: "open",
+    });
     const member = await signUp(url, "camera@example.com");
     const invitation = await invite(owner, { role: "editor", email: " Editor@Example.com " });
     const { id, inviteCode, link, expiresAt, mailed } = invitation;

@@ -4,6 +4,9 @@ const KEPT_PER_USER = 50;
 export const isKnownNetwork = (db, key) =>
     db.selectFrom(TABLE).select("key").where("key", "=", key).executeTakeFirst().then(Boolean);
 
+export const forgetNetworksOf = (db, userId) =>
+    db.deleteFrom(TABLE).where("user_id", "=", userId).execute();
+
 /** Notes that a user signed in from somewhere, and forgets all but their latest places. */
 export async function rememberNetwork(db, { key, userId, now }) {
     await db

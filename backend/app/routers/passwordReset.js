@@ -9,7 +9,7 @@ const RESETS_PER_NETWORK = { name: "reset-network", attempts: 50, minutes: 15 };
 
 const tokenSchema = z.string("Send the token from the link.");
 
-export async function passwordResetRouter(app, { passwordReset, limiter, mail }) {
+export async function passwordResetRouter(app, { passwordReset, limiter, knownNetworks, mail }) {
     app.post("/auth/forgot", {
         config: { public: true },
         schema: {
@@ -51,9 +51,10 @@ export async function passwordResetRouter(app, { passwordReset, limiter, mail })
         },
         async handler(request, reply) {
             await limiter.spend(RESETS_PER_NETWORK, networkOf(request));
-            const email = await passwordReset.complete(request.body);
+            const user = await passwordReset.complete(request.body);
             // Those who reset have often just used up their guesses.
-            await limiter.forget(email);
+            await limiter.forget(user.email);
+            await knownNetworks.remember(user, user.email, networkOf(request));
             return reply.code(204).send();
         },
     });

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { deleteSessionsOf, findIdentity, replaceSecret } from "../database/accounts.js";
+import { forgetNetworksOf } from "../database/knownNetworks.js";
 import {
     deleteSecretsOf,
     isLiveSecret,
@@ -71,19 +72,20 @@ export function createPasswordReset({ db, now, settings, mail, background }) {
             if (!(await isLiveSecret(db, keyOf(token), now()))) throw deadLink();
         },
 
-        /** Sets the password, ends the user's sessions and other links, and gives their address. */
+        /** Sets the password, ends the user's sessions and other links, and gives { id, email }. */
         async complete({ token, password }) {
             const secret = await hashPassword(password);
-            const email = await db.transaction().execute(async (trx) => {
+            const user = await db.transaction().execute(async (trx) => {
                 const link = await takeSecret(trx, keyOf(token), now());
                 if (!link) throw deadLink();
                 await replaceSecret(trx, { provider: PASSWORD, subject: link.email, secret });
                 await deleteSessionsOf(trx, link.userId);
                 await deleteSecretsOf(trx, link.userId);
-                return link.email;
+                await forgetNetworksOf(trx, link.userId);
+                return { id: link.userId, email: link.email };
             });
-            background.run(() => mail.send({ to: email, ...changedMail(settings.publicUrl) }));
-            return email;
+            background.run(() => mail.send({ to: user.email, ...changedMail(settings.publicUrl) }));
+            return user;
         },
     };
 }

@@ -1,10 +1,10 @@
-import { emailSchema, MAX_NAME_LENGTH } from "../../../../domain/accounts.js";
-import { cleanText, cutText } from "../../../../domain/text.js";
+import { emailSchema, MAX_NAME_LENGTH, oneLineName } from "../../../../domain/accounts.js";
+import { cutText } from "../../../../domain/text.js";
 import { findIdentity } from "../../database/accounts.js";
 
 function profileOf({ email: reported, name }) {
     const email = emailSchema.safeParse(reported).data ?? null;
-    const displayName = cleanText(name ?? "").trim() || email?.split("@")[0] || "Creator";
+    const displayName = oneLineName(name ?? "") || email?.split("@")[0] || "Creator";
     return { email, displayName: cutText(displayName, MAX_NAME_LENGTH) };
 }
 
