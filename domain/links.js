@@ -6,7 +6,7 @@ const LINK =
 const PARTS = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?([^/?#\\]*)([^?#]*)/i;
 const ENDS_A_SENTENCE = ".,;:!?'’*";
 const OPENERS = { ")": "(", "]": "[", "}": "{" };
-const LABEL_LENGTH = 28;
+const LABEL_LENGTH = 20;
 
 /** Drops the sentence's own punctuation from the end, but keeps a bracket that the link opened. */
 function trimLink(link) {

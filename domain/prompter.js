@@ -65,33 +65,40 @@ export function movePlace(stretch, place, distance) {
 export const timesAtSpeed = (tops, { speed, size }) =>
     tops.map((top) => (top * SPEED_PERIOD_MS) / (speed * lineHeightFor(size)));
 
+/** The passages in runs of speech, as [{ end, seconds }]. A section starts a run of its own. */
+function runsOf(passages) {
+    const runs = [];
+    let seconds = 0;
+    passages.forEach((passage, index) => {
+        seconds += passage.seconds;
+        const next = passages[index + 1];
+        if (next && !next.startsSection && (seconds < RUN_SECONDS || next.seconds === 0)) return;
+        // Too little to stand alone: the text would rush through it.
+        const joinsLast =
+            seconds < SHORTEST_RUN_SECONDS || runs.at(-1)?.seconds < SHORTEST_RUN_SECONDS;
+        if (joinsLast && runs.length > 0) seconds += runs.pop().seconds;
+        runs.push({ end: index + 1, seconds });
+        seconds = 0;
+    });
+    return runs;
+}
+
 /**
  * The millisecond at which each of the tops is reached when the text keeps pace with speech, or
  * null if nothing is said. Blank lines and cues take no time to say, so each run of speech shares
  * its time evenly over its whole height.
  */
 export function timesOfSpeech(tops, passages) {
-    let unsaid = passages.reduce((sum, { seconds }) => sum + seconds, 0);
-    if (unsaid === 0) return null;
+    const runs = runsOf(passages);
+    if (runs[0].seconds === 0) return null;
     const times = [0];
-    let run = 0;
-    passages.forEach(({ seconds }, index) => {
-        run += seconds;
-        unsaid -= seconds;
-        const next = passages[index + 1];
-        const enough = next?.startsSection ? SHORTEST_RUN_SECONDS : RUN_SECONDS;
-        const endsHere =
-            (next?.startsSection || next?.seconds > 0) &&
-            run >= enough &&
-            unsaid >= SHORTEST_RUN_SECONDS;
-        if (next && !endsHere) return;
+    for (const { end, seconds } of runs) {
         const first = times.length - 1;
-        const perPoint = (run * 1000) / (tops[index + 1] - tops[first]);
-        for (let top = first + 1; top <= index + 1; top++) {
+        const perPoint = (seconds * 1000) / (tops[end] - tops[first]);
+        for (let top = first + 1; top <= end; top++) {
             times.push(times[first] + (tops[top] - tops[first]) * perPoint);
         }
-        run = 0;
-    });
+    }
     return times;
 }
 

@@ -14,6 +14,7 @@ import {
 import { openIdeaWith, openPrompterOn } from "./support/production.js";
 
 const LINE = 52;
+const MUTED = "rgb(97, 97, 97)";
 const STEPS = {
     hook: "Start",
     body: Array.from({ length: 60 }, (_, index) => `Step ${index + 1}: move the lamp.`).join("\n"),
@@ -105,7 +106,9 @@ test("size, speed and mirror are set by keyboard and remembered", async ({ app, 
 
 /** Replaces the display's frames with ones that the test hands out, at times of its choice. */
 async function takeOverFrames(page) {
-    await page.evaluate(() => {
+    await page.evaluate(async () => {
+        // Work that was queued for a real frame must not be overtaken by the test's.
+        await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
         const waiting = new Map();
         let [now, lastId] = [performance.now(), 1e6];
         window.requestAnimationFrame = (callback) => waiting.set(++lastId, callback) && lastId;
@@ -168,12 +171,9 @@ test("matched to read time, 150 words take a minute at any size", async ({ app, 
 test("a tap, a clicker and Sections move through a take", async ({ app, account }) => {
     const body = `# Intro\n[wave] ${STEPS.body}\n# Sponsor\nGrab [my guide](https://example.com/g)\n${STEPS.body}`;
     await openPrompterOn(app, account, { hook: "Start", body });
-    const colorOf = (text) =>
-        passage(app, text)
-            .last()
-            .evaluate((node) => getComputedStyle(node).color);
-    expect(await colorOf("[wave]")).toBe(await colorOf("Intro"));
-    expect(await colorOf("[wave]")).not.toBe(await colorOf("Start"));
+    for (const text of ["Intro", "[wave]"])
+        await expect(passage(app, text)).toHaveCSS("color", MUTED);
+    await expect(passage(app, "Start")).not.toHaveCSS("color", MUTED);
 
     await button(app, "Sections").click();
     await button(dialog(app), "Sponsor, starts at 2:00, lasts 2:01").click();

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { countOf } from "../../../../domain/text.js";
 import { attempt, offerUndo } from "../../context/attempt.js";
 import { noteCaptured } from "../../context/useCaptured.js";
@@ -28,9 +29,11 @@ export function ListOffer({ editor, list: { items, pasted } }) {
         offerUndo(`${ideas} made`, undo);
     }
     return (
-        <Notice
-            message="This looks like a list. Each line can be an idea of its own."
-            action={{ label: `Make ${ideas}`, onPress: () => attempt(make) }}
-        />
+        <View className="mb-2">
+            <Notice
+                message="This looks like a list. Each line can be an idea of its own."
+                action={{ label: `Make ${ideas}`, onPress: () => attempt(make) }}
+            />
+        </View>
     );
 }

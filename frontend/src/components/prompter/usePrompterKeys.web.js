@@ -1,5 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
+import { useOpenDialogs } from "../../context/useOpenDialogs.js";
 import { useLatest } from "../../hooks/useLatest.js";
 
 const KEYS = {
@@ -12,16 +13,17 @@ const KEYS = {
     ArrowLeft: ["changeSpeed", -1],
 };
 
+const hasOpenDialog = () => useOpenDialogs.getState().length > 0;
+
 /** Whether the key is meant for what has the focus, as it is for someone who tabs to a control. */
 function isTaken({ key, target }) {
-    if (target.closest("[role=dialog]")) return true;
+    if (hasOpenDialog()) return true;
     if (key === " ") return target.matches("button, [role=button], [role=switch]");
     return key.startsWith("Arrow") && target.matches("input");
 }
 
 // A control that was clicked would go on taking the keys.
-const dropFocus = ({ detail, target }) =>
-    detail > 0 && !target.closest("[role=dialog]") && document.activeElement.blur();
+const dropFocus = ({ detail }) => detail > 0 && !hasOpenDialog() && document.activeElement.blur();
 
 /** Runs `togglePlay()`, `page(±1)` and `changeSpeed(±1)` from a keyboard or a clicker. */
 export function usePrompterKeys(actions) {

@@ -7,8 +7,8 @@ import { PLAIN_TEXT } from "../shared/TextField.js";
 import { ScriptTools } from "./ScriptTools.js";
 
 const SCRIPT_HINT = "What you say. [Cues] are not timed, and # starts a section.";
-// Enough to keep the line before a section in view.
-const ROOM_ABOVE = 48;
+// The ruler ends beneath the heading. This keeps the heading and the line before it in view.
+const ROOM_ABOVE = 80;
 
 function Part({ label, divided, tools, children }) {
     return (
@@ -92,14 +92,16 @@ export function VersionPage({ ref, editor, form, scrollRef, children }) {
                 </View>
             </Part>
             <Part divided label="Why it works">
-                <EditorField
-                    {...field}
-                    name="whyItWorks"
-                    label="Why it works"
-                    plain="body"
-                    placeholder="What makes people stay"
-                    minHeight={72}
-                />
+                <View className="-mt-2.5">
+                    <EditorField
+                        {...field}
+                        name="whyItWorks"
+                        label="Why it works"
+                        plain="body"
+                        placeholder="What makes people stay"
+                        minHeight={72}
+                    />
+                </View>
             </Part>
         </View>
     );

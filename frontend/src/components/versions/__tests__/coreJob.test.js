@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Axios } from "axios";
+import { TextInput } from "react-native";
 import {
     newAccount,
     renderApp,
@@ -100,4 +101,36 @@ test("the editor's scroll view keeps the caret above the keyboard and the read t
         while (view.props.bottomOffset === undefined) view = view.parent;
         expect(view.props.bottomOffset).toBeGreaterThan(70);
     }
+});
+
+test("a version is named, offers Scripting, and lends its format to the next", async () => {
+    const account = await newAccount();
+    const ideaId = await account.add("ideas", { title: "Lamp", description: "Code goes first" });
+    await renderApp({ account });
+    await press(/^Lamp/);
+    await press("Add version");
+    await press("Carousel", "radio");
+    await type("Version name", "Approved");
+    await type("Script", "One\n\n# Back cover\nTwo");
+    await screen.findByText(/2 words · 2 slides/);
+    await press("Idea description");
+    await screen.findByText("Code goes first");
+    await press("Move to Scripting");
+    await eventually(async () =>
+        expect((await account.record("ideas", ideaId)).stage).toBe("scripting"),
+    );
+    // Jest's TextInput lacks this method of the real one.
+    TextInput.prototype.setSelection = jest.fn();
+    await press("Sections");
+    await press("Back cover, starts at 0:00, lasts 0:00");
+    expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(5, 5);
+
+    await press("More actions");
+    await press("Duplicate");
+    await press("Story");
+    await screen.findByDisplayValue("Approved copy");
+    await press("Back");
+    await screen.findByRole("radio", { name: "Chosen: Approved" });
+    await press("Add version");
+    expect(await screen.findByRole("radio", { name: "Story" })).toBeChecked();
 });
