@@ -100,3 +100,6 @@ export const serverOwned = (initial) => ({ initial, serverOwned: true });
 
 /** The server-owned field `name` holds the time at which this one was last set. */
 export const stampedIn = (name, field) => ({ ...field, stampedIn: name });
+
+/** Text that a search finds its record by, as it does by all typed text. */
+export const searched = (field) => ({ ...field, searched: true });

@@ -11,6 +11,7 @@ import {
     optional,
     reference,
     requiredText,
+    searched,
     serverOwned,
     stampedIn,
     startingAs,
@@ -104,7 +105,7 @@ export const TABLES = {
         derivedId: postId,
         fields: {
             ideaId: fixed(reference("Idea", "ideas")),
-            platform: fixed(requiredText("Platform", 40)),
+            platform: searched(fixed(requiredText("Platform", 40))),
             // The day it is planned for and, once it is posted, the day it went out.
             publishDate: optional(day("Publish date")),
             versionId: optional(reference("Version", "versions")),

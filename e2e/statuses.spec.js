@@ -37,7 +37,7 @@ async function expectTitles(page, titles) {
     await expect.poll(shown).toEqual(titles);
 }
 
-test("1, 4 and 12 statuses share the same block in equal stripes, in order", async ({
+test("1, 4 and 12 statuses share the same band in equal stripes, in order", async ({
     page,
     account,
 }) => {
@@ -54,8 +54,10 @@ test("1, 4 and 12 statuses share the same block in equal stripes, in order", asy
     for (const count of [1, 4, 12]) {
         const idea = card(page, `With ${count},`);
         await expect.poll(() => stripeColors(idea)).toEqual(colors.slice(0, count));
+        // The band runs from one border of the card to the other.
+        const band = (await idea.boundingBox()).width - 2;
         for (const stripe of await idea.getByTestId("stripe").all()) {
-            expect((await stripe.boundingBox()).width).toBeCloseTo(64 / count, 1);
+            expect((await stripe.boundingBox()).width).toBeCloseTo(band / count, 1);
         }
         await expect(idea).toContainText(`Step ${count}`);
     }
@@ -113,9 +115,11 @@ test("a blue card and a purple card differ in words and icons, not only in colou
     const icons = new Set();
     for (const [title, , name] of cards) {
         const idea = card(page, `${title}, ${name},`);
-        await expect(idea.getByText(name, { exact: true })).toBeVisible();
-        await expect(idea.getByTestId("stripe")).not.toBeEmpty();
-        icons.add(await idea.getByTestId("stripe").textContent());
+        const words = idea.getByText(name, { exact: true });
+        await expect(words).toBeVisible();
+        const icon = words.locator("xpath=preceding-sibling::*");
+        await expect(icon).not.toBeEmpty();
+        icons.add(await icon.textContent());
     }
     expect(icons.size).toBe(2);
 });

@@ -124,7 +124,7 @@ test("a card counts its posts and is dated by the next, on every device", async 
     await expectCard("0/0", { step: "Publish", day: "2027-01-08" });
 });
 
-test("a search finds an idea by a post's caption", async () => {
+test("a search finds an idea by a post's caption or platform", async () => {
     const { devices, idOf } = await start(1, ["Newsletter"]);
     const [device] = devices;
     await device.update("posts", idOf("Newsletter"), { caption: "Link in bio #softbox" });
@@ -136,6 +136,7 @@ test("a search finds an idea by a post's caption", async () => {
         );
     }
     assert.deepEqual(await hits("softbox"), ["softbox"]);
+    assert.deepEqual(await hits("newsletter"), ["Newsletter"]);
     await device.remove("posts", idOf("Newsletter"));
     assert.deepEqual(await hits("softbox"), []);
 });

@@ -1,5 +1,4 @@
 import { useCallback, useState } from "react";
-import { updateSearchIndex } from "../services/database/searchIndex.js";
 import { CARD_TABLES, findIdeaIds } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
@@ -17,7 +16,6 @@ export function useSelection() {
 
 /** The ids of every idea that passes a filter; undefined while loading. */
 export const useMatchingIds = (filter) =>
-    useLocalQuery(["matchingIds", filter], [...CARD_TABLES, "categories"], async (workspace) => {
-        if (filter.search) await updateSearchIndex(workspace);
-        return findIdeaIds(workspace, filter);
-    }).data;
+    useLocalQuery(["matchingIds", filter], [...CARD_TABLES, "categories"], (workspace) =>
+        findIdeaIds(workspace, filter),
+    ).data;

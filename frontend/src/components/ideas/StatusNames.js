@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Text as Span, View } from "react-native";
 import { vanishesOn } from "../../../../domain/colors.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { Icon } from "../shared/Icon.js";
@@ -17,7 +17,7 @@ export function StatusNames({ statuses }) {
                         size={12}
                         color={vanishesOn(status.color, colors.raised) ? undefined : status.color}
                     />{" "}
-                    {status.name}
+                    <Span>{status.name}</Span>
                 </Text>
             ))}
         </View>

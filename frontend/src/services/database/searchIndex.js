@@ -1,6 +1,6 @@
 import { searchedChildTables } from "../../../../domain/relations.js";
 import { searchEntry, splitTerms } from "../../../../domain/search.js";
-import { TABLES, typedFields } from "../../../../domain/tables.js";
+import { TABLES } from "../../../../domain/tables.js";
 import { oneAtATime } from "../taskQueue.js";
 import { IN_LIST } from "./database.js";
 import { findRecords, listRecords } from "./records.js";
@@ -8,19 +8,21 @@ import { findRecords, listRecords } from "./records.js";
 // Small enough that a tap never waits long behind one round.
 const RECORDS_PER_ROUND = 100;
 
-const typedTexts = (table, record) => typedFields(table).map((field) => record[field]);
+const textsOf = (table, record) =>
+    Object.entries(TABLES[table].fields)
+        .filter(([, { typed, searched }]) => typed || searched)
+        .map(([name]) => record[name]);
 
 /** The texts that each of these live records is found by, its own first: a Map of lists by id. */
 export async function searchedTexts(db, kind, ids) {
     const params = [JSON.stringify(ids)];
     const records = await findRecords(db, kind, ids);
     const texts = new Map();
-    for (const [id, record] of records)
-        if (!record.deletedAt) texts.set(id, typedTexts(kind, record));
+    for (const [id, record] of records) if (!record.deletedAt) texts.set(id, textsOf(kind, record));
     for (const table of searchedChildTables(kind)) {
         const { parent } = TABLES[table];
         for (const child of await listRecords(db, table, { where: `${parent} ${IN_LIST}`, params }))
-            texts.get(child[parent])?.push(...typedTexts(table, child));
+            texts.get(child[parent])?.push(...textsOf(table, child));
     }
     return texts;
 }

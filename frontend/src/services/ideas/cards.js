@@ -5,7 +5,7 @@ import { STAGES } from "../../../../domain/stages.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { NEWEST_FIRST } from "../database/records.js";
 import { IN_LIST } from "../database/database.js";
-import { holdsTerms, searchedTexts } from "../database/searchIndex.js";
+import { holdsTerms, searchedTexts, updateSearchIndex } from "../database/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
 export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts", "teamState"];
@@ -144,9 +144,10 @@ export const countIdeasBy = (workspace, column, filter = {}) =>
         return Object.fromEntries(rows.map(({ value, count }) => [value, count]));
     });
 
-/** The ids of all the ideas that pass a filter. */
-export const findIdeaIds = (workspace, filter) =>
-    readFiltered(workspace, filter, async (db, { where, params }) => {
+/** The ids of all the ideas that pass a filter, for which a search waits for the whole index. */
+export async function findIdeaIds(workspace, filter) {
+    if (filter.search) await updateSearchIndex(workspace);
+    return readFiltered(workspace, filter, async (db, { where, params }) => {
         const { ids } = await db.get(
             `SELECT json_group_array(id) AS ids FROM ideas
             WHERE account = ${db.account} AND deletedAt IS NULL AND ${where}`,
@@ -154,3 +155,4 @@ export const findIdeaIds = (workspace, filter) =>
         );
         return JSON.parse(ids);
     });
+}
