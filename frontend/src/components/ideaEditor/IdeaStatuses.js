@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { withoutHidden } from "../../../../domain/labels.js";
 import { useEditorValue } from "../../hooks/useEditor.js";
@@ -27,23 +27,33 @@ function useSteadyOrder(statusIds) {
     return { ordered: [...statuses.filter(leads), ...statuses.filter((s) => !leads(s))], kept };
 }
 
+/** The `widths` by key, once every view that was given `measure(key)` has been laid out. */
+function useWidths(keys) {
+    const known = useRef({});
+    const [widths, setWidths] = useState({});
+    const hasAll = (found) => keys.every((key) => found[key]);
+    const measure =
+        (key) =>
+        ({ nativeEvent: { layout } }) => {
+            // A covered page lays out at no width.
+            if (layout.width === 0 || layout.width === known.current[key]) return;
+            known.current[key] = layout.width;
+            if (hasAll(known.current)) setWidths({ ...known.current });
+        };
+    return { widths: hasAll(widths) ? widths : null, measure };
+}
+
 /** The category, and then the statuses, which take two rows until they are opened. */
 export function IdeaStatuses({ editor }) {
     const statusIds = useEditorValue(editor, "statusIds");
     const { ordered, kept } = useSteadyOrder(statusIds);
     const { fontScale } = useWindowDimensions();
     const [opened, setOpened] = useState(false);
-    const [widths, setWidths] = useState({});
+    const { widths, measure } = useWidths(["row", "category", ...ordered.map(({ id }) => id)]);
     const toggle = (id, on) => editor.set({ statusIds: { [id]: on } });
-    const measure =
-        (key) =>
-        ({ nativeEvent: { layout } }) =>
-            // A covered page lays out at no width.
-            layout.width > 0 && setWidths((known) => ({ ...known, [key]: layout.width }));
 
-    const measured = ["row", "category", ...ordered.map(({ id }) => id)].every((id) => widths[id]);
     const fitting =
-        measured && !opened
+        widths && !opened
             ? countFitting({
                   rowWidth: widths.row,
                   leading: widths.category,
@@ -60,7 +70,7 @@ export function IdeaStatuses({ editor }) {
             role="group"
             aria-label="Statuses"
             className="flex-row flex-wrap items-center gap-x-2"
-            style={measured || opened ? undefined : TWO_ROWS}
+            style={widths || opened ? undefined : TWO_ROWS}
             onLayout={measure("row")}
         >
             <CategoryPicker editor={editor} onLayout={measure("category")} />

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { dragTo } from "../../../../testing/drag.js";
-import { newAccount, renderApp } from "../../../../testing/renderApp.js";
+import { newAccount, renderApp, restartApp } from "../../../../testing/renderApp.js";
 import { find, press } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 
@@ -56,4 +56,14 @@ test("a move shows before it is stored, and goes back with the reason if that fa
     fail(new Error("The storage is full."));
     expect(await screen.findByText("The storage is full.")).toBeOnTheScreen();
     expect(await findColumn("Ready to record, 1 idea")).toBeOnTheScreen();
+});
+
+test("a card dropped on the strip moves, and the board reopens on the stage jumped to", async () => {
+    const { id, expectStored } = await openBoard();
+    await dragTo(id, "strip editing");
+    await expectStored({ stage: "editing" });
+    await press("Go to Editing, 1 idea");
+
+    await restartApp({ url: "/board" });
+    expect(await find("Go to Editing, 1 idea")).toHaveProp("aria-current", true);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import dayjs from "dayjs";
 import { dragTo } from "../../../../testing/drag.js";
 import { newAccount, renderApp } from "../../../../testing/renderApp.js";
@@ -39,4 +39,21 @@ test("the menu moves a publish date", async () => {
     await type("Date", asDay(TWELFTH));
     fireEvent.press(screen.getByRole("button", { name: "Done" }));
     await expectStored({ publishDate: asDay(TWELFTH), recordDate: null });
+});
+
+test("an item in a week's row is carried to another day, and an idea is scheduled", async () => {
+    const { id, expectStored } = await openTenth("ideas", {
+        title: "Tour",
+        recordDate: asDay(TENTH),
+    });
+    await press("Schedule an idea");
+    await press("Publish", "radio");
+    await press(/^Tour/, "checkbox");
+    await expectStored({ publishDate: asDay(TENTH) });
+
+    await press("Week", "radio");
+    await within(await find(/1 to record, 1 to publish$/, "radio")).findAllByText("Tour");
+    const otherDay = asDay(TENTH.day(TENTH.day() === 3 ? 4 : 3));
+    await dragTo(`title record ${id}`, otherDay);
+    await expectStored({ recordDate: otherDay, publishDate: asDay(TENTH) });
 });

@@ -1,0 +1,36 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { newAccount, renderApp } from "../../../../testing/renderApp.js";
+import { find, press } from "../../../../testing/user.js";
+
+const layOut = (view, width) => fireEvent(view, "layout", { nativeEvent: { layout: { width } } });
+
+test("statuses fold to two rows behind those that are on, and a linked file opens", async () => {
+    const account = await newAccount();
+    const ids = await account.addMany(
+        "statuses",
+        [1, 2, 3].map((step) => ({ name: `Step ${step}`, color: "#204060", sortOrder: 9 + step })),
+    );
+    const ideaId = await account.add("ideas", { title: "Lamp", statusIds: { [ids[2]]: true } });
+    await account.add("files", { title: "Brief", mimeType: "text/plain", sizeBytes: 9, ideaId });
+    await renderApp({ account });
+    await press(/^Lamp/);
+
+    const row = await screen.findByLabelText("Statuses");
+    const chips = () => within(row).getAllByRole("checkbox");
+    const names = () => chips().map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
+    // Three chips to a row, of which the category and "more" take one each.
+    for (const chip of [await find(/^Category/), ...chips()]) layOut(chip, 160);
+    layOut(row, 500);
+    await find("3 more statuses");
+    const folded = ["Step 3", "Favourite", "In progress", "Recorded"];
+    expect(names()).toEqual(folded);
+
+    await press("Step 3", "checkbox");
+    await press("Recorded", "checkbox");
+    expect(names()).toEqual(folded);
+    await press("3 more statuses");
+    expect(names()).toEqual([...folded, "Ready for campaign", "Step 1", "Step 2"]);
+
+    await press("Brief");
+    expect(await find(/^Linked idea, Lamp/)).toBeOnTheScreen();
+});
