@@ -7,7 +7,7 @@ import {
     withInitials,
     withPayload,
 } from "./records.js";
-import { TABLES, typedFields } from "./tables.js";
+import { TABLES } from "./tables.js";
 
 const later = (a, b) => (a > b ? a : b);
 
@@ -53,27 +53,4 @@ export function difference(table, ours, theirs) {
         }
     }
     return payload;
-}
-
-/** The changes that give a restored server what a device holds and its copy (if any) lacks. */
-export function changesToResend(table, ours, theirs) {
-    const change = (op, payload = {}) => ({
-        table,
-        recordId: ours.id,
-        op,
-        updatedAt: ours.updatedAt,
-        payload,
-    });
-    if (theirs?.purged) return [];
-    if (ours.purged && !theirs) return [];
-    const removal = ours.deletedAt ? [change("delete")] : [];
-    if (TABLES[table].deleteOnly) return theirs && !theirs.deletedAt ? removal : [];
-    if (ours.purged) return [...removal, change("purge")];
-    if (theirs?.updatedAt >= ours.updatedAt) {
-        // A later edit of the restored record need not have seen our text, so the merge decides.
-        const unseen = typedFields(table).filter((name) => !theirs[name].includes(ours[name]));
-        const texts = Object.fromEntries(unseen.map((name) => [name, ours[name]]));
-        return unseen.length > 0 ? [change("upsert", texts)] : [];
-    }
-    return [change("upsert", difference(table, ours, theirs)), ...removal];
 }

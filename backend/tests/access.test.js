@@ -43,6 +43,7 @@ const expectationsFor = (owned) => ({
         statuses: anyone(401),
         body: { email: owned.email, password: "a guess" },
     },
+    "POST /auth/account-state": { statuses: anyone(200), body: { userId: owned.userId } },
     "POST /auth/forgot": { statuses: anyone(202), body: { email: owned.email } },
     "POST /auth/reset": { statuses: anyone(400), body: { token: "a guess", password: PASSWORD } },
     "POST /auth/reset/check": { statuses: anyone(400), body: { token: "a guess" } },

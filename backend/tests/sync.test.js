@@ -133,7 +133,7 @@ test("a pull does not end without a record that is written while its page is rea
     await owner.apply(note);
     const changes = [change("upsert", "notes", note.recordId, { text: "two" })];
     const [page] = await Promise.all([
-        app.services.pull(owner.user.id, cursor).then(JSON.parse),
+        app.services.pull(owner.user.id, { since: cursor }).then(JSON.parse),
         app.services.push(owner.user.id, { changes }),
     ]);
     assert.ok(page.hasMore || page.records.some(({ record }) => record.id === note.recordId));

@@ -4,6 +4,7 @@ import { TABLES } from "../tables.js";
 //   stamps    when each field, and each switch, was last set
 //   writers   the device that last wrote each typed field
 //   editedAt  the latest edit that outweighs an older delete
+//   stored    the record as it was loaded, and the `times` of its changedAt
 //   purgeAt   when a deleted record is emptied
 // An outline is an entry whose record was loaded without its text, and has a `fingerprint` of it.
 

@@ -4,6 +4,7 @@ import { TABLES } from "../tables.js";
 import { markDeleted, purge } from "./deletion.js";
 import { raiseUpdatedAt, toTime } from "./entries.js";
 import { dropDeadReferences } from "./references.js";
+import { mergeResent } from "./resent.js";
 import { markUnseenText, reachesUnseenText } from "./unseenText.js";
 import { upsert } from "./upsert.js";
 
@@ -69,6 +70,8 @@ function removeForever(set, entry, change, stamp, now) {
  */
 export function mergeChange(set, change, context) {
     const stamp = Math.min(change.stamp, Math.max(context.now, latestSeen(set, change) + 1));
+    if (change.resent && change.op !== "delete" && !TABLES[change.table].deleteOnly)
+        return mergeResent(set, change, stamp, context);
     if (change.op === "upsert") return upsert(set, change, stamp, context);
 
     const entry = set.get(change.table, change.recordId);

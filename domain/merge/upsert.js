@@ -62,7 +62,7 @@ function mergeUntypedFields(entry, fields, stamp) {
             taken[name] = value;
         }
     }
-    entry.record = withPayload(entry.table, entry.record, taken);
+    entry.record = withPayload(entry.table, entry.record, taken, toInstant(stamp));
 }
 
 const bringsWords = ({ table, record }, fields) =>

@@ -6,7 +6,7 @@ import { postId } from "../../domain/posts.js";
 import { drafts } from "../../frontend/src/services/database/keyedRows.js";
 import { createNamer } from "../../frontend/src/services/exporting/fileNames.js";
 import { undoImport } from "../../frontend/src/services/importing/undoImport.js";
-import { keepRejected } from "../../frontend/src/services/sync/storeResults.js";
+import { keepRejected } from "../../frontend/src/services/sync/rejections.js";
 import { serverForTests } from "../sync/server.js";
 import { zipOf } from "./samples.js";
 import { exportOf, file, importFiles, newDevice } from "./support.js";

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
+import { PRODUCT } from "../../backend/app/product.js";
 import { signUp } from "../../backend/tests/support/client.js";
 import { TABLE_NAMES } from "../../domain/tables.js";
 import { createApi, errorFor } from "../../frontend/src/services/api/client.js";
@@ -50,6 +51,7 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
         const api = createApi({ baseUrl: url, token: signIn.token });
         const engine = createSyncEngine({
             workspace,
+            version: PRODUCT.version,
             api: { get: unreliable(api, "get"), post: unreliable(api, "post") },
         });
         Object.assign(device, workspace, {

@@ -9,7 +9,10 @@ import { rejections } from "../../frontend/src/services/database/keyedRows.js";
 import { startDevice, startDevices, syncInTurn } from "./device.js";
 
 const withoutStamps = (records) =>
-    records.map(({ updatedAt, deletedAt, ...rest }) => ({ ...rest, deleted: Boolean(deletedAt) }));
+    records.map(({ updatedAt, deletedAt, purgedAgain, ...rest }) => ({
+        ...rest,
+        deleted: Boolean(deletedAt),
+    }));
 
 test("devices that were ahead of a restored backup send back what it lacks", async (t) => {
     const installation = await installationFor(t, { embedded: true });

@@ -8,6 +8,8 @@ export const server = {
     url: null,
     setOffline: (offline) => standIn.ask("setOffline", offline),
     setLatency: (milliseconds) => standIn.ask("setLatency", milliseconds),
+    /** As a backup from before the account does. */
+    loseAccount: (userId) => standIn.ask("loseAccount", userId),
 };
 
 /** A fresh account on that server, with the same functions as in the browser tests. */

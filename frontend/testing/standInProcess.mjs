@@ -1,8 +1,10 @@
+import { deleteUser } from "../../backend/app/database/erasures.js";
 import { startStandIn } from "../../backend/app/standIn.js";
 
-const server = await startStandIn();
-process.on("message", ([method, value]) => {
-    server[method](value);
+const standIn = await startStandIn();
+const server = { ...standIn, loseAccount: (id) => deleteUser(standIn.app.services.db, id) };
+process.on("message", async ([method, value]) => {
+    await server[method](value);
     process.send("done");
 });
 process.on("disconnect", server.close);

@@ -1,14 +1,16 @@
 import { sql } from "kysely";
 import { parentIdOf } from "../../../domain/merge/entries.js";
+import { timesAfterCommit, timesOf } from "../../../domain/changeTimes.js";
 import { withInitials } from "../../../domain/records.js";
 import { TABLES } from "../../../domain/tables.js";
 import { batchesOf } from "./batches.js";
 import { isEmbedded } from "./connection.js";
 import { insertRows } from "./insertRows.js";
 import { hasOutline, outlineOf } from "./outlines.js";
+import { countTextBytes } from "./usage.js";
 
 const PAGE_SIZE = 500;
-const ENTRY_COLUMNS = ["table_name", "json", "stamps", "edited_at", "purge_at"];
+const ENTRY_COLUMNS = ["table_name", "json", "changed_at", "stamps", "edited_at", "purge_at"];
 const OUTLINE_COLUMNS = ["id", "table_name", "stamps", "edited_at", "purge_at"];
 const REPLACED_COLUMNS = [
     "number",
@@ -18,6 +20,7 @@ const REPLACED_COLUMNS = [
     "edited_at",
     "stamps",
     "json",
+    "changed_at",
 ];
 
 // Rows from before outlines were stored have to be read whole, so only a few at a time.
@@ -31,13 +34,21 @@ function packStamps(entry) {
     return JSON.stringify({ ...entry.stamps, $writers: entry.writers, $outline });
 }
 
+function wholeRecord({ table_name: table, json, changed_at: changedAt }, stamps) {
+    const record = withInitials(table, JSON.parse(json));
+    const times = changedAt ? JSON.parse(changedAt) : timesOf(record);
+    // Release 1.0 logged no commits, so only this says how much of its history the record holds.
+    if (!changedAt) stamps.$knownUpTo ??= times["*"];
+    return { record, stored: { record: { ...record }, times } };
+}
+
 /** The entry of a row; without its `json`, the outline, if one is stored. */
 function toEntry(row) {
     const { $writers = {}, $outline, ...stamps } = JSON.parse(row.stamps);
     const table = row.table_name;
     return {
         table,
-        ...(row.json ? { record: withInitials(table, JSON.parse(row.json)) } : $outline),
+        ...(row.json ? wholeRecord(row, stamps) : $outline),
         stamps,
         writers: $writers,
         editedAt: row.edited_at,
@@ -121,8 +132,8 @@ export function recordsOf(db, ownerId) {
             }
         },
 
-        /** Stores entries under the numbers that follow `lastNumber`. */
-        async store(entries, lastNumber) {
+        /** Stores entries under the numbers that follow `lastNumber`, in the commit of time `at`. */
+        async store(entries, lastNumber, at) {
             const rows = entries.map((entry, index) => {
                 const json = JSON.stringify(entry.record);
                 return {
@@ -137,6 +148,7 @@ export function recordsOf(db, ownerId) {
                     edited_at: entry.editedAt,
                     stamps: packStamps(entry),
                     json,
+                    changed_at: JSON.stringify(timesAfterCommit(entry, at)),
                 };
             });
             // A parent changes only to or from a tombstone, and setting it rewrites its index entry.
@@ -144,6 +156,7 @@ export function recordsOf(db, ownerId) {
                 ({ table, record }) => record.purged || TABLES[table].derivedId,
             );
             const replaced = [...REPLACED_COLUMNS, ...(moves ? ["parent_id"] : [])];
+            await countTextBytes(db, ownerId, rows);
             await insertRows(
                 db,
                 "records",
@@ -162,13 +175,14 @@ export function recordsOf(db, ownerId) {
                 .execute(),
 
         /** The bytes of a pull's list of records, one to a line. */
-        async listBetween(after, upTo) {
+        async listBetween(after, upTo, { withTimes } = {}) {
             const rows = owned
-                .select(["table_name", "json"])
+                .select(["table_name", "json", "changed_at"])
                 .where("number", ">", after)
                 .where("number", "<=", upTo)
                 .orderBy("number");
-            const item = sql`'{"table":"' || table_name || '","record":' || json || '}'`;
+            const times = withTimes ? sql`coalesce(',"changedAt":' || changed_at, '')` : sql`''`;
+            const item = sql`'{"table":"' || table_name || '"' || ${times} || ',"record":' || json || '}'`;
             const items = sql`string_agg(${item}, ${",\n"})`;
             // As text, SQLite's reply would be decoded only to be encoded again.
             const { list } = await db

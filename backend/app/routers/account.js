@@ -1,6 +1,19 @@
-import { noContent } from "./schemas.js";
+import { z } from "zod";
+import { idSchema } from "../../../domain/fields.js";
+import { findAccountState } from "../database/deletedAccounts.js";
+import { jsonBody, noContent } from "./schemas.js";
 
-export async function accountRouter(app, { accountDeletion }) {
+export async function accountRouter(app, { db, accountDeletion }) {
+    app.post("/auth/account-state", {
+        config: { public: true },
+        schema: {
+            summary: "Ask what became of an account whose token is refused",
+            body: jsonBody({ userId: idSchema("userId") }),
+            response: { 200: z.object({ state: z.enum(["exists", "deleted", "unknown"]) }) },
+        },
+        handler: async ({ body }) => ({ state: await findAccountState(db, body.userId) }),
+    });
+
     app.delete("/account", {
         schema: {
             summary: "Delete your account, with its records, files and memberships",

@@ -12,6 +12,8 @@ const TOO_MANY = `Send at most ${formatCount(MAX_PUSH_CHANGES)} changes at once.
 
 const cursorSchema = z.string("A cursor is the text from the last pull.");
 
+const schemaIdSchema = z.string("schema is the schema's id from the last pull.");
+
 // Described here but checked one by one, so that a malformed change is rejected alone.
 const describedChange = z
     .unknown()
@@ -24,6 +26,9 @@ const pushSchema = {
             .array(describedChange, "changes must be a list.")
             .max(MAX_PUSH_CHANGES, TOO_MANY),
         cursor: cursorSchema.nullish(),
+        receipt: cursorSchema.nullish(),
+        schema: schemaIdSchema.nullish(),
+        app: z.string("app is the app's version, such as 1.1.0.").nullish(),
     }),
     response: {
         200: z.object({
@@ -34,18 +39,24 @@ const pushSchema = {
                     error: errorSchema.optional(),
                 }),
             ),
+            receipt: z.string(),
         }),
     },
 };
 
 const pullSchema = {
     summary: "Get the records that changed after a cursor",
-    querystring: z.object({ since: cursorSchema.optional() }),
+    querystring: z.object({
+        since: cursorSchema.optional(),
+        receipt: cursorSchema.optional(),
+        schema: schemaIdSchema.optional(),
+    }),
     response: {
         200: z.object({
             records: z.array(
                 z.object({
                     table: z.enum(TABLE_NAMES),
+                    changedAt: z.record(z.string(), z.number()).optional(),
                     record: z.looseObject({
                         id: z.string(),
                         createdAt: z.string(),
@@ -59,6 +70,11 @@ const pullSchema = {
             nextCursor: z.string().optional(),
             progress: z.number().min(0).max(1),
             serverTime: z.string(),
+            schema: z.object({
+                id: z.string(),
+                version: z.string(),
+                terms: z.array(z.string()).optional(),
+            }),
         }),
     },
 };
@@ -70,13 +86,13 @@ export async function syncRouter(app, { push, pull }) {
         else parseJson(request, body.toString(), done);
     });
 
-    app.post("/sync/push", { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES }, async (request) => ({
-        results: await push(request.user.id, request.body),
-    }));
+    app.post("/sync/push", { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES }, (request) =>
+        push(request.user.id, request.body),
+    );
 
     app.get("/sync/pull", { schema: pullSchema }, async (request, reply) =>
         reply
             .type("application/json; charset=utf-8")
-            .send(await pull(request.user.id, request.query.since)),
+            .send(await pull(request.user.id, request.query)),
     );
 }

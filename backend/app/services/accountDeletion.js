@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { isEmbedded } from "../database/connection.js";
 import { bytesInUse, emptyLog, rewriteWithoutDeletedBytes } from "../database/embeddedFile.js";
+import { noteDeletedAccount } from "../database/deletedAccounts.js";
 import {
     closeAccount,
     deleteSomeChangeIds,
@@ -76,6 +77,7 @@ export function createAccountDeletion(services) {
             const deletedAt = now();
             await db.transaction().execute(async (trx) => {
                 if (email) await forgetInvitedAddress(trx, email);
+                await noteDeletedAccount(trx, id);
                 await closeAccount(trx, id, deletedAt);
             });
             await removeContents(id)

@@ -37,7 +37,7 @@ export function createAccounts({ db, now, sessions }) {
                 throw new ApiError(409, "account_exists", message);
             }
             const starters = starterEntries(createdAt);
-            await recordsOf(trx, user.id).store(starters, 0);
+            await recordsOf(trx, user.id).store(starters, 0, Date.parse(createdAt));
             await setCounter(trx, user.id, starters.length);
         });
         return user;

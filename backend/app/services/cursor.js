@@ -1,24 +1,46 @@
+import { COMMITS_KEPT, commitTimeAt } from "../database/commits.js";
 import { readPosition } from "../database/syncState.js";
 import { ApiError, signedOut } from "../errors.js";
 
-const CURSOR = /^([\w-]+)\.(\d{1,15})$/;
+// Release 1.0 gave out cursors without the time.
+const CURSOR = /^([\w-]+)(?:\.(\d{1,15}))?\.(\d{1,15})$/;
 
-export const toCursor = (epoch, number) => `${epoch}.${number}`;
+/**
+ * Names a number together with the time of its commit. A database that was put back to an earlier
+ * state hands out the same numbers again, but at other times.
+ */
+export const toCursor = async (db, ownerId, epoch, number) =>
+    `${epoch}.${await commitTimeAt(db, ownerId, number)}.${number}`;
 
-/** The epoch, the owner's counter, and the number that the cursor has `reached`. */
-export async function locateCursor(db, ownerId, cursor) {
-    const position = await readPosition(db, ownerId);
-    if (!position) throw signedOut();
-    if (!cursor) return { ...position, reached: 0 };
-
-    const [, epoch, number] = CURSOR.exec(cursor) ?? [];
+async function numberOf(db, ownerId, position, cursor, now) {
+    const [, epoch, ...digits] = CURSOR.exec(cursor) ?? [];
     if (!epoch) {
         const message = "That is not a cursor from this server. Send the one from the last pull.";
         throw new ApiError(400, "invalid", message);
     }
-    if (epoch !== position.epoch || Number(number) > position.counter) {
+    const [time, number] = digits.map(Number);
+    const isOnRecord = time > now - COMMITS_KEPT;
+    if (
+        epoch !== position.epoch ||
+        number > position.counter ||
+        (isOnRecord && time !== (await commitTimeAt(db, ownerId, number)))
+    ) {
         const message = "The server was restored from a backup. Sync again from the start.";
         throw new ApiError(409, "stale_cursor", message);
     }
-    return { ...position, reached: Number(number) };
+    return number;
+}
+
+/**
+ * The epoch, the owner's counter, and the number that the cursor has `reached`. A `receipt` is the
+ * cursor of a push's reply, which is only checked.
+ */
+export async function locateCursor(db, ownerId, { cursor, receipt } = {}, now) {
+    const position = await readPosition(db, ownerId);
+    if (!position) throw signedOut();
+    if (receipt) await numberOf(db, ownerId, position, receipt, now);
+    return {
+        ...position,
+        reached: cursor ? await numberOf(db, ownerId, position, cursor, now) : 0,
+    };
 }

@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { purge } from "../../../domain/merge/deletion.js";
 import { deleteExpiredAttempts } from "../database/attempts.js";
+import { COMMITS_KEPT, forgetCommitsBefore } from "../database/commits.js";
 import { deleteExpiredSecrets } from "../database/oneTimeSecrets.js";
 import { findDueForPurge } from "../database/records.js";
 import { forgetAppliedBefore } from "../database/syncState.js";
@@ -58,6 +59,7 @@ export function createHousekeeping(services) {
         () => deleteExpiredAttempts(db, now()),
         () => deleteExpiredSecrets(db, now()),
         () => forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT),
+        () => forgetCommitsBefore(db, now() - COMMITS_KEPT),
         () => mail.removeBefore(now() - 7 * DAY),
         () => storage.removeIncomingBefore(now() - DAY),
         () => accountDeletion.finishAll(),

@@ -1,5 +1,6 @@
 import { recordsOf } from "../database/records.js";
 import { locateCursor, toCursor } from "./cursor.js";
+import { stateSchema } from "./versions.js";
 
 // The first page is small, so that a new device has something to show at once.
 const FIRST_PAGE = { count: 500, bytes: 512 * 1024 };
@@ -24,20 +25,30 @@ async function findPageEnd(records, start, counter, page) {
  * changes meanwhile moves past the counter, where a later pull finds it.
  */
 export function createPull({ db, now }) {
-    return async (ownerId, cursor) => {
-        const { epoch, counter, reached } = await locateCursor(db, ownerId, cursor);
+    return async (ownerId, { since: cursor, receipt, schema }) => {
+        const { epoch, counter, reached } = await locateCursor(
+            db,
+            ownerId,
+            { cursor, receipt },
+            now(),
+        );
+        const cursorAt = (number) => toCursor(db, ownerId, epoch, number);
         const records = recordsOf(db, ownerId);
         const end = await findPageEnd(records, reached, counter, cursor ? LATER_PAGE : FIRST_PAGE);
         const nextEnd = await findPageEnd(records, end, counter, LATER_PAGE);
-        const list = reached < end ? [await records.listBetween(reached, end)] : [];
+        const list =
+            reached < end
+                ? [await records.listBetween(reached, end, { withTimes: Boolean(schema) })]
+                : [];
         // A write meanwhile may have moved a record out of this page, so it cannot be the last.
         const latest = reached < end ? (await locateCursor(db, ownerId)).counter : counter;
         const rest = JSON.stringify({
-            cursor: toCursor(epoch, end),
+            cursor: await cursorAt(end),
             hasMore: end < latest,
-            nextCursor: nextEnd < counter ? toCursor(epoch, nextEnd) : undefined,
+            nextCursor: nextEnd < counter ? await cursorAt(nextEnd) : undefined,
             progress: end / counter,
             serverTime: new Date(now()).toISOString(),
+            schema: stateSchema(schema),
         });
         return Buffer.concat([
             Buffer.from('{"records":[\n'),

@@ -2,19 +2,27 @@ import { randomUUID } from "node:crypto";
 import { readChange } from "../../../domain/merge/change.js";
 import { mergeChange } from "../../../domain/merge/mergeChange.js";
 import { RuleError } from "../../../domain/records.js";
+import { findOwnCommits } from "../database/commits.js";
 import { findApplied, rememberApplied } from "../database/syncState.js";
-import { locateCursor } from "./cursor.js";
+import { locateCursor, toCursor } from "./cursor.js";
 import { createExpander } from "./expandSplices.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
 import { pushBatches } from "./pushBatches.js";
+import { requireAgreement } from "./versions.js";
 
 const rejected = (id, { code, message }) => ({ id, status: "rejected", error: { code, message } });
 
-async function mergeBatch({ trx, records, save }, ownerId, changes, { now, expand }) {
+async function mergeBatch({ trx, records, save }, ownerId, changes, { now, epoch, expand }) {
     const wellFormed = changes.filter(({ error }) => !error);
     const ids = wellFormed.map(({ id }) => id);
     const appliedBefore = await findApplied(trx, ownerId, ids);
     const set = await loadWorkingSet(records, wellFormed);
+    const times = wellFormed.flatMap(({ resent }) => Object.values(resent ?? {}));
+    const storedTimes = wellFormed.flatMap(({ resent, table, recordId }) =>
+        resent ? Object.values(set.get(table, recordId)?.stored?.times ?? {}) : [],
+    );
+    const isOwnCommit = await findOwnCommits(trx, ownerId, [...times, ...storedTimes], now);
+    const context = { now, newId: randomUUID, epoch, isOwnCommit };
     const appliedNow = new Set();
 
     const results = changes.map((change) => {
@@ -22,7 +30,7 @@ async function mergeBatch({ trx, records, save }, ownerId, changes, { now, expan
         if (change.error) return rejected(id, change.error);
         if (!appliedBefore.has(id) && !appliedNow.has(id)) {
             try {
-                mergeChange(set, expand(set, change), { now, newId: randomUUID });
+                mergeChange(set, expand(set, change), context);
             } catch (error) {
                 if (error instanceof RuleError) return rejected(id, error);
                 throw error;
@@ -39,15 +47,22 @@ async function mergeBatch({ trx, records, save }, ownerId, changes, { now, expan
 
 /** Merges a device's changes in one transaction, and answers with a result for each. */
 export function createPush({ workspaces, now }) {
-    return (ownerId, { changes, cursor }) =>
-        workspaces.writeAs(ownerId, async (writer) => {
-            if (cursor) await locateCursor(writer.trx, ownerId, cursor);
+    return (ownerId, { changes, ...stated }) => {
+        async function merge(writer) {
+            requireAgreement(stated);
+            const { epoch } = await locateCursor(writer.trx, ownerId, stated, now());
             const expand = createExpander();
             const results = [];
             for await (const batch of pushBatches(writer.records, changes.map(readChange))) {
-                const context = { now: now(), expand };
+                const context = { now: now(), epoch, expand };
                 results.push(...(await mergeBatch(writer, ownerId, batch, context)));
             }
-            return results;
-        });
+            return {
+                results,
+                receipt: await toCursor(writer.trx, ownerId, epoch, writer.lastNumber()),
+            };
+        }
+        const onlyRemoves = changes.every((change) => ["delete", "purge"].includes(change?.op));
+        return workspaces.writeAs(ownerId, merge, { metered: !onlyRemoves });
+    };
 }

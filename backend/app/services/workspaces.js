@@ -1,11 +1,12 @@
 import { SWEEPS } from "../../../domain/merge/references.js";
 import { WorkingSet } from "../../../domain/merge/WorkingSet.js";
+import { addCommit } from "../database/commits.js";
 import { recordsOf } from "../database/records.js";
 import { lockCounter, setCounter } from "../database/syncState.js";
 import { notFound } from "../errors.js";
 
 /** The one way to change an owner's records. */
-export function createWorkspaces({ db, storage, disk, quotas, log }) {
+export function createWorkspaces({ db, now, storage, disk, quotas, log }) {
     /**
      * Runs `work({ trx, records, save })` in a transaction that first locks the owner's counter, so
      * that numbers are committed in order. `save(entries)` gives each entry the next number. Inside,
@@ -19,6 +20,7 @@ export function createWorkspaces({ db, storage, disk, quotas, log }) {
             const firstCounter = await lockCounter(trx, ownerId);
             if (firstCounter === undefined) throw notFound("account");
             let counter = firstCounter;
+            let committedAt;
             const records = recordsOf(trx, ownerId);
             const meter = metered ? await quotas.meter(trx, ownerId) : undefined;
 
@@ -34,7 +36,9 @@ export function createWorkspaces({ db, storage, disk, quotas, log }) {
             }
 
             async function save(entries) {
-                await records.store(entries, counter);
+                if (entries.length === 0) return;
+                committedAt ??= await addCommit(trx, ownerId, firstCounter, now());
+                await records.store(entries, counter, committedAt);
                 counter += entries.length;
                 meter?.note(entries);
                 for (const { table, record } of entries) {
@@ -46,7 +50,7 @@ export function createWorkspaces({ db, storage, disk, quotas, log }) {
                 }
             }
 
-            const outcome = await work({ trx, records, save });
+            const outcome = await work({ trx, records, save, lastNumber: () => counter });
             await meter?.enforce();
             if (counter > firstCounter) await setCounter(trx, ownerId, counter);
             return outcome;

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { forgetSignIn, readSavedSignIn, saveSignIn } from "../services/auth/savedSignIn.js";
+import { log } from "../services/logger.js";
 import { startSession } from "../services/session/startSession.js";
 import { cancelPrompts } from "./usePrompts.js";
 import { useSyncState } from "./useSyncState.js";
@@ -7,17 +8,19 @@ import { hideToast } from "./useToast.js";
 
 /**
  * Who is signed in. `phase` is "opening", "signedOut", "signedIn" (with `session`) or "blocked"
- * (with `error`: the device's data could not be opened). `expiredUser` is set after a 401.
+ * (with `error`: the device's data could not be opened). After a 401, `accountState` is "exists",
+ * "deleted" or "unknown", and `expiredUser` is set if the work is still on this device.
  */
 export const useAuth = create(() => ({
     phase: "opening",
     session: null,
     error: null,
     expiredUser: null,
+    accountState: null,
 }));
 
 // The ended session stays in the store, for the screens that are still sliding away.
-async function endSession({ erase }) {
+async function endSession({ erase, accountState = null }) {
     const { session } = useAuth.getState();
     cancelPrompts();
     hideToast();
@@ -27,20 +30,42 @@ async function endSession({ erase }) {
     } finally {
         // A stopped session syncs nothing, so its screens must go whatever happens.
         await forgetSignIn();
-        useAuth.setState({ phase: "signedOut", expiredUser: erase ? null : session.user });
+        useAuth.setState({
+            phase: "signedOut",
+            expiredUser: erase ? null : session.user,
+            accountState,
+        });
     }
 }
 
-let deleting = false;
+// One thing at a time may end the session, or its data could be kept by one and erased by another.
+let ending = false;
+
+async function whileEnding(task) {
+    ending = true;
+    try {
+        await task();
+    } finally {
+        ending = false;
+    }
+}
+
+async function onRefusedToken(session, state) {
+    const accountState = await session.askAccountState();
+    if (useAuth.getState().session !== session || useAuth.getState().phase !== "signedIn") return;
+    const erase = accountState === "deleted";
+    // Text that a full disk refuses lives only in its editor, so a later sync ends the session.
+    if (erase || (accountState && !session.editors.hasFailedSave()))
+        await endSession({ erase, accountState });
+    else useSyncState.setState(state);
+}
 
 function onSyncState(state) {
-    // A sync that meets the deleted account must not end the session with its data kept.
-    if (deleting) return;
-    const expired = state.problem?.status === 401;
-    // Text that a full disk refuses lives only in its editor, so a later sync ends the session.
-    if (expired && !useAuth.getState().session.editors.hasFailedSave())
-        endSession({ erase: false });
-    else useSyncState.setState(state);
+    if (ending) return;
+    if (state.problem?.status !== 401) return useSyncState.setState(state);
+    whileEnding(() => onRefusedToken(useAuth.getState().session, state)).catch((error) =>
+        log("Ending the session failed:", error),
+    );
 }
 
 /** Opens the saved sign-in, which needs no network. */
@@ -50,8 +75,15 @@ export async function resumeSession() {
         if (!signIn) return useAuth.setState({ phase: "signedOut" });
         useSyncState.setState(useSyncState.getInitialState());
         const session = await startSession(signIn, onSyncState);
-        useAuth.setState({ phase: "signedIn", session, error: null, expiredUser: null });
+        useAuth.setState({
+            phase: "signedIn",
+            session,
+            error: null,
+            expiredUser: null,
+            accountState: null,
+        });
     } catch (error) {
+        log("Opening failed:", error);
         useAuth.setState({ phase: "blocked", error });
     }
 }
@@ -69,12 +101,24 @@ export async function signOut() {
 }
 
 /** Deletes the account on the server, and then its data on this device. */
-export async function deleteAccount() {
-    deleting = true;
-    try {
-        await useAuth.getState().session.api.delete("/account");
+export const deleteAccount = () =>
+    whileEnding(async () => {
+        const { session } = useAuth.getState();
+        await session.api.delete("/account").catch(async (error) => {
+            // It may be only the reply that was lost.
+            if ((await session.askAccountState()) !== "deleted") throw error;
+        });
         await endSession({ erase: true });
+    });
+
+/** Moves the work of an account that the server has lost into this one, with the session stopped. */
+export async function bringInEarlierWork(lost) {
+    const { session } = useAuth.getState();
+    useAuth.setState({ phase: "opening" });
+    try {
+        await session.stop();
+        await session.features.earlierWork.bringIn(lost);
     } finally {
-        deleting = false;
+        await resumeSession();
     }
 }

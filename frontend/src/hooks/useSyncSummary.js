@@ -1,13 +1,13 @@
-import { countPending } from "../services/database/changeQueue.js";
-import { rejections } from "../services/database/keyedRows.js";
+import { isAppBehind, listRejections, readPendingCount } from "../services/sync/summary.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
 export const usePendingCount = () =>
-    useLocalQuery(["pending"], ["changes"], (workspace) => workspace.read(countPending)).data ?? 0;
+    useLocalQuery(["pending"], ["changes"], readPendingCount).data ?? 0;
 
 export const useRejections = () =>
-    useLocalQuery(["rejections"], ["rejections"], (workspace) => workspace.read(rejections.list))
-        .data;
+    useLocalQuery(["rejections"], ["rejections"], listRejections).data;
+
+export const useAppIsBehind = () => useLocalQuery(["appIsBehind"], ["syncState"], isAppBehind).data;
 
 /** Whether this device has received the whole workspace at least once. */
 export const useCaughtUp = () =>

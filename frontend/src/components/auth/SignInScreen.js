@@ -5,7 +5,6 @@ import { useAuth } from "../../context/useAuth.js";
 import { useHeldCode } from "../../context/useInvitation.js";
 import { canChooseServer } from "../../services/api/serverAddress";
 import { Button } from "../shared/Button.js";
-import { Notice } from "../shared/Notice.js";
 import { Text } from "../shared/Text.js";
 import { InvitationNotice } from "../team/InvitationNotice.js";
 import { AuthPage } from "./AuthPage.js";
@@ -14,10 +13,12 @@ import { ForgotPassword } from "./ForgotPassword.js";
 import { PrivacyLink } from "./PrivacyLink.js";
 import { ProviderButtons } from "./ProviderButtons.js";
 import { ServerLine } from "./ServerLine.js";
+import { SignedOutNotice } from "./SignedOutNotice.js";
 
 export function SignInScreen() {
     const expiredUser = useAuth((state) => state.expiredUser);
-    const [step, setStep] = useState("signIn");
+    const isLost = useAuth((state) => state.accountState === "unknown");
+    const [step, setStep] = useState(isLost ? "create" : "signIn");
     const [email, setEmail] = useState(expiredUser?.email ?? "");
     const { server } = useLocalSearchParams();
     const invited = Boolean(useHeldCode());
@@ -38,9 +39,7 @@ export function SignInScreen() {
         >
             {canChooseServer && <ServerLine key={server} suggested={server} />}
             <InvitationNotice />
-            {expiredUser && (
-                <Notice message="You were signed out. Sign in again, and the work saved on this device will sync." />
-            )}
+            <SignedOutNotice />
             <View className="-my-3 flex-row flex-wrap items-center justify-center">
                 <Text variant="supporting">
                     {creating ? "Already have an account?" : "New here?"}

@@ -1,10 +1,6 @@
 import { serverName } from "../../../../domain/servers.js";
-import { attempt } from "../../context/attempt.js";
-import { signOut } from "../../context/useAuth.js";
 import { usePreferences } from "../../context/usePreferences.js";
-import { confirm } from "../../context/usePrompts.js";
 import { useSession } from "../../hooks/useSession.js";
-import { EXPORT_OFFER } from "../importExport/exportOffer.js";
 import { canChooseServer, serverAddress } from "../../services/api/serverAddress";
 import { PrivacyLink } from "../auth/PrivacyLink.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
@@ -14,27 +10,14 @@ import { Section } from "../shared/Section.js";
 import { SegmentedControl } from "../shared/SegmentedControl.js";
 import { NameRow } from "../team/NameRow.js";
 import { DeleteAccountRow } from "./DeleteAccountRow.js";
+import { DiagnosticsRow } from "./DiagnosticsRow.js";
+import { SignOutRow } from "./SignOutRow.js";
 
 const APPEARANCES = [
     { value: "light", label: "Light", icon: "sunny" },
     { value: "dark", label: "Dark", icon: "moon" },
     { value: "system", label: "System", icon: "phone-portrait-outline" },
 ];
-
-async function askToSignOut(session) {
-    const unsynced = await session.describeUnsynced();
-    const confirmed = await confirm({
-        title: "Sign out?",
-        message:
-            unsynced.length > 0
-                ? `Not synced yet: ${unsynced.join(", ")}. This work will be lost if you sign out now.`
-                : "Your work is safe on the server. This device's copy and its script history will be removed.",
-        confirmLabel: "Sign out",
-        offer: EXPORT_OFFER,
-        ...(unsynced.length === 0 && { icon: "log-out-outline", tone: "accent" }),
-    });
-    if (confirmed) await signOut();
-}
 
 export function SettingsScreen() {
     const session = useSession();
@@ -63,12 +46,13 @@ export function SettingsScreen() {
                             value={serverName(serverAddress())}
                         />
                     )}
-                    <Row
-                        icon="log-out-outline"
-                        label="Sign out"
-                        onPress={() => attempt(() => askToSignOut(session))}
-                    />
+                    <SignOutRow />
                     <DeleteAccountRow name={email ?? displayName} />
+                </RowGroup>
+            </Section>
+            <Section small title="Help">
+                <RowGroup>
+                    <DiagnosticsRow />
                 </RowGroup>
             </Section>
             <PrivacyLink />

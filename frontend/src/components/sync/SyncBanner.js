@@ -3,16 +3,15 @@ import { View } from "react-native";
 import { countOf } from "../../../../domain/text.js";
 import { useSyncState } from "../../context/useSyncState.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
-import { usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
+import { useAppIsBehind, usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
 import { LostMarksLine } from "../assigned/LostMarksLine.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
-import { Touchable } from "../shared/Touchable.js";
 import { DeletedTextLine } from "./DeletedTextLine.js";
+import { EarlierWorkLine } from "./EarlierWorkLine.js";
+import { LINE, ReviewLine } from "./ReviewLine.js";
 
-const LINE = "flex-row items-center gap-2 bg-raised px-4 py-2";
-
-function describe({ problem, progress, slow }, pending) {
+function describe({ problem, progress, slow }, pending, appIsBehind) {
     if (problem?.offline) {
         return { icon: "cloud-offline-outline", text: "Offline – changes saved on device" };
     }
@@ -20,16 +19,16 @@ function describe({ problem, progress, slow }, pending) {
     if (progress !== null) {
         return { icon: "cloud-download-outline", text: `Syncing – ${Math.floor(progress * 100)}%` };
     }
-    return (
-        slow &&
-        pending > 0 && { icon: "cloud-upload-outline", text: "Syncing – changes saved on device" }
-    );
+    if (slow && pending > 0)
+        return { icon: "cloud-upload-outline", text: "Syncing – changes saved on device" };
+    const text = "The server is newer than this app. Update the app to see everything.";
+    return appIsBehind && { icon: "arrow-up-circle-outline", text };
 }
 
 function ConnectionLine() {
     const state = useSyncState();
     const pending = usePendingCount();
-    const line = describe(state, pending);
+    const line = describe(state, pending, useAppIsBehind());
     useAnnouncement(state.problem && line.text);
     if (!line) return null;
     return (
@@ -51,15 +50,12 @@ function RejectedLine() {
     const count = useRejections()?.length;
     if (!count) return null;
     return (
-        <Touchable className={`min-h-11 ${LINE}`} onPress={() => router.navigate("/rejected")}>
-            <Icon name="alert-circle-outline" size={18} tone="error" />
-            <Text variant="meta" className="flex-1">
-                {countOf(count, "rejected change")}, kept on this device
-            </Text>
-            <Text variant="meta" tone="accent" weight="semibold">
-                Review
-            </Text>
-        </Touchable>
+        <ReviewLine
+            icon="alert-circle-outline"
+            tone="error"
+            text={`${countOf(count, "rejected change")}, kept on this device`}
+            onPress={() => router.navigate("/rejected")}
+        />
     );
 }
 
@@ -68,6 +64,7 @@ export function SyncBanner() {
     return (
         <>
             <ConnectionLine />
+            <EarlierWorkLine />
             <RejectedLine />
             <DeletedTextLine className={LINE} />
             <LostMarksLine />

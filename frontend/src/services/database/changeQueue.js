@@ -1,5 +1,6 @@
 import { MAX_PUSH_BYTES } from "../../../../domain/limits.js";
 import { withSplices } from "../../../../domain/splices.js";
+import { typedChildTables } from "../../../../domain/relations.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { IN_LIST } from "./database.js";
 
@@ -17,7 +18,13 @@ async function storedForms(db, change) {
     return { whole, short: short && JSON.stringify(short), size };
 }
 
-/** Adds changes at the end, or with `first` before all ordinary ones, parents leading. */
+/** Parents lead, but their deletes come last, or their children would arrive as unseen text. */
+const priorityAhead = ({ table, op }) =>
+    op !== "upsert" && typedChildTables(table).length > 0
+        ? -1
+        : TABLE_NAMES.indexOf(table) - TABLE_NAMES.length - 1;
+
+/** Adds changes at the end, or with `first` before all ordinary ones. */
 export async function enqueueChanges(db, changes, { first = false } = {}) {
     if (changes.length === 0) return;
     const { last } = await db.get("SELECT coalesce(max(position), 0) AS last FROM changes");
@@ -27,7 +34,7 @@ export async function enqueueChanges(db, changes, { first = false } = {}) {
         account: db.account,
         kind: table,
         recordId,
-        priority: first ? TABLE_NAMES.indexOf(table) - TABLE_NAMES.length : 0,
+        priority: first ? priorityAhead(changes[index]) : 0,
         size: forms[index].size,
         short: forms[index].short,
     }));
@@ -80,11 +87,35 @@ export async function replaceEntry(db, { position }, change) {
     db.touch("changes");
 }
 
+/** These record ids, and those of the records whose queued changes refer to them, however far. */
+export async function recordsWaitingFor(db, ids) {
+    const rows = await db.all(
+        `WITH RECURSIVE waiting (id) AS (
+            SELECT value FROM json_each(?)
+            UNION SELECT recordId FROM waiting, changes JOIN changeBodies USING (position)
+            WHERE account = ${db.account} AND instr(change, waiting.id))
+        SELECT id FROM waiting`,
+        [JSON.stringify(ids)],
+    );
+    return rows.map(({ id }) => id);
+}
+
+const opOf = (entry) =>
+    `(SELECT change ->> 'op' FROM changeBodies WHERE position = ${entry}.position)`;
+
+// It can go ahead of earlier edits if the server has the record and no later edit undoes it.
+const IS_LASTING_REMOVAL = `${opOf("changes")} != 'upsert'
+    AND NOT EXISTS (SELECT 1 FROM changes AS other
+        WHERE (other.account, other.kind, other.recordId) = (changes.account, changes.kind, changes.recordId)
+        AND other.state != 'acknowledged' AND ${opOf("other")} = 'upsert'
+        AND (other.position > changes.position OR 'null' = (SELECT data FROM bases
+            WHERE (bases.account, bases.kind, bases.id) = (other.account, other.kind, other.recordId))))`;
+
 /**
  * The next entries that fit in one push, marked as sent so that no later edit replaces them.
- * Changes come in their short forms unless `whole` is set.
+ * Changes come in their short forms unless `whole` is set. `except` lists record ids to leave out.
  */
-export async function takeBatch(db, { limit, whole }) {
+export async function takeBatch(db, { limit, whole, except, removalsOnly }) {
     const body = "(SELECT change FROM changeBodies WHERE position = changes.position)";
     const rows = await db.all(
         `UPDATE changes SET state = 'sent', attempts = attempts + 1 WHERE position IN (
@@ -92,9 +123,11 @@ export async function takeBatch(db, { limit, whole }) {
                 SELECT position, size, sum(size) OVER (${QUEUE_ORDER}) AS total FROM (
                     SELECT position, priority, size FROM changes
                     WHERE account = ${db.account} AND state != 'acknowledged'
+                    AND recordId NOT ${IN_LIST} AND ${removalsOnly ? IS_LASTING_REMOVAL : 1}
                     ${QUEUE_ORDER} LIMIT ${limit}))
             WHERE total = size OR total <= ${MAX_PUSH_BYTES - ROOM_FOR_ENVELOPE})
         RETURNING position, priority, size, ${whole ? body : `coalesce(short, ${body})`} AS change`,
+        [JSON.stringify(except)],
     );
     // RETURNING keeps no order.
     return parseEntries(rows.sort((a, b) => a.priority - b.priority || a.position - b.position));
@@ -122,6 +155,13 @@ export async function forgetAcknowledgements(db) {
     );
     db.touch("changes");
 }
+
+export const hasChangesToSend = async (db) =>
+    Boolean(
+        await db.get(
+            `SELECT 1 FROM changes WHERE account = ${db.account} AND state != 'acknowledged' LIMIT 1`,
+        ),
+    );
 
 /** How many records have changes, or a collaborator's mark, that the server has not acknowledged. */
 export async function countPending(db) {

@@ -1,13 +1,9 @@
 import { createQueue } from "../taskQueue.js";
 import { migrations } from "./migrations/index.js";
+import { explainFailure } from "./storageErrors.js";
 
 // SQLite's limit for one statement.
 const MAX_PARAMETERS = 32766;
-
-// The driver's own messages, such as "Error finalizing statement", mean nothing to a user.
-function explainFailure(cause) {
-    throw new Error("This device's storage is full or cannot be used.", { cause });
-}
 
 function statementsOn(connection) {
     const all = (sql, params = []) => connection.getAllAsync(sql, params).catch(explainFailure);

@@ -1,3 +1,4 @@
+import { withInitials } from "../../../../domain/records.js";
 import { IN_LIST } from "./database.js";
 import { parseRows } from "./records.js";
 
@@ -40,6 +41,17 @@ function keyedRows(name) {
 
 /** The last pulled state of each record that has queued changes; null for one not pulled yet. */
 export const bases = keyedRows("bases");
+
+/** Records as they were last pulled, `changedAt` included: a Map by id, with null for a new one. */
+export async function findPulled(db, table, ids) {
+    const rows = await db.all(
+        `SELECT id, coalesce((SELECT data FROM bases WHERE account = ${db.account} AND kind = ?
+            AND id = shown.id), data) AS data
+        FROM ${table} AS shown WHERE account = ${db.account} AND id ${IN_LIST}`,
+        [table, JSON.stringify(ids)],
+    );
+    return new Map(rows.map(({ id, data }) => [id, withInitials(table, JSON.parse(data))]));
+}
 
 /** Typed text that cannot be queued yet. */
 export const drafts = keyedRows("drafts");

@@ -41,9 +41,12 @@ export const NEWEST_FIRST = "createdAt DESC, id DESC";
 
 export const parseRows = (rows) => rows.map((row) => JSON.parse(row.data));
 
-/** The records in rows of a synced table, each with every declared field. */
+/** The records in rows of a synced table, with every declared field, and without what sync keeps. */
 export const parseRecords = (table, rows) =>
-    rows.map((row) => withInitials(table, JSON.parse(row.data)));
+    rows.map((row) => {
+        const { changedAt, ...record } = JSON.parse(row.data);
+        return withInitials(table, record);
+    });
 
 /** Live records. `where` and `orderBy` are SQL over the table's columns; values go in `params`. */
 export async function listRecords(db, table, { where = "1", params, orderBy, limit = -1 } = {}) {

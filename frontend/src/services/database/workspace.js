@@ -1,7 +1,14 @@
+import { TABLES_ID } from "../../../../domain/schema.js";
 import { findRecord, listRecords } from "./records.js";
 import { writeEdits } from "./writeEdits.js";
 
-const FRESH_SYNC_STATE = { cursor: null, clockOffset: 0, caughtUp: false, recovering: false };
+const FRESH_SYNC_STATE = {
+    cursor: null,
+    clockOffset: 0,
+    caughtUp: false,
+    recovering: false,
+    tablesId: TABLES_ID,
+};
 
 async function findOrAddAccount(database, userId) {
     const find = (db) => db.get("SELECT id, syncState FROM accounts WHERE userId = ?", [userId]);
@@ -13,14 +20,19 @@ async function findOrAddAccount(database, userId) {
     });
 }
 
-async function eraseAccount(db) {
+/** The names of the tables that have an `account` column. */
+export async function accountTables(db) {
     const tables = await db.all(
         `SELECT tables.name FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
         WHERE tables.type = 'table' AND columns.name = 'account'`,
     );
-    for (const { name } of tables)
-        await db.run(`DELETE FROM ${name} WHERE account = ${db.account}`);
-    await db.run(`DELETE FROM accounts WHERE id = ${db.account}`);
+    return tables.map(({ name }) => name);
+}
+
+export async function eraseAccount(db, account = db.account) {
+    for (const table of await accountTables(db))
+        await db.run(`DELETE FROM ${table} WHERE account = ${account}`);
+    await db.run(`DELETE FROM accounts WHERE id = ${account}`);
 }
 
 /**

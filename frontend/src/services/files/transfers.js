@@ -1,5 +1,6 @@
-import axios from "axios";
+import axios, { isAxiosError } from "axios";
 import { errorFor, unexpectedReply } from "../api/client.js";
+import { log } from "../logger.js";
 
 const STALLED_AFTER_MS = 120_000;
 // The app sends nothing over the server's own limit, so a bare 413 comes from a proxy.
@@ -33,8 +34,11 @@ export function createTransfers({ baseUrl, token, store }) {
         onProgress();
         try {
             return await request({ signal: controller.signal, onProgress });
-        } catch {
-            throw errorFor();
+        } catch (cause) {
+            log("A transfer failed:", cause);
+            if (controller.signal.aborted || isAxiosError(cause)) throw errorFor();
+            // On a phone this may as well be a file that cannot be read, so the system's words stay.
+            throw new Error(`The file could not be sent: ${cause.message}`, { cause });
         } finally {
             running.delete(controller);
             clearTimeout(timer);

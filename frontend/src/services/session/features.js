@@ -4,10 +4,11 @@ import { startFiles } from "../files/files.js";
 import { notifier } from "../reminders/notifier";
 import { startReminders } from "../reminders/reminders.js";
 import { startTeam } from "../team/startTeam.js";
+import { startEarlierWork } from "./startEarlierWork.js";
 
 /**
  * What runs in the background while someone is signed in. Each entry is called with
- * { workspace, api, baseUrl, token, sync }, and returns an object that screens reach as
+ * { workspace, api, user, baseUrl, token, sync }, and returns an object that screens reach as
  * `session.features.<name>`. The session calls these members of it, where present:
  *
  * - `syncStep()`: at the end of each sync that reached the server; an error shows in the banner
@@ -16,6 +17,7 @@ import { startTeam } from "../team/startTeam.js";
  * - `erase()`: on signing out, before the account's rows go, to remove what lies outside them
  */
 export const FEATURES = {
+    earlierWork: startEarlierWork,
     search: startSearchIndexing,
     team: startTeam,
     reminders: ({ workspace }) => startReminders({ workspace, notifier }),

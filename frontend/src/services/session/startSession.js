@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { countOf } from "../../../../domain/text.js";
 import { createApi } from "../api/client.js";
@@ -10,15 +11,20 @@ import { openWorkspace } from "../database/workspace.js";
 import { createEditors } from "../editing/editors.js";
 import { protectLastWords } from "../editing/lastWords";
 import { createSyncEngine } from "../sync/engine.js";
+import { countUnconfirmed } from "../sync/recovery.js";
 import { startSyncTriggers } from "../sync/triggers.js";
+import { askAccountState } from "./earlierAccounts.js";
 import { FEATURES } from "./features.js";
 
 export { takeOverStorage } from "../database/claimStorage";
+
+const PATIENCE_MS = 2000;
 
 async function describeUnsyncedRecords(db, editors) {
     const counts = {
         "unsaved edit": editors.unsavedWork().length,
         change: await countPending(db),
+        "unconfirmed record": await countUnconfirmed(db),
         draft: (await drafts.list(db)).length,
         "rejected change": (await rejections.list(db)).length,
     };
@@ -49,11 +55,12 @@ export async function startSession({ token, user }, onSyncState) {
     const engine = createSyncEngine({
         workspace,
         api,
+        version: Constants.expoConfig.version,
         afterRecords: () => askFeatures("syncStep"),
         onState: onSyncState,
     });
     for (const [name, start] of Object.entries(FEATURES)) {
-        features[name] = start({ workspace, api, baseUrl, token, sync: engine.sync });
+        features[name] = start({ workspace, api, user, baseUrl, token, sync: engine.sync });
     }
     const stoppers = [
         startSyncTriggers(workspace, engine.sync),
@@ -76,6 +83,17 @@ export async function startSession({ token, user }, onSyncState) {
             const records = await workspace.read((db) => describeUnsyncedRecords(db, editors));
             return [...records, ...(await askFeatures("describeUnsynced"))].filter(Boolean);
         },
+        /** Syncs, and says whether the server has just shown what it holds. It does not wait long. */
+        checkServer() {
+            let timer;
+            return Promise.race([
+                engine.sync().then((problem) => !problem),
+                new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, false))),
+            ]).finally(() => clearTimeout(timer));
+        },
+        /** What became of the account, or null while the server is out of reach. */
+        askAccountState: () =>
+            askAccountState(api, user.id).catch((error) => (error.offline ? null : "exists")),
         // Signing out must work offline too, where the token is simply forgotten.
         revokeToken: () =>
             createApi({ baseUrl, token })

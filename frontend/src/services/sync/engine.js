@@ -1,14 +1,22 @@
+import { log } from "../logger.js";
 import { oneAtATime } from "../taskQueue.js";
-import { exchangeChanges } from "./exchange.js";
+import { createExchange } from "./exchange.js";
 
 const SLOW_AFTER_MS = 2000;
 
+// A server that reports poor health can still be pulled from.
+function unlessAnswered(error) {
+    if (error.offline || error.code === "unexpected_reply") throw error;
+}
+
 /**
- * Runs one sync at a time. `afterRecords` does further work that needs the server, such as
+ * Runs one sync at a time. `version` is the app's.
+ * `afterRecords` does further work that needs the server, such as
  * uploads. `onState` hears of changes to `problem` (the error that ended the last
  * sync, or null), `progress` (0 to 1 during a long pull, else null) and `slow`.
  */
-export function createSyncEngine({ workspace, api, afterRecords, onState }) {
+export function createSyncEngine({ workspace, api, version, afterRecords, onState }) {
+    const exchange = createExchange({ workspace, api, version });
     let problem = null;
     let stopped = false;
 
@@ -18,15 +26,18 @@ export function createSyncEngine({ workspace, api, afterRecords, onState }) {
         const slowTimer = setTimeout(() => report({ slow: true }), SLOW_AFTER_MS);
         try {
             // Trying a push marks its changes as sent, and offline autosaves could no longer merge.
-            if (problem?.offline) await api.get("/health");
-            await exchangeChanges(workspace, api, (progress) =>
-                report({ problem: null, progress }),
-            );
+            if (problem?.offline) await api.get("/health").catch(unlessAnswered);
+            const refusal = await exchange((progress) => {
+                // A short pull says nothing, or the banner of a refused push would blink.
+                if (progress !== null) report({ problem: null, progress });
+            });
             await afterRecords?.();
-            problem = null;
+            if (problem && !refusal) log("Sync works again");
+            problem = refusal;
         } catch (error) {
             problem = error;
         }
+        if (problem) log("Not synced:", problem);
         clearTimeout(slowTimer);
         report({ problem, progress: null, slow: false });
         return problem;

@@ -8,11 +8,12 @@ const LATER_PAGE_TIMEOUT_MS = 2 * TIMEOUT_MS;
 function noteReceivedJson(entries, text) {
     const lines = text.split("\n").slice(1, -1);
     if (lines.length !== entries?.length) return;
-    entries.forEach((entry, index) => {
+    entries.forEach(({ table, changedAt, record, ...unknown }, index) => {
+        const times = changedAt ? `"changedAt":${JSON.stringify(changedAt)},` : "";
         const line = lines[index];
-        const start = `{"table":"${entry.table}","record":`;
-        if (line.startsWith(start) && Object.keys(entry).length === 2)
-            receivedJson.set(entry.record, line.slice(start.length, line.lastIndexOf("}")));
+        const start = `{"table":"${table}",${times}"record":{`;
+        if (line.startsWith(start) && Object.keys(unknown).length === 0)
+            receivedJson.set(record, `{${times}${line.slice(start.length, line.lastIndexOf("}"))}`);
     });
 }
 
@@ -27,28 +28,33 @@ function parsePage(text) {
     }
 }
 
-async function fetchPage(api, now, since, timeout) {
+async function fetchPage(api, now, params, timeout) {
+    const sentAt = now();
     const page = await api.get("/sync/pull", {
-        params: { since: since ?? undefined },
+        params,
         transformResponse: parsePage,
         timeout,
     });
-    const clockOffset = Date.parse(page?.serverTime) - now();
-    if (Number.isNaN(clockOffset) || !Array.isArray(page.records) || !page.cursor) {
+    const trip = { sentAt, receivedAt: now(), serverTime: Date.parse(page?.serverTime) };
+    if (Number.isNaN(trip.serverTime) || !Array.isArray(page.records) || !page.cursor) {
         throw unexpectedReply();
     }
-    return { ...page, clockOffset };
+    for (const { record, changedAt } of page.records) if (changedAt) record.changedAt = changedAt;
+    return { ...page, trip };
 }
 
-/** Calls `onPage` with each page after a cursor, in order, while the next two are on their way. */
-export async function fetchPages(api, now, cursor, onPage) {
+/**
+ * Calls `onPage` with each page after a cursor, in order, while the next two are on their way.
+ * `params` go with every request.
+ */
+export async function fetchPages(api, now, cursor, onPage, params) {
     function request(since) {
-        const reply = fetchPage(api, now, since, LATER_PAGE_TIMEOUT_MS);
+        const reply = fetchPage(api, now, { ...params, since }, LATER_PAGE_TIMEOUT_MS);
         // A failure is met when the page's turn comes.
         reply.catch(() => {});
         return { since, reply };
     }
-    let page = await fetchPage(api, now, cursor, TIMEOUT_MS);
+    let page = await fetchPage(api, now, { ...params, since: cursor }, TIMEOUT_MS);
     let early;
     while (page.hasMore) {
         // A write on the server can move a page's end, and then what was asked early does not fit.

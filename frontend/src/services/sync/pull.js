@@ -1,15 +1,14 @@
+import { correctOffset } from "../../../../domain/clock.js";
 import { fetchPages } from "./fetchPages.js";
 import { storePage } from "./storePage.js";
 
-const NOTICEABLE_DRIFT_MS = 1000;
 const MAX_PAGES_PER_COMMIT = 6;
 
 async function storePages(workspace, pages) {
-    const last = pages.at(-1);
-    const known = workspace.getSyncState().clockOffset;
-    const drifted = Math.abs(last.clockOffset - known) > NOTICEABLE_DRIFT_MS;
-    const joined = { ...last, records: pages.flatMap((page) => page.records) };
-    await workspace.transact((db) => storePage(db, joined, drifted ? last.clockOffset : known));
+    const joined = { ...pages.at(-1), records: pages.flatMap((page) => page.records) };
+    const trips = pages.map((page) => page.trip);
+    const clockOffset = trips.reduce(correctOffset, workspace.getSyncState().clockOffset);
+    await workspace.transact((db) => storePage(db, joined, clockOffset));
 }
 
 /** Pages keep coming while one is stored, and share the next commit, whose cost grows with the data. */
@@ -34,7 +33,9 @@ export async function pull(workspace, api, onProgress) {
         storing.catch(() => {});
     }
     try {
-        await fetchPages(api, workspace.now, workspace.getSyncState().cursor, onPage);
+        const { cursor, receipt, server } = workspace.getSyncState();
+        const params = { receipt, schema: server?.id ?? "none" };
+        await fetchPages(api, workspace.now, cursor, onPage, params);
     } finally {
         await storing;
     }

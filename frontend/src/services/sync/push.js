@@ -1,10 +1,18 @@
 import { MAX_PUSH_CHANGES } from "../../../../domain/limits.js";
-import { TIMEOUT_MS, unexpectedReply } from "../api/client.js";
-import { takeBatch } from "../database/changeQueue.js";
+import { ApiError, TIMEOUT_MS, unexpectedReply } from "../api/client.js";
+import { recordsWaitingFor, takeBatch } from "../database/changeQueue.js";
 import { storeResults } from "./storeResults.js";
 
 // A poor mobile line. A large push that always timed out on one would never get through.
 const SLOWEST_BYTES_PER_MS = 5;
+const NO_ROOM = ["quota_exceeded", "storage_full"];
+
+const tooLargeForProxy = () =>
+    new ApiError({
+        status: 413,
+        code: "too_large",
+        message: "One change is larger than the server's proxy accepts. It waits on this device.",
+    });
 
 const answersEach = (results, changes) =>
     results?.length === changes.length &&
@@ -13,29 +21,67 @@ const answersEach = (results, changes) =>
             id === changes[index].id && ["applied", "rejected"].includes(status),
     );
 
-/** Sends the queue in order, until it is empty. */
-export async function push(workspace, api) {
-    let limit = MAX_PUSH_CHANGES;
-    let whole = false;
-    for (;;) {
-        const entries = await workspace.transact((db) => takeBatch(db, { limit, whole }));
-        if (entries.length === 0) return;
+export function createPusher({ workspace, api, version }) {
+    let firstLimit = MAX_PUSH_CHANGES;
+    let lastCount = MAX_PUSH_CHANGES;
+
+    async function send(entries) {
         const changes = entries.map((entry) => entry.change);
-        // The cursor lets a restored server refuse edits to records that it no longer has.
-        const cursor = workspace.getSyncState().cursor ?? undefined;
+        // These let a server that was restored or replaced refuse the push, and apply nothing.
+        const { cursor, receipt, server } = workspace.getSyncState();
+        const body = {
+            changes,
+            cursor,
+            receipt: receipt ?? undefined,
+            schema: server.id,
+            app: version,
+        };
         const size = entries.reduce((sum, entry) => sum + entry.size, 0);
         const timeout = TIMEOUT_MS + Math.ceil(size / SLOWEST_BYTES_PER_MS);
-        try {
-            const { results } = await api.post("/sync/push", { changes, cursor }, { timeout });
-            if (!answersEach(results, changes)) throw unexpectedReply();
-            await workspace.transact((db) => storeResults(db, entries, results));
-        } catch (error) {
-            // The server's text has changed since, and only whole texts can be merged or kept.
-            if (error.code === "text_changed" && !whole) whole = true;
-            // A proxy may allow smaller bodies than the server does.
-            else if (error.status === 413 && entries.length > 1)
-                limit = Math.ceil(entries.length / 2);
-            else throw error;
-        }
+        const reply = await api.post("/sync/push", body, { timeout });
+        if (!answersEach(reply.results, changes)) throw unexpectedReply();
+        await workspace.transact(async (db) => {
+            await storeResults(db, entries, reply.results);
+            await db.saveSyncState({ receipt: reply.receipt });
+        });
     }
+
+    /** The batch to try after a refusal, with the `refusal` that will still stand. Or it throws. */
+    async function narrow(batch, entries, error) {
+        // The server's text has changed since, and only whole texts can be merged or kept.
+        if (error.code === "text_changed" && !batch.whole) return { ...batch, whole: true };
+        // Deleting is how the user makes room.
+        if (NO_ROOM.includes(error.code) && !batch.removalsOnly)
+            return { ...batch, removalsOnly: true, refusal: error };
+        // A proxy may allow smaller bodies than the server does.
+        if (error.status !== 413) throw error;
+        if (entries.length > 1) return { ...batch, limit: Math.ceil(entries.length / 2) };
+        const stuck = [...batch.except, entries[0].change.recordId];
+        const except = await workspace.read((db) => recordsWaitingFor(db, stuck));
+        return { ...batch, limit: firstLimit, except, refusal: tooLargeForProxy() };
+    }
+
+    return {
+        /** Sends the queue in order. Whatever can pass a refused change does, and then it rejects. */
+        async push() {
+            let batch = { limit: firstLimit, except: [] };
+            for (;;) {
+                const entries = await workspace.transact((db) => takeBatch(db, batch));
+                if (entries.length === 0) break;
+                lastCount = entries.length;
+                try {
+                    await send(entries);
+                } catch (error) {
+                    batch = await narrow(batch, entries, error);
+                }
+            }
+            firstLimit = MAX_PUSH_CHANGES;
+            if (batch.refusal) throw batch.refusal;
+        },
+
+        /** For a push that broke off while pulls get through, as when a proxy hangs up on its size. */
+        sendLess() {
+            firstLimit = Math.ceil(lastCount / 2);
+        },
+    };
 }

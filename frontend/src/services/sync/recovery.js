@@ -1,11 +1,11 @@
-import { changeId, changesToResend } from "../../../../domain/changes.js";
+import { changeId } from "../../../../domain/changes.js";
+import { changesToResend } from "../../../../domain/resend.js";
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { enqueueChanges, forgetAcknowledgements } from "../database/changeQueue.js";
 import { IN_LIST } from "../database/database.js";
-import { bases } from "../database/keyedRows.js";
-import { findRecords } from "../database/records.js";
+import { findPulled } from "../database/keyedRows.js";
 import { rebuildRecords } from "./overlay.js";
-import { keepRejected } from "./storeResults.js";
+import { keepRejected } from "./rejections.js";
 
 // After the server is restored from a backup, the device pulls from the start and sends back
 // whatever it holds that the server lacks.
@@ -13,10 +13,15 @@ import { keepRejected } from "./storeResults.js";
 const RECORDS_PER_ROUND = 1000;
 const COPY_LOST = {
     code: "restored",
-    message: "The server was restored from a backup that does not have this text.",
+    message: "The server lost its recent data, and this text with it.",
 };
 
-export async function beginRecovery(db) {
+/** How many records the server has not yet shown that it holds. */
+export const countUnconfirmed = async (db) =>
+    (await db.get(`SELECT count(*) AS count FROM unconfirmed WHERE account = ${db.account}`)).count;
+
+/** `lostCursor` is the last one that the device had of the history that the server has lost. */
+export async function beginRecovery(db, lostCursor = db.syncState.receipt ?? db.syncState.cursor) {
     for (const table of TABLE_NAMES) {
         await db.run(
             `INSERT OR IGNORE INTO unconfirmed
@@ -25,7 +30,14 @@ export async function beginRecovery(db) {
         );
     }
     await forgetAcknowledgements(db);
-    await db.saveSyncState({ cursor: null, recovering: true });
+    const { recovering, lostEpoch } = db.syncState;
+    await db.saveSyncState({
+        cursor: null,
+        receipt: null,
+        server: {},
+        recovering: true,
+        lostEpoch: recovering ? lostEpoch : lostCursor?.split(".")[0],
+    });
 }
 
 /** Queues what the server lacks of these records, and returns their last pulled states. */
@@ -36,14 +48,11 @@ async function resend(db, table, ids, serverRecords) {
         [table, JSON.stringify(ids)],
     );
     const ourIds = confirmed.map(({ id }) => id);
-    const states = new Map([
-        ...(await findRecords(db, table, ourIds)),
-        ...(await bases.find(db, table, ourIds)),
-    ]);
-    const ours = [...states.values()].filter(Boolean);
+    const ours = [...(await findPulled(db, table, ourIds)).values()].filter(Boolean);
+    const resentFrom = db.syncState.lostEpoch;
     const changes = ours
         .flatMap((record) => changesToResend(table, record, serverRecords.get(record.id)))
-        .map((change) => ({ id: changeId(db.clock(), db.newId()), ...change }));
+        .map((change) => ({ id: changeId(db.clock(), db.newId()), ...change, resentFrom }));
     await enqueueChanges(db, changes, { first: true });
     return ours;
 }

@@ -1,23 +1,7 @@
 import { entriesFor, markAcknowledged, removeEntries } from "../database/changeQueue.js";
-import { bases, rejections } from "../database/keyedRows.js";
-import { findRecord } from "../database/records.js";
+import { bases } from "../database/keyedRows.js";
 import { rebuildRecords } from "./overlay.js";
-
-/** Keeps a refused payload where the user can read it, joined with earlier ones for its record. */
-export async function keepRejected(db, table, id, payload, error) {
-    const earlier = (await rejections.find(db, table, [id])).get(id);
-    const record = await findRecord(db, table, id);
-    const idea = record?.ideaId ? await findRecord(db, "ideas", record.ideaId) : null;
-    const rejection = {
-        table,
-        id,
-        error: earlier?.error ?? error,
-        title: earlier?.title ?? (idea ?? record)?.title ?? record?.name ?? null,
-        format: earlier?.format ?? record?.format ?? null,
-        payload: { ...earlier?.payload, ...payload },
-    };
-    await rejections.put(db, table, new Map([[id, rejection]]));
-}
+import { keepRejected } from "./rejections.js";
 
 async function reject(db, entry, error) {
     const { table, recordId } = entry.change;
