@@ -47,20 +47,15 @@ test("an autosave that rewrites everything leaves no splice of the one before", 
     assert.equal((await signIn.find("versions", versionId)).body, "Start again");
 });
 
-test("two devices that edit one long script both keep their whole text", async () => {
+test("two devices that edit one long script at its two ends both keep their edit", async () => {
     const { devices, versionId } = await withLongScript(2);
     const [a, b] = devices;
     await a.update("versions", versionId, { body: `From A. ${SCRIPT}` });
-    b.clockError = 5;
     await b.update("versions", versionId, { body: `${SCRIPT}From B.` });
-    await new Promise((resolve) => setTimeout(resolve, 10));
     await syncInTurn(a, b);
 
-    assert.equal((await a.find("versions", versionId)).body, `${SCRIPT}From B.`);
-    assert.deepEqual(
-        (await a.list("conflicts")).map((copy) => copy.text),
-        [`From A. ${SCRIPT}`],
-    );
+    assert.equal((await a.find("versions", versionId)).body, `From A. ${SCRIPT}From B.`);
+    assert.deepEqual(await a.list("conflicts"), []);
 });
 
 async function accountWithFourPages() {

@@ -44,6 +44,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     let typedAt;
     let saveTimer;
     let idleTimer;
+    let stopped = false;
     let state = { values: null, record, status: "loading", error: null };
 
     const changedFields = () => fields.filter((field) => texts[field] !== was[field]);
@@ -82,7 +83,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
             if (texts[field] === record[field]) continue;
             if (holds.isHeld(field, texts[field], record[field])) {
                 clearTimeout(idleTimer);
-                idleTimer = setTimeout(refresh, IDLE_AFTER_MS);
+                if (!stopped) idleTimer = setTimeout(refresh, IDLE_AFTER_MS);
             } else {
                 holds.noteReplaced(field, texts[field]);
                 texts[field] = was[field] = record[field];
@@ -193,6 +194,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const unsubscribe = workspace.subscribe((tables) => tables.has(table) && refresh());
 
     function stop() {
+        stopped = true;
         unsubscribe();
         clearTimeout(saveTimer);
         clearTimeout(idleTimer);
