@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
+import { campaignItemId } from "../../domain/campaigns.js";
 import { postId } from "../../domain/posts.js";
 import { drafts } from "../../frontend/src/services/database/keyedRows.js";
 import { createNamer } from "../../frontend/src/services/exporting/fileNames.js";
@@ -203,4 +204,27 @@ test("a workspace.json that was edited into something wrong is refused before an
 test("a cancelled export stops", async () => {
     const device = await newDevice(server.url);
     await assert.rejects(exportOf(device, { signal: AbortSignal.abort() }), /cancelled/);
+});
+
+test("a campaign's items arrive from the top, so that a sync in mid-import finds no gap to close", async () => {
+    const [source, target] = [await newDevice(server.url), await newDevice(server.url)];
+    const campaignId = await source.create("campaigns", { name: "Launch", color: "#FF0000" });
+    for (let priority = 60; priority > 0; priority--) {
+        const ideaId = await source.create("ideas", { title: `Idea ${priority}` });
+        const payload = { campaignId, ideaId, priority };
+        await source.write([
+            { table: "campaignItems", id: campaignItemId(campaignId, ideaId), payload },
+        ]);
+    }
+    const stopper = new AbortController();
+    const onProgress = (share) => share > 0.5 && stopper.abort();
+    await importFiles(
+        target,
+        [file("a.zip", await exportOf(source))],
+        {},
+        { signal: stopper.signal, onProgress },
+    );
+    const items = await target.list("campaignItems", { orderBy: "priority" });
+    assert.ok(items.length > 0 && items.length < 60);
+    assert.equal(items.at(-1).priority, items.length);
 });

@@ -48,7 +48,8 @@ export function useImportJob() {
                 onProgress,
             }).catch((error) => error);
             const summary = await workspace.read(readSummary);
-            if (error && (summary?.finished ?? true)) throw error;
+            // It failed before anything was stored.
+            if (error && (summary?.name !== plan.name || summary.finished)) throw error;
             return { plan, summary, error };
         });
     }

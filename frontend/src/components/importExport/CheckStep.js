@@ -13,7 +13,7 @@ import { DateQuestions } from "./DateQuestions.js";
 import { PickRow } from "./PickRow.js";
 import { Caveats, Creations } from "./PlanSummary.js";
 import { Preview } from "./Preview.js";
-import { StageValues } from "./StageValues.js";
+import { StageValues, UnmatchedStages } from "./StageValues.js";
 
 function importLabel({ counts, units, labels }) {
     if (counts.ideas > 0) return `Import ${countOf(counts.ideas, "idea")}`;
@@ -73,6 +73,7 @@ export function CheckStep({ source, onImport }) {
     if (!plan) return <InnerScreen title="Check the import" onBack={source.close} />;
 
     const nothingNew = plan.units.length === 0 && plan.preparations.flat().length === 0;
+    const correctable = Boolean(sheet) && !nothingNew;
     const unanswered = plan.dateQuestions?.some(({ answer }) => !answer);
     const action = nothingNew
         ? { variant: "outlined", label: "Choose other files", onPress: source.close }
@@ -95,9 +96,10 @@ export function CheckStep({ source, onImport }) {
                 <Notice message={`${already}, and will not be changed.`} />
             )}
             {sheet && <DateQuestions source={source} questions={plan.dateQuestions} />}
+            {correctable && <UnmatchedStages values={plan.stageValues} />}
             <Preview plan={plan} />
-            {sheet && !nothingNew && <ColumnRoles source={source} />}
-            {sheet && !nothingNew && <StageValues source={source} values={plan.stageValues} />}
+            {correctable && <StageValues source={source} values={plan.stageValues} />}
+            {correctable && <ColumnRoles source={source} />}
             <Creations plan={plan} />
             <Caveats plan={plan} />
         </InnerScreen>

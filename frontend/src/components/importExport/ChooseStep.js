@@ -136,7 +136,14 @@ export function ChooseStep({ onRead, onUndo }) {
             </Text>
             <RowGroup>
                 {SOURCES.map(([icon, label, detail]) => (
-                    <Row key={label} icon={icon} label={label} detail={detail} />
+                    <Row
+                        key={label}
+                        icon={icon}
+                        label={label}
+                        detail={detail}
+                        disabled={waiting || reading}
+                        onPress={() => read(chooseFiles)}
+                    />
                 ))}
             </RowGroup>
             <Text variant="meta">

@@ -62,7 +62,7 @@ function Contents() {
                 <Row
                     icon="document-text-outline"
                     label={countOf(counts.ideas, "idea")}
-                    detail="A Markdown file for each, and a spreadsheet of them all"
+                    detail="A Markdown file each, and one spreadsheet"
                 />
                 <Row
                     icon="reader-outline"
@@ -77,7 +77,7 @@ function Contents() {
                 <Row
                     icon="archive-outline"
                     label="The whole workspace"
-                    detail="A JSON file that Import rebuilds it from, in any account"
+                    detail="As JSON, which Import brings into any account"
                 />
             </RowGroup>
             {absent.length > 0 && <AbsentFiles files={absent} />}

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { STAGE_NAMES, STAGES } from "../../../../domain/stages.js";
-import { countOf, formatCount } from "../../../../domain/text.js";
+import { countOf } from "../../../../domain/text.js";
+import { nameSome } from "../../services/importing/sheet.js";
 import { Button } from "../shared/Button.js";
 import { CheckRow } from "../shared/CheckRow.js";
 import { Dialog } from "../shared/Dialog.js";
@@ -53,12 +54,23 @@ const detailOf = ({ count, unmatched, keep }) =>
         .filter(Boolean)
         .join(" · ");
 
+/** Says at the top of the screen which values are waiting for a stage further down. */
+export function UnmatchedStages({ values }) {
+    const names = values.filter(({ unmatched }) => unmatched).map(({ value }) => value);
+    if (names.length === 0) return null;
+    return (
+        <Notice
+            tone="warning"
+            message={`No stage matches ${nameSome(names)}. Pick one under Stages, or those ideas start in Idea.`}
+        />
+    );
+}
+
 /** Each value of the status column, or each Trello list, with the stage that it becomes. */
 export function StageValues({ source, values }) {
     const [open, setOpen] = useState(null);
     const [shown, setShown] = useState(SHOWN_AT_ONCE);
     if (values.length === 0) return null;
-    const unmatched = values.filter((entry) => entry.unmatched).length;
 
     function settle(choice) {
         source.choose({ stages: new Map(source.choices.stages).set(open.value, choice) });
@@ -67,12 +79,6 @@ export function StageValues({ source, values }) {
 
     return (
         <Section title="Stages">
-            {unmatched > 0 && (
-                <Notice
-                    tone="warning"
-                    message={`No stage matches ${formatCount(unmatched)} of these. Pick one, or those ideas start in Idea with the old name in their description.`}
-                />
-            )}
             <RowGroup>
                 {values.slice(0, shown).map((entry) => (
                     <PickRow

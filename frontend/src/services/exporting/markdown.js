@@ -6,7 +6,7 @@ import { describePost } from "./ideaViews.js";
 
 // Scripts use Markdown's headings on purpose. A tag or an image would be run or fetched by a viewer.
 const asText = (text) =>
-    text.replace(/\\*<(?=[a-z/!?])|\\*!(?=\[)/gi, (mark) => mark.replace(/./g, "\\$&"));
+    text.replace(/(?<!\\)\\*(?:<(?=[a-z/!?])|!(?=\[))/gi, (mark) => mark.replace(/./g, "\\$&"));
 const oneLine = (text) => asText(text.replace(/\s+/g, " ").trim());
 const timeOf = (instant) => dayjs(instant).format("YYYY-MM-DD HH:mm");
 

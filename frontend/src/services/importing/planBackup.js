@@ -88,6 +88,14 @@ function noteUnits({ backup, holdings }) {
         }));
 }
 
+const isRanked = ({ payload }) => "priority" in payload;
+
+/** A campaign's items go last and from the top: a sync would renumber any that arrived with gaps. */
+const inWritingOrder = (records) => [
+    ...records.filter((record) => !isRanked(record)),
+    ...records.filter(isRanked).sort((a, b) => a.payload.priority - b.payload.priority),
+];
+
 /** What importing our own export would do: add each record that is not here, and change none. */
 export function planBackup(backup, holdings) {
     const ids = new Map();
@@ -116,15 +124,19 @@ export function planBackup(backup, holdings) {
     const editOf = ({ table, id, stored, payload }) => ({
         table,
         id,
-        payload: relink(table, payload, ids),
+        payload: {
+            ...relink(table, payload, ids),
+            ...(table === "files" && { sizeBytes: backup.bytes.get(stored.id).length }),
+        },
         createdAt: stored.createdAt,
     });
     const labels = fresh.filter(({ table }) => TABLES[table].uniqueName).map(editOf);
     // A record arrives in one unit with those that live and die with it.
     const [units, unitOf, counts] = [[], new Map(), {}];
-    for (const record of fresh.filter(({ table }) => !TABLES[table].uniqueName)) {
+    for (const record of inWritingOrder(fresh.filter(({ table }) => !TABLES[table].uniqueName))) {
         const { table, id, stored, payload } = record;
-        let records = parentTable(table) && unitOf.get(payload[TABLES[table].parent]);
+        let records =
+            parentTable(table) && !isRanked(record) && unitOf.get(payload[TABLES[table].parent]);
         if (!records) {
             records = [];
             const bytes = backup.bytes.get(stored.id);

@@ -1,4 +1,5 @@
 import { versionToRecord } from "../../../../domain/ideas.js";
+import { dayOfPost } from "../../../../domain/posts.js";
 import { blankRecord, withPayload } from "../../../../domain/records.js";
 
 /** The record that a first edit will make. */
@@ -21,6 +22,10 @@ export const previewCards = ({ units }, count) =>
                 posts,
                 versionCount: versions.length,
                 hook: versionToRecord(idea, versions)?.hook,
+                nextPostDay: posts
+                    .filter(({ posted }) => !posted)
+                    .map((post) => dayOfPost(post, idea))
+                    .sort()[0],
                 postCount: posts.length,
                 postedCount: posts.filter(({ posted }) => posted).length,
             };

@@ -33,7 +33,7 @@ const READ_AS = {
         row.idea.categoryId = findLabel(categories, field, field.text, row) ?? null;
     },
     statuses(field, row, { statuses }) {
-        const names = listIn(field.cell, /[,;\n]|\s+(?=#\p{L})/u);
+        const names = listIn(field.cell, /[,;\n]|\s(?=#\p{L})/u);
         for (const name of names) switchOn(findLabel(statuses, field, name, row), row);
     },
     stage(field, row, { statuses, stageFor }) {

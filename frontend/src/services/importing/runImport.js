@@ -1,6 +1,6 @@
 import { TABLE_NAMES } from "../../../../domain/tables.js";
 import { drafts } from "../database/keyedRows.js";
-import { writeEdits } from "../database/writeEdits.js";
+import { LOCAL_EDIT, writeEdits } from "../database/writeEdits.js";
 import { addToReceipt, startReceipt } from "./receipt.js";
 
 // A first batch shows progress at once. Later ones are as large as still lets Cancel feel prompt.
@@ -12,9 +12,12 @@ const BATCH_MS = 600;
 const byTable = (edits) =>
     TABLE_NAMES.flatMap((name) => edits.filter(({ table }) => table === name));
 
+/** A sync beside the import would compete for the database, so batches do not ask for one. */
+const quietly = (db) => ({ ...db, touch: (table) => table !== LOCAL_EDIT && db.touch(table) });
+
 async function writeUnits(db, units) {
     const edits = byTable(units.flatMap((unit) => unit.edits()));
-    await writeEdits(db, edits);
+    await writeEdits(quietly(db), edits);
     const unsaved = units.flatMap(({ draft }) => draft ?? []);
     for (const draft of unsaved) await drafts.put(db, draft.table, new Map([[draft.id, draft]]));
     await addToReceipt(db, { edits, drafts: unsaved, units: units.length });
@@ -38,7 +41,7 @@ function nextBatch(units, start, size) {
 export async function runImport({ workspace, keepFile }, plan, { signal, onProgress } = {}) {
     await workspace.transact(async (db) => {
         await startReceipt(db, plan);
-        for (const edits of plan.preparations) await writeEdits(db, edits);
+        for (const edits of plan.preparations) await writeEdits(quietly(db), edits);
         await addToReceipt(db, { edits: plan.labels, looks: plan.preparations.flat() });
     });
     let size = FIRST_BATCH;
@@ -52,4 +55,5 @@ export async function runImport({ workspace, keepFile }, plan, { signal, onProgr
         done += batch.length;
         onProgress?.(done / plan.units.length);
     }
+    await workspace.transact((db) => db.touch(LOCAL_EDIT));
 }

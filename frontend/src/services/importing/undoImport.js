@@ -1,4 +1,9 @@
-import { isPurgedAlone, referenceFields, typedChildTables } from "../../../../domain/relations.js";
+import {
+    isPurgedAlone,
+    referenceFields,
+    TYPED_TABLES,
+    typedChildTables,
+} from "../../../../domain/relations.js";
 import { TABLE_NAMES, TABLES } from "../../../../domain/tables.js";
 import { IN_LIST } from "../database/database.js";
 import { drafts } from "../database/keyedRows.js";
@@ -40,15 +45,20 @@ async function inUse(db, table) {
     return idsOf(queries.length > 0 ? await db.all(queries.join(" UNION ")) : []);
 }
 
+/** An edited idea can be brought back from Recently deleted. Other edited writing stays where it is. */
+function stayingIds(db, table, edited) {
+    if (TABLES[table].uniqueName) return inUse(db, table);
+    return table !== "ideas" && TYPED_TABLES.includes(table) ? edited : new Set();
+}
+
 async function removeMade(db, table, madeIds, storedBy) {
     const live = await db.all(
         `SELECT id FROM ${table} WHERE account = ${db.account} AND deletedAt IS NULL AND id ${IN_LIST}`,
         [JSON.stringify(madeIds)],
     );
     const edited = await editedSince(db, table, madeIds, storedBy);
-    // Only an idea can be brought back from Recently deleted, so anything else that was edited stays.
-    const staying = TABLES[table].uniqueName ? await inUse(db, table) : table !== "ideas" && edited;
-    const removed = [...idsOf(live)].filter((id) => !(staying && staying.has(id)));
+    const staying = await stayingIds(db, table, edited);
+    const removed = [...idsOf(live)].filter((id) => !staying.has(id));
     const purged = removed.filter((id) => !edited.has(id) && isPurgedAlone(table));
     await writeEdits(db, [
         ...removed.map((id) => ({ table, id, op: "delete" })),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_FILE_BYTES } from "../../../../../domain/limits.js";
-import { checkPayload } from "../../../../../domain/records.js";
-import { TABLE_NAMES, TABLES } from "../../../../../domain/tables.js";
+import { checkPayload, fieldError } from "../../../../../domain/records.js";
+import { TABLE_NAMES, TABLES, typedFields } from "../../../../../domain/tables.js";
 import { SIGNATURE, WORKSPACE_FILE } from "../../exporting/layout.js";
 import { checkChosenSize, ImportError } from "../limits.js";
 import { nameSome, tally } from "../sheet.js";
@@ -42,6 +42,17 @@ function payloadOf(table, record) {
     return checkPayload(table, payload, { creating: true });
 }
 
+/** A draft's text may break a rule, which is why it is a draft. Its other fields may not. */
+function isSoundDraft({ table, initial, taps, texts }) {
+    const isAllowed = ([name, value]) =>
+        !TABLES[table].fields[name]?.schema || !fieldError(table, name, value);
+    return (
+        Object.keys(texts).every((name) => typedFields(table).includes(name)) &&
+        taps.flatMap(Object.entries).every(isAllowed) &&
+        Object.entries(initial).every((entry) => entry[1] === null || isAllowed(entry))
+    );
+}
+
 /** The tables and fields of a later version of the app. */
 function unknownParts(records) {
     const unknown = new Set();
@@ -78,6 +89,7 @@ export function readBackup(json, name) {
             }
         });
     }
+    if (!data.drafts.every(isSoundDraft)) throw damaged(name, "a draft cannot be read.");
     const unknown = unknownParts(data.records);
     const reason = `from a newer version of the app (${nameSome(unknown)}). Update the app first to keep them.`;
     const leftOut = tally(unknown.length, "field", reason);
