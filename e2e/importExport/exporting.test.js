@@ -228,3 +228,15 @@ test("a campaign's items arrive from the top, so that a sync in mid-import finds
     assert.ok(items.length > 0 && items.length < 60);
     assert.equal(items.at(-1).priority, items.length);
 });
+
+test("a draft whose idea was deleted arrives as a note", async () => {
+    const [source, target] = [await newDevice(server.url), await newDevice(server.url)];
+    const ideaId = await source.create("ideas", { title: "Lamp" });
+    const editor = await source.edit("versions", source.newId(), { ideaId, format: "s60" });
+    editor.type("name", "n".repeat(70));
+    await editor.flush();
+    await source.remove("ideas", ideaId);
+    await importFiles(target, [file("a.zip", await exportOf(source))]);
+    assert.deepEqual(await target.read(drafts.list), []);
+    assert.match((await target.list("notes"))[0].text, /n{70}/);
+});

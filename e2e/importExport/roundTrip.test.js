@@ -55,7 +55,7 @@ function stepsOn(table) {
 }
 
 async function apply(device, { table, action, target, values }) {
-    const payload = { ...values };
+    const payload = { ...values, ...(table === "files" && { sizeBytes: 3 }) };
     for (const [name, { refersTo, switches }] of Object.entries(TABLES[table].fields)) {
         if (!refersTo) continue;
         const options = await device.list(refersTo, { orderBy: "createdAt, data ->> 'name'" });

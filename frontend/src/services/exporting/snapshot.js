@@ -1,4 +1,4 @@
-import { referenceFields } from "../../../../domain/relations.js";
+import { parentTable, referenceFields } from "../../../../domain/relations.js";
 import { TABLE_NAMES, TABLES } from "../../../../domain/tables.js";
 import { isBlank } from "../../../../domain/text.js";
 import { drafts, rejections } from "../database/keyedRows.js";
@@ -44,12 +44,23 @@ async function readLooseTexts(db, byId) {
  */
 export async function readSnapshot(db, unsaved) {
     const { records, byId } = await readRecords(db);
-    const allDrafts = [...(await drafts.list(db)), ...unsaved];
+    const latest = new Map(
+        [...(await drafts.list(db)), ...unsaved].map((draft) => [draft.id, draft]),
+    );
+    const hasHome = ({ table, id, initial }) =>
+        !parentTable(table) || byId.has(id) || byId.has(initial[TABLES[table].parent]);
+    const homeless = [...latest.values()]
+        .filter((draft) => !hasHome(draft))
+        .map(({ id, texts }) => ({
+            id,
+            title: "Draft for a deleted idea",
+            text: Object.values(texts).join("\n\n"),
+        }));
     return {
         records,
         byId,
-        drafts: [...new Map(allDrafts.map((draft) => [draft.id, draft])).values()],
-        looseTexts: await readLooseTexts(db, byId),
+        drafts: [...latest.values()].filter(hasHome),
+        looseTexts: [...(await readLooseTexts(db, byId)), ...homeless],
         heldIds: new Set((await listHeld(db)).map(({ id }) => id)),
     };
 }

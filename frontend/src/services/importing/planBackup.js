@@ -161,7 +161,11 @@ export function planBackup(backup, holdings) {
                 "built-in label",
                 "given the name, colour and place in the export.",
             ),
-            ...tally(notes.length, "note", "made from text that lost a merge or was refused."),
+            ...tally(
+                notes.length,
+                "note",
+                "made from text that had no place of its own, such as a kept copy.",
+            ),
         ],
         leftOut: [
             ...tally(absent.length, "file", `not in this export (${nameSome(absent)}).`),
