@@ -12,11 +12,12 @@ import { meetDeadline } from "../../frontend/src/services/campaigns/members.js";
 import { addDays, instantAt, today } from "../../frontend/src/services/days.js";
 import { addPosts } from "../../frontend/src/services/posts/posts.js";
 import { readUpNext } from "../../frontend/src/services/upNext/upNext.js";
-import { startDevices } from "./device.js";
+import { startDevices, syncInTurn } from "./device.js";
 import { serverForTests } from "./server.js";
 
 const server = serverForTests();
 
+const DAY_MS = 86_400_000;
 const TODAY = today();
 const day = (count) => addDays(TODAY, count);
 const at = (count, hours) => instantAt(day(count), { hours, minutes: 0 });
@@ -108,4 +109,31 @@ test("a deadline is due until it is ticked off or all its ideas are published", 
     assert.deepEqual(await names(device), { today: ["deadline Spring"] });
     await device.update("ideas", ideaId, { stage: "published" });
     assert.deepEqual(await names(device), {});
+});
+
+test("an idea is stuck after a week in a working stage with no date, however it is edited", async () => {
+    const { devices } = await startDevices(server.url, 2);
+    const [a, b] = devices;
+    async function enter(daysAgo, title, fields) {
+        const id = a.newId();
+        const time = NOON - daysAgo * DAY_MS - 7_200_000;
+        await a.write([{ table: "ideas", id, payload: { title, ...fields }, at: time }]);
+        return id;
+    }
+    const id = await enter(12, "Hooks", { stage: "editing" });
+    await enter(6, "Recent", { stage: "scripting" });
+    await enter(30, "Parked", { stage: "idea" });
+    await enter(30, "Out", { stage: "published" });
+    await enter(30, "Planned", { stage: "editing", publishDate: day(20) });
+    await a.update("ideas", id, { description: "Still here" });
+    await syncInTurn(a, b);
+    for (const device of devices) {
+        const { stuck } = (await read(device)).lists;
+        assert.deepEqual(
+            stuck.map(({ record, days }) => [record.title, days]),
+            [["Hooks", 12]],
+        );
+    }
+    await b.update("ideas", id, { stage: "recorded" });
+    assert.deepEqual(await names(b), {});
 });
