@@ -35,6 +35,7 @@ jest.mock(
     () => require("./native/notifications.js").emitter,
 );
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+jest.mock("expo-intent-launcher/build/ExpoIntentLauncher", () => ({ startActivity: jest.fn() }));
 // It registers for remote push, which the app does not use, and warns of that in every test.
 jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
 jest.mock("@react-native-async-storage/async-storage", () =>
