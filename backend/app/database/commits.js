@@ -5,6 +5,9 @@ import { batchesOf } from "./batches.js";
 
 export const COMMITS_KEPT = 365 * 24 * 60 * 60 * 1000;
 
+// So that no account can fill the disk with them.
+const NUMBERS_KEPT = 200_000;
+
 const commitsOf = (db, ownerId) =>
     db.selectFrom("commits").select("at").where("owner_id", "=", ownerId);
 
@@ -24,6 +27,11 @@ export async function addCommit(trx, ownerId, counter, now) {
     await trx
         .insertInto("commits")
         .values({ owner_id: ownerId, first_number: counter + 1, at })
+        .execute();
+    await trx
+        .deleteFrom("commits")
+        .where("owner_id", "=", ownerId)
+        .where("first_number", "<", counter - NUMBERS_KEPT)
         .execute();
     return at;
 }

@@ -1,4 +1,4 @@
-import { COMMITS_KEPT, commitTimeAt } from "../database/commits.js";
+import { commitTimeAt } from "../database/commits.js";
 import { readPosition } from "../database/syncState.js";
 import { ApiError, signedOut } from "../errors.js";
 
@@ -12,19 +12,17 @@ const CURSOR = /^([\w-]+)(?:\.(\d{1,15}))?\.(\d{1,15})$/;
 export const toCursor = async (db, ownerId, epoch, number) =>
     `${epoch}.${await commitTimeAt(db, ownerId, number)}.${number}`;
 
-async function numberOf(db, ownerId, position, cursor, now) {
+async function numberOf(db, ownerId, position, cursor) {
     const [, epoch, ...digits] = CURSOR.exec(cursor) ?? [];
     if (!epoch) {
         const message = "That is not a cursor from this server. Send the one from the last pull.";
         throw new ApiError(400, "invalid", message);
     }
     const [time, number] = digits.map(Number);
-    const isOnRecord = time > now - COMMITS_KEPT;
-    if (
-        epoch !== position.epoch ||
-        number > position.counter ||
-        (isOnRecord && time !== (await commitTimeAt(db, ownerId, number)))
-    ) {
+    // With no commit on record, the cursor is older than all that are kept.
+    const committedAt = Number.isNaN(time) ? 0 : await commitTimeAt(db, ownerId, number);
+    const isOtherHistory = committedAt > 0 && committedAt !== time;
+    if (epoch !== position.epoch || number > position.counter || isOtherHistory) {
         const message = "The server was restored from a backup. Sync again from the start.";
         throw new ApiError(409, "stale_cursor", message);
     }
@@ -35,12 +33,12 @@ async function numberOf(db, ownerId, position, cursor, now) {
  * The epoch, the owner's counter, and the number that the cursor has `reached`. A `receipt` is the
  * cursor of a push's reply, which is only checked.
  */
-export async function locateCursor(db, ownerId, { cursor, receipt } = {}, now) {
+export async function locateCursor(db, ownerId, { cursor, receipt } = {}) {
     const position = await readPosition(db, ownerId);
     if (!position) throw signedOut();
-    if (receipt) await numberOf(db, ownerId, position, receipt, now);
+    if (receipt) await numberOf(db, ownerId, position, receipt);
     return {
         ...position,
-        reached: cursor ? await numberOf(db, ownerId, position, cursor, now) : 0,
+        reached: cursor ? await numberOf(db, ownerId, position, cursor) : 0,
     };
 }

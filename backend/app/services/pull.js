@@ -26,12 +26,7 @@ async function findPageEnd(records, start, counter, page) {
  */
 export function createPull({ db, now }) {
     return async (ownerId, { since: cursor, receipt, schema }) => {
-        const { epoch, counter, reached } = await locateCursor(
-            db,
-            ownerId,
-            { cursor, receipt },
-            now(),
-        );
+        const { epoch, counter, reached } = await locateCursor(db, ownerId, { cursor, receipt });
         const cursorAt = (number) => toCursor(db, ownerId, epoch, number);
         const records = recordsOf(db, ownerId);
         const end = await findPageEnd(records, reached, counter, cursor ? LATER_PAGE : FIRST_PAGE);

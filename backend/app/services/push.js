@@ -50,7 +50,7 @@ export function createPush({ workspaces, now }) {
     return (ownerId, { changes, ...stated }) => {
         async function merge(writer) {
             requireAgreement(stated);
-            const { epoch } = await locateCursor(writer.trx, ownerId, stated, now());
+            const { epoch } = await locateCursor(writer.trx, ownerId, stated);
             const expand = createExpander();
             const results = [];
             for await (const batch of pushBatches(writer.records, changes.map(readChange))) {
