@@ -21,5 +21,5 @@ test("deleting the account needs the network, and signs out every device", async
     await expect(button(app, "Sign in")).toBeVisible();
     await expect(shown(app, "You were signed out.")).toBeHidden();
     await syncNow(other);
-    await expect(button(other, "Sign in")).toBeVisible();
+    await expect(shown(other, "This account was deleted")).toBeVisible();
 });
