@@ -159,6 +159,17 @@ for (const first of ["purging", "other"]) {
     });
 }
 
+test("a version that was brought back and chosen after the backup is chosen again", async () => {
+    const { devices, settle, putBack, ideaId, versionId } = await backedUp(2, (device, ids) =>
+        device.remove("versions", ids.versionId),
+    );
+    await edit(devices[0], "versions", versionId, {});
+    await edit(devices[0], "ideas", ideaId, { chosenVersionId: versionId });
+    await putBack();
+    const newcomer = await settle();
+    assert.equal((await newcomer.find("ideas", ideaId)).chosenVersionId, versionId);
+});
+
 test("an idea deleted after the backup comes back deleted, and alarms nobody", async () => {
     const { devices, settle, putBack } = await backedUp(2);
     const [a] = devices;

@@ -32,8 +32,8 @@ export function SignInScreen() {
     if (step === "forgot") return <ForgotPassword email={email} onBack={goTo("signIn")} />;
     return (
         <AuthPage
-            // With the invitation's notice too, a small phone would not show the form's button.
-            icon={invited ? null : "videocam"}
+            // With a long notice too, a small phone would not show the form's button.
+            icon={invited || isLost ? null : "videocam"}
             title="Video Script Planner"
             subtitle="From first idea to published video"
         >

@@ -18,9 +18,12 @@ async function storedForms(db, change) {
     return { whole, short: short && JSON.stringify(short), size };
 }
 
-/** Parents lead, but their deletes come last, or their children would arrive as unseen text. */
-const priorityAhead = ({ table, op }) =>
-    op !== "upsert" && typedChildTables(table).length > 0
+/**
+ * A new parent leads. Its other changes come last, or it would choose a version that is still
+ * deleted, or be deleted before its children arrive as unseen text.
+ */
+const priorityAhead = ({ table, payload }) =>
+    !payload.createdAt && typedChildTables(table).length > 0
         ? -1
         : TABLE_NAMES.indexOf(table) - TABLE_NAMES.length - 1;
 
