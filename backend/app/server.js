@@ -16,12 +16,14 @@ import { createServices } from "./services/index.js";
 import { DEFAULT_SETTINGS } from "./settings.js";
 
 const SLOWEST_UPLOAD = 15 * 60 * 1000;
+// Closing waits for a connection that has not got this far.
+const SLOWEST_HANDSHAKE = 10_000;
 const CLOSING_GRACE = 3000;
 const ZLIB_CHUNK = 128 * 1024;
 
 async function buildApp(db, settings, certificate) {
     const app = Fastify({
-        https: certificate,
+        https: certificate && { ...certificate, handshakeTimeout: SLOWEST_HANDSHAKE },
         logger: loggerOptions(settings.logLevel),
         trustProxy: settings.trustProxy,
         requestTimeout: SLOWEST_UPLOAD,

@@ -92,10 +92,12 @@ test("a full database answers 507, keeps serving, and takes the same push later"
     const changes = notes(1000, "x".repeat(1000));
     assertRefused(await owner.post("/sync/push", { changes }), 507, "storage_full", /disk is full/);
     assert.equal((await owner.all("notes")).length, 1);
+    assertRefused(await owner.get("/health"), 503, "storage_full");
 
     await sql`pragma max_page_count = 100000`.execute(services.db);
     await owner.apply(...changes);
     assert.equal((await owner.all("notes")).length, 1001);
+    assert.equal((await owner.get("/health")).status, 200);
 });
 
 /** A body that announces no length. */

@@ -1,20 +1,35 @@
 import { sql } from "kysely";
 
-/** Counts one attempt in a single statement, so that instances cannot race past a limit. */
-export function countAttempt(db, key, now, resetsAt) {
+/**
+ * Counts one attempt in a single statement, so that instances cannot race past a limit. Past `most`
+ * it writes nothing, so that a flood costs no disk, and answers false.
+ */
+export function countAttempt(db, key, { now, resetsAt, most }) {
     const expired = sql`attempts.resets_at <= ${now}`;
     return db
         .insertInto("attempts")
         .values({ key, count: 1, resets_at: resetsAt })
         .onConflict((conflict) =>
-            conflict.column("key").doUpdateSet({
-                count: sql`case when ${expired} then 1 else attempts.count + 1 end`,
-                resets_at: sql`case when ${expired} then excluded.resets_at else attempts.resets_at end`,
-            }),
+            conflict
+                .column("key")
+                .doUpdateSet({
+                    count: sql`case when ${expired} then 1 else attempts.count + 1 end`,
+                    resets_at: sql`case when ${expired} then excluded.resets_at else attempts.resets_at end`,
+                })
+                .where(sql`(${expired} or attempts.count < ${most})`),
         )
-        .returning(["count", "resets_at as resetsAt"])
-        .executeTakeFirstOrThrow();
+        .returning("key")
+        .executeTakeFirst()
+        .then(Boolean);
 }
+
+export const findResetTime = (db, key) =>
+    db
+        .selectFrom("attempts")
+        .select("resets_at")
+        .where("key", "=", key)
+        .executeTakeFirst()
+        .then((row) => row?.resets_at);
 
 export const uncountAttempt = (db, key) =>
     db

@@ -18,8 +18,7 @@ export async function closeAccount(trx, userId, now) {
         .execute();
 }
 
-/** Deletes about a megabyte of an owner's records, and answers false when none was left. */
-export async function deleteSomeRecords(db, ownerId) {
+async function deleteSomeRecords(db, ownerId) {
     let bytes = 0;
     const sizes = await recordsOf(db, ownerId).sizesAfter(0, STEP.rows);
     const last = sizes.find(({ size }) => (bytes += size) >= STEP.bytes) ?? sizes.at(-1);
@@ -32,20 +31,22 @@ export async function deleteSomeRecords(db, ownerId) {
     return true;
 }
 
-/** Answers false when none was left. */
-export async function deleteSomeChangeIds(db, ownerId) {
-    const some = db
-        .selectFrom("applied_changes")
-        .select("id")
-        .where("owner_id", "=", ownerId)
-        .limit(STEP.rows);
+const deleteSomeRows = (table, key) => async (db, ownerId) => {
+    const some = db.selectFrom(table).select(key).where("owner_id", "=", ownerId).limit(STEP.rows);
     const { numDeletedRows } = await db
-        .deleteFrom("applied_changes")
+        .deleteFrom(table)
         .where("owner_id", "=", ownerId)
-        .where("id", "in", some)
+        .where(key, "in", some)
         .executeTakeFirst();
     return numDeletedRows > 0;
-}
+};
+
+/** For each table that grows with an account: deletes some rows, and says if there were any. */
+export const DELETION_STEPS = [
+    deleteSomeRecords,
+    deleteSomeRows("applied_changes", "id"),
+    deleteSomeRows("commits", "first_number"),
+];
 
 /** Every other row of the account goes with its user, by cascade. */
 export const deleteUser = (db, userId) => db.deleteFrom("users").where("id", "=", userId).execute();

@@ -4,6 +4,10 @@ import { batchesOf } from "./batches.js";
 // About what a row's other columns and its index entries take.
 const ROW_OVERHEAD = 256;
 
+// The same sum, of a stored row and of one that is about to be stored.
+const STORED_BYTES = sql`size + octet_length(stamps) + coalesce(octet_length(changed_at), 0)`;
+const bytesOf = (row) => row.size + Buffer.byteLength(row.stamps + (row.changed_at ?? ""));
+
 const userRow = (db, ownerId) => db.updateTable("users").where("id", "=", ownerId);
 const inTable = (db, ownerId, table) =>
     db.selectFrom("records").where("owner_id", "=", ownerId).where("table_name", "=", table);
@@ -17,7 +21,7 @@ export const readUsage = (db, ownerId) =>
 
 async function storedBytes(db, ownerId, table, ids) {
     const { bytes } = await inTable(db, ownerId, table)
-        .select(sql`sum(size + octet_length(stamps) + ${sql.lit(ROW_OVERHEAD)})`.as("bytes"))
+        .select(sql`sum(${STORED_BYTES} + ${sql.lit(ROW_OVERHEAD)})`.as("bytes"))
         .where("id", "in", ids)
         .executeTakeFirst();
     return bytes ?? 0;
@@ -25,10 +29,7 @@ async function storedBytes(db, ownerId, table, ids) {
 
 /** Call it just before these rows of `records` are stored, in place of any with their keys. */
 export async function countTextBytes(db, ownerId, rows) {
-    let growth = rows.reduce(
-        (sum, row) => sum + row.size + Buffer.byteLength(row.stamps) + ROW_OVERHEAD,
-        0,
-    );
+    let growth = rows.reduce((sum, row) => sum + bytesOf(row) + ROW_OVERHEAD, 0);
     for (const table of new Set(rows.map((row) => row.table_name))) {
         const ids = rows.filter((row) => row.table_name === table).map(({ id }) => id);
         for (const batch of batchesOf(ids)) growth -= await storedBytes(db, ownerId, table, batch);

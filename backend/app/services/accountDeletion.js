@@ -4,9 +4,8 @@ import { bytesInUse, emptyLog, rewriteWithoutDeletedBytes } from "../database/em
 import { noteDeletedAccount } from "../database/deletedAccounts.js";
 import {
     closeAccount,
-    deleteSomeChangeIds,
-    deleteSomeRecords,
     deleteUser,
+    DELETION_STEPS,
     forgetErasures,
     signInSubjectsOf,
     unfinishedErasures,
@@ -14,6 +13,7 @@ import {
 import { forgetInvitedAddress } from "../database/memberships.js";
 import { ownersAssigningTo } from "../database/records.js";
 import { measureDisk } from "../diskSpace.js";
+import { unassignAll } from "./team.js";
 
 // Housekeeping is hourly, so this keeps the wait under a day.
 const REWRITE_AFTER = 22 * 60 * 60 * 1000;
@@ -23,14 +23,10 @@ const QUICK_TO_REWRITE = 4 * 2 ** 20;
 export function createAccountDeletion(services) {
     const { db, now, log, settings, limiter, background, mail, apple, storage, disk } = services;
     const unassign = (ownerId, userId) =>
-        services.workspaces.writeAs(ownerId, async ({ records, save }) => {
-            const entries = await records.assignedTo(userId);
-            for (const entry of entries) entry.record.assigneeId = null;
-            await save(entries);
-        });
+        services.workspaces.writeAs(ownerId, (writer) => unassignAll(writer, userId));
 
     async function removeContents(userId) {
-        for (const deleteSome of [deleteSomeRecords, deleteSomeChangeIds]) {
+        for (const deleteSome of DELETION_STEPS) {
             while (await deleteSome(db, userId)) {
                 await disk.prepare();
                 // The embedded database never waits, so requests would get no turn.

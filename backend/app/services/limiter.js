@@ -1,6 +1,11 @@
 import ipaddr from "ipaddr.js";
 import { countOf } from "../../../domain/text.js";
-import { countAttempt, deleteAttemptsStarting, uncountAttempt } from "../database/attempts.js";
+import {
+    countAttempt,
+    deleteAttemptsStarting,
+    findResetTime,
+    uncountAttempt,
+} from "../database/attempts.js";
 import { ApiError } from "../errors.js";
 import { digest } from "./secrets.js";
 
@@ -29,16 +34,11 @@ export function createLimiter({ db, now, settings }) {
     return {
         /** Counts one attempt by the subject, and throws a 429 if that is one too many. */
         async spend(limit, subject) {
-            const time = now();
-            const windowEnd = time + limit.minutes * MINUTE;
-            const { count, resetsAt } = await countAttempt(
-                db,
-                keyOf(limit, subject),
-                time,
-                windowEnd,
-            );
-            if (count > limit.attempts * settings.attemptScale)
-                throw tooManyAttempts(resetsAt - time);
+            const [key, time] = [keyOf(limit, subject), now()];
+            const most = Math.floor(limit.attempts * settings.attemptScale);
+            const resetsAt = time + limit.minutes * MINUTE;
+            if (await countAttempt(db, key, { now: time, resetsAt, most })) return;
+            throw tooManyAttempts(((await findResetTime(db, key)) ?? resetsAt) - time);
         },
 
         /** Takes back an attempt that succeeded, for limits that count only failures. */
