@@ -17,15 +17,23 @@ export async function createStory(server, deviceCount) {
     const statuses = await devices[0].list("statuses");
     const openEditors = new Map(devices.map((device) => [device, {}]));
     const typedWords = [];
+    const writers = new Map();
     let putBack = await takeSnapshot(server, signIn);
     let snapshotUsed = false;
 
-    async function type(device, choice) {
-        const [table, field] = FIELDS[choice % FIELDS.length];
+    /** Types a new word, which `place` puts into the field's text. */
+    async function typeWord(device, table, field, place) {
         const editor = (openEditors.get(device)[table] ??= await device.edit(table, ids[table]));
+        const word = `w${typedWords.length};`;
+        typedWords.push(word);
+        writers.set(word, device);
+        editor.type(field, place(editor.text(field), word));
+    }
+    function type(device, choice) {
+        const [table, field] = FIELDS[choice % FIELDS.length];
         // Scripts are long enough to travel as splices, and the other fields stay short.
-        typedWords.push(`w${typedWords.length};`.padEnd(field === "body" ? 100 : 0));
-        editor.type(field, editor.text(field) + typedWords.at(-1));
+        const length = field === "body" ? 100 : 0;
+        return typeWord(device, table, field, (text, word) => text + word.padEnd(length));
     }
     async function leaveEditors(device) {
         for (const editor of Object.values(openEditors.get(device))) await editor.close();
@@ -74,7 +82,11 @@ export async function createStory(server, deviceCount) {
 
     return {
         devices,
+        ids,
+        actions,
+        typeWord,
         typedWords,
+        writers,
         async play(steps) {
             for (const [action, device, choice] of steps) {
                 await actions[action](devices[device % deviceCount], choice);

@@ -1,6 +1,6 @@
 import { parentTable } from "../../../domain/relations.js";
 import { missingTerms, searchTerms } from "../../../domain/search.js";
-import { drafts } from "../services/database/keyedRows.js";
+import { listDrafts } from "../services/editing/drafts.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
 /**
@@ -8,9 +8,7 @@ import { useLocalQuery } from "./useLocalQuery.js";
  * [{ table, id, texts, initial }].
  */
 export function useDrafts(tables, search = "") {
-    const { data = [] } = useLocalQuery(["drafts"], ["drafts"], (workspace) =>
-        workspace.read(drafts.list),
-    );
+    const { data = [] } = useLocalQuery(["drafts"], ["drafts"], listDrafts);
     return data.filter(
         ({ table, texts }) =>
             (tables.includes(table) || tables.includes(parentTable(table))) &&

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
+import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { attempt, offerUndo } from "../../context/attempt.js";
 import { confirmDelete } from "../../context/usePrompts.js";
 import { useCampaignCards, useCampaignProgress } from "../../hooks/useCampaigns.js";
@@ -21,7 +22,7 @@ import { describeCampaign, describeDeadline } from "./describeDeadline.js";
 async function askToDelete(workspace, { id, name }) {
     const sure = await confirmDelete({
         title: "Delete this campaign?",
-        message: `“${name}” will be deleted. Its ideas stay in Ideas.`,
+        message: `“${name}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days. Its ideas stay in Ideas.`,
     });
     if (!sure) return;
     goBack();

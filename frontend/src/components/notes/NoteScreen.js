@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { titleFrom } from "../../../../domain/ideas.js";
+import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { isBlank } from "../../../../domain/text.js";
 import { attempt } from "../../context/attempt.js";
 import { choose } from "../../context/usePrompts.js";
@@ -50,7 +51,7 @@ function NoteForm({ editor }) {
     const remove = () =>
         askToDelete({
             title: "Delete this note?",
-            message: `“${titleFrom(editor.getState().record?.text ?? "")}” will leave all your devices.`,
+            message: `“${titleFrom(editor.getState().record?.text ?? "")}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
             done: "Note deleted",
         });
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Platform } from "react-native";
+import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { reminderError } from "../../../../domain/reminders.js";
 import { attempt } from "../../context/attempt.js";
 import { showToast } from "../../context/useToast.js";
@@ -73,7 +74,7 @@ function TodoForm({ editor }) {
     const remove = () =>
         askToDelete({
             title: "Delete this to-do?",
-            message: `“${editor.getState().record?.title}” will leave all your devices.`,
+            message: `“${editor.getState().record?.title}” will stay in Recently deleted for ${DAYS_UNTIL_PURGE} days.`,
             done: "To-do deleted",
         });
 

@@ -45,7 +45,6 @@ function ChooseButton({ idea, version, name }) {
         <Button
             className="flex-1"
             variant={chosen ? "filled" : "outlined"}
-            icon={chosen ? "checkmark" : undefined}
             label={`Choose ${shortened(name)}`}
             aria-label={`Choose ${name}`}
             onPress={() => attempt(chooseThis)}
@@ -82,6 +81,7 @@ function Comparison({ idea, versions }) {
             <Chip
                 label={names[pair[side].id]}
                 aria-label={names[pair[side].id] + (isChosen(side) ? ", chosen" : "")}
+                icon={isChosen(side) ? "checkmark" : undefined}
                 trailingIcon="chevron-down"
                 onPress={() => swap(side)}
             />

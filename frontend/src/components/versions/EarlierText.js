@@ -17,8 +17,8 @@ export function EarlierText({ table, record, entry: { keptAt, texts }, onBack })
     const workspace = useWorkspace();
     const fields = useMemo(() => Object.keys(texts), [texts]);
     const changed = fields.filter((field) => texts[field] !== record[field]);
-    const before = { name: "Earlier", note: "words that a restore brings back", texts };
-    const after = { name: "Now", note: "words that it takes out", texts: record };
+    const before = { name: "Earlier", note: "words that it brings back", texts };
+    const after = { name: "Now", note: "words that a restore takes out", texts: record };
 
     const restore = (restored) => () =>
         attempt(async () => {

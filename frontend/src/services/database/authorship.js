@@ -7,6 +7,7 @@ import {
     writtenText,
 } from "../../../../domain/writtenText.js";
 import { IN_LIST } from "./database.js";
+import { bases } from "./keyedRows.js";
 import { parseRecords } from "./records.js";
 
 // What a change says about its author: which device wrote a text, and which texts a delete had seen.
@@ -26,12 +27,17 @@ export async function deviceId(db) {
 
 /** Adds the fingerprint of each record, and of all below it, to the list that `lists` has for its id. */
 async function addFingerprints(db, table, records, lists) {
-    const texts = records.map((record) => writtenText(table, record));
-    const hashes = await Promise.all(texts.map((text) => text && db.sha256(text)));
-    records.forEach(
-        ({ id }, index) => hashes[index] && lists.get(id).push(toFingerprint(hashes[index])),
-    );
     if (records.length === 0) return;
+    const ids = records.map(({ id }) => id);
+    // A delete can overtake queued edits, and then meets the text from before them.
+    const pulled = [...(await bases.find(db, table, ids)).values()].filter(Boolean);
+    await Promise.all(
+        [...records, ...pulled].map(async (record) => {
+            const text = writtenText(table, record);
+            const hash = text && (await db.sha256(text));
+            if (hash) lists.get(record.id).push(toFingerprint(hash));
+        }),
+    );
 
     for (const child of childTables(table).filter((name) => writtenFields(name).length > 0)) {
         const { parent } = TABLES[child];
@@ -39,7 +45,7 @@ async function addFingerprints(db, table, records, lists) {
         const live = child === "conflicts" ? "AND deletedAt IS NULL" : "";
         const rows = await db.all(
             `SELECT data FROM ${child} WHERE account = ${db.account} ${live} AND ${parent} ${IN_LIST}`,
-            [JSON.stringify(records.map(({ id }) => id))],
+            [JSON.stringify(ids)],
         );
         const children = parseRecords(child, rows);
         const theirLists = new Map(
@@ -52,7 +58,7 @@ async function addFingerprints(db, table, records, lists) {
 /** Gives each delete and purge among a table's changes its `seen`. `records` is a Map by id. */
 export async function noteSeenTexts(db, table, changes, records) {
     if (!RESTORABLE_TABLES.includes(table)) return;
-    const removals = changes.filter(({ op, recordId }) => op !== "upsert" && records.has(recordId));
+    const removals = changes.filter(({ op }) => op !== "upsert");
     const lists = new Map(removals.map(({ recordId }) => [recordId, []]));
     const removed = [...lists.keys()].map((id) => records.get(id));
     while (removed.length > 0)

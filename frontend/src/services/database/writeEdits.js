@@ -64,7 +64,7 @@ async function buildChange(db, edit, before, rivalsOf) {
         op === "upsert" ? checkPayload(table, edit.payload ?? {}, { creating: !before }) : {};
     // Naming its campaign and idea again is what tells a re-added item from a dragged one.
     for (const [name, { fixed }] of Object.entries(TABLES[table].fields)) {
-        if (fixed && edit.payload?.[name]) payload[name] ??= before[name];
+        if (fixed && edit.payload?.[name]) payload[name] ??= before[name] ?? edit.payload[name];
     }
     await checkRules(db, edit, before, payload);
     const rivals = rivalsOf(edit, before ?? payload);
@@ -117,7 +117,7 @@ async function writeRun(db, table, edits) {
             await keepEarlierText(db, table, before, after, { always: edit.keepEarlierText });
         }
         if (written.has(edit.id) || !(await joinLastChange(db, change))) changes.push(change);
-        if (edit.op !== "upsert" && !before.purged) removed.set(edit.id, before);
+        if (edit.op !== "upsert") removed.set(edit.id, before);
         written.set(edit.id, after);
     }
     await noteSeenTexts(db, table, changes, removed);

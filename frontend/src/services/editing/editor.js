@@ -5,7 +5,6 @@ import { createQueue } from "../taskQueue.js";
 import { drafts } from "../database/keyedRows.js";
 import { findRecord } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
-import { keepPurgedTexts } from "../sync/rejections.js";
 import { createFallbacks } from "./fallbacks.js";
 import { createHolds, IDLE_AFTER_MS } from "./holds.js";
 
@@ -52,7 +51,10 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     const emptied = () => (record && !record.deletedAt ? fallbacks.forEmpty(texts) : {});
 
     /** All that the editor shows and that breaks no rule, as a new record would need it. */
-    const storable = () => ({ ...initial, ...pick(texts, fields.filter(isValid)) });
+    function storable() {
+        const written = fields.filter((field) => texts[field] && isValid(field));
+        return { ...initial, ...pick(texts, written) };
+    }
 
     function announce(next) {
         state = next;
@@ -117,7 +119,9 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
             ...pick(texts, changed.filter(isValid)),
             ...Object.fromEntries(restored),
         };
-        const valid = Object.keys(payload);
+        // The server will refuse this, and what the device then keeps should be the whole record.
+        if (record?.purged && !isEmpty(payload)) Object.assign(payload, storable());
+        const valid = fields.filter((field) => field in payload);
         const typing = { table, id, payload, was: pick(was, valid), at: typedAt };
         const tapping = taps.map((tap) => ({ table, id, payload: tap }));
         if (record) return valid.length > 0 ? [typing, ...tapping] : tapping;
@@ -141,8 +145,7 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
         const draft = kept.length > 0 && draftOf(kept, taps.slice(savedTaps));
         try {
             record = await workspace.transact(async (db) => {
-                if (!record?.purged) await writeEdits(db, edits);
-                else if (!isEmpty(sending)) await keepPurgedTexts(db, table, id, storable());
+                await writeEdits(db, edits);
                 if (draft) await drafts.put(db, table, new Map([[id, draft]]));
                 else if (hasDraft) await drafts.remove(db, table, [id]);
                 return findRecord(db, table, id);

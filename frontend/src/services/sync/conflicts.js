@@ -2,6 +2,7 @@ import { textsOf } from "../../../../domain/history.js";
 import { editedParent, parentTable, TYPED_TABLES } from "../../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
 import { findDeviceId } from "../database/authorship.js";
+import { IN_LIST } from "../database/database.js";
 import { keepTexts } from "../database/history.js";
 import { findRecord, listRecords } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
@@ -31,15 +32,23 @@ function settledTogether(first, copies) {
     );
 }
 
+/** The last text to win each field of these records, by "id field". A settled copy still tells. */
+async function readWinners(db, recordIds) {
+    const rows = await db.all(
+        `SELECT recordId || ' ' || (data ->> 'field') AS place, data ->> 'lostTo' AS device,
+            max(data ->> 'lostAt') AS at
+        FROM conflicts WHERE account = ${db.account} AND recordId ${IN_LIST} GROUP BY place`,
+        [JSON.stringify(recordIds)],
+    );
+    return new Map(rows.map((row) => [row.place, row]));
+}
+
 /** Who wrote each side of a copy's field, and when: { here, at }. Older copies do not say. */
-function authorsOf(copy, copies, thisDevice) {
-    const last = copies
-        .filter(({ field }) => field === copy.field)
-        .reduce((a, b) => (b.lostAt > a.lostAt ? b : a), copy);
-    const author = (device, at) => ({ here: copy.lostAt ? device === thisDevice : null, at });
+function authorsOf(copy, winners, thisDevice) {
+    const { device, at } = winners.get(`${copy.recordId} ${copy.field}`);
     return {
-        current: author(last.lostTo, last.lostAt),
-        other: author(copy.device, copy.createdAt),
+        current: { here: at ? device === thisDevice : null, at },
+        other: { here: copy.lostAt ? copy.device === thisDevice : null, at: copy.createdAt },
     };
 }
 
@@ -52,7 +61,9 @@ export async function listConflicts(db, id) {
     const byRecord = new Map();
     for (const copy of await listCopies(db, id))
         byRecord.set(copy.recordId, [...(byRecord.get(copy.recordId) ?? []), copy]);
-    const thisDevice = byRecord.size > 0 && (await findDeviceId(db));
+    if (byRecord.size === 0) return [];
+    const thisDevice = await findDeviceId(db);
+    const winners = await readWinners(db, [...byRecord.keys()]);
 
     const conflicts = [];
     for (const all of byRecord.values()) {
@@ -64,7 +75,7 @@ export async function listConflicts(db, id) {
         if (idea?.deletedAt) continue;
         const copies = settledTogether(all[0], all).map((copy) => ({
             ...copy,
-            authors: authorsOf(copy, all, thisDevice),
+            authors: authorsOf(copy, winners, thisDevice),
         }));
         conflicts.push({ table, record, idea, copies, waiting: all.length - copies.length });
     }

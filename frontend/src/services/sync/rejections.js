@@ -1,5 +1,6 @@
 import { DEFAULT_FORMAT } from "../../../../domain/formats.js";
 import { titleFrom } from "../../../../domain/ideas.js";
+import { purgedError } from "../../../../domain/merge/references.js";
 import { recordName } from "../../../../domain/recordNames.js";
 import { editedParent, parentTable } from "../../../../domain/relations.js";
 import { TABLES, typedFields } from "../../../../domain/tables.js";
@@ -20,9 +21,25 @@ async function readSource(db, table, id, payload) {
     return { table, values, ideaId: table === "ideas" ? id : parent?.[1], idea };
 }
 
-/** Keeps a refused payload where the user can read it, joined with earlier ones for its record. */
-export async function keepRejected(db, table, id, payload, error) {
+/** Whether a payload would write over refused text that it did not grow out of. */
+const writesOver = (earlier, payload, was) =>
+    Object.keys(was).some((field) => {
+        const text = earlier.payload[field];
+        return text && text !== was[field] && !payload[field].includes(text);
+    });
+
+/** The rejection that a record's next one carries on. One that it would write over is set aside. */
+async function findEarlier(db, table, id, payload, was) {
     const earlier = (await rejections.find(db, table, [id])).get(id);
+    if (!earlier || !writesOver(earlier, payload, was)) return earlier;
+    const aside = { ...earlier, id: db.newId(), source: { ...earlier.source, ideaId: null } };
+    await rejections.put(db, table, new Map([[aside.id, aside]]));
+    return earlier;
+}
+
+/** Keeps a refused payload where the user can read it, joined with earlier ones for its record. */
+export async function keepRejected(db, table, id, payload, error, was = {}) {
+    const earlier = await findEarlier(db, table, id, payload, was);
     const source = earlier?.source ?? (await readSource(db, table, id, payload));
     const { idea, values } = source;
     const rejection = {
@@ -107,16 +124,12 @@ async function saveAsIdea(db, rejection) {
 export const saveRejectionAsIdea = (workspace, rejection) =>
     workspace.transact((db) => saveAsIdea(db, rejection));
 
-/** Keeps what an editor shows of a record that was deleted forever. */
-export const keepPurgedTexts = (db, table, id, values) =>
-    keepRejected(db, table, id, values, {
-        code: "purged",
-        message: `This ${TABLES[table].noun} was deleted forever.`,
-    });
-
-/** Makes a new idea of what such an editor shows, and resolves with its id. */
+/** Makes a new idea of what an editor shows of a purged record, and resolves with its id. */
 export const savePurgedAsIdea = (workspace, table, id, values) =>
     workspace.transact(async (db) => {
-        await keepPurgedTexts(db, table, id, values);
+        const typed = typedFields(table).filter((field) => field in values);
+        const was = Object.fromEntries(typed.map((field) => [field, values[field]]));
+        const { code, message } = purgedError(table);
+        await keepRejected(db, table, id, values, { code, message }, was);
         return saveAsIdea(db, (await rejections.find(db, table, [id])).get(id));
     });

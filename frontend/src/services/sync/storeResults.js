@@ -13,7 +13,8 @@ async function reject(db, entry, error) {
     );
     for (const { change } of refused) {
         // A refused delete loses no work: the record just shows again.
-        if (change.op === "upsert") await keepRejected(db, table, recordId, change.payload, error);
+        if (change.op !== "upsert") continue;
+        await keepRejected(db, table, recordId, change.payload, error, change.was);
     }
     await removeEntries(db, refused);
     await rebuildRecords(db, table, new Map(), [recordId]);

@@ -1,0 +1,3 @@
+import { drafts } from "../database/keyedRows.js";
+
+export const listDrafts = (workspace) => workspace.read(drafts.list);
