@@ -56,7 +56,11 @@ export function readChange(sent) {
         const id = typeof sent?.id === "string" ? sent.id : null;
         return { id, error: new RuleError("invalid", message) };
     }
-    const { updatedAt, payload, was, device = null, seen = null, ...rest } = data;
-    const stamp = Date.parse(updatedAt);
-    return { ...rest, stamp, payload: payload ?? {}, was: was ?? {}, device, seen };
+    return Object.assign(data, {
+        stamp: Date.parse(data.updatedAt),
+        payload: data.payload ?? {},
+        was: data.was ?? {},
+        device: data.device ?? null,
+        seen: data.seen ?? null,
+    });
 }
