@@ -46,7 +46,7 @@ const MOVES = {
         play: (page, spot, roll) => playTouches(page, [spot, { ...spot, gap: 40 + (roll % 260) }]),
     },
     hold: { weight: 1, play: (page, spot) => playTouches(page, [{ ...spot, hold: 700 }]) },
-    Back: { weight: 1 },
+    Back: { weight: 2 },
 };
 
 const stepArbitrary = fc.record({

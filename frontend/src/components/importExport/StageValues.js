@@ -14,16 +14,18 @@ import { glimpse, PickRow } from "./PickRow.js";
 const SHOWN_AT_ONCE = 30;
 
 function StageDialog({ entry, onDone, onClose }) {
-    const [{ stage, keep }, setChoice] = useState(entry);
+    const [choice, setChoice] = useState(entry);
+    const { stage, keep } = choice;
+    const done = () => onDone({ stage, keep });
     return (
         <Dialog
             visible
             title={`“${glimpse(entry.value)}” becomes`}
-            onClose={onClose}
+            onClose={choice === entry ? onClose : done}
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={onClose} />
-                    <Button label="Done" onPress={() => onDone({ stage, keep })} />
+                    <Button label="Done" onPress={done} />
                 </>
             }
         >

@@ -26,7 +26,8 @@ const FIXES = {
 };
 
 function AssignDialog({ ids, options, ideas, onApply, onClose }) {
-    const [assigneeId, setAssigneeId] = useState(options[0].value);
+    const [picked, setPicked] = useState();
+    const assigneeId = picked === undefined ? options[0].value : picked;
     const [wanted, setWanted] = useState({});
     const { data: reviews = [] } = useLocalQuery(
         ["assignments", ids],
@@ -52,7 +53,8 @@ function AssignDialog({ ids, options, ideas, onApply, onClose }) {
         <Dialog
             visible
             title={`Assign ${ideas}`}
-            onClose={onClose}
+            // A tap outside keeps what was chosen; only the button drops it.
+            onClose={picked !== undefined || Object.values(wanted).some(Boolean) ? apply : onClose}
             actions={
                 <>
                     <Button variant="outlined" label="Cancel" onPress={onClose} />
@@ -67,7 +69,7 @@ function AssignDialog({ ids, options, ideas, onApply, onClose }) {
                         {...row}
                         role="radio"
                         checked={value === assigneeId}
-                        onPress={() => setAssigneeId(value)}
+                        onPress={() => setPicked(value)}
                     />
                 ))}
             </View>
