@@ -11,7 +11,7 @@ const USER_COLUMNS = [
 export const insertUser = (db, { id, email, displayName, createdAt }) =>
     db
         .insertInto("users")
-        .values({ id, email, display_name: displayName, created_at: createdAt })
+        .values({ id, email, display_name: displayName, created_at: createdAt, file_bytes: 0 })
         .execute();
 
 /** Answers false when the identity already belongs to someone. */
