@@ -133,3 +133,15 @@ test("a text that would be one copy too many stays on its device, which says so"
     assert.equal(payload.body, "one too many");
     assert.match(error.message, /Script already has 10 other texts/);
 });
+
+test("a text that was chosen after a queued edit is kept if it loses again", async () => {
+    const { a, b, versionId, write, inOrder } = await startWithScript(server.url, "start");
+    await write(a, { body: "from A" });
+    await write(b, { body: "from B" });
+    await syncInTurn(a, b);
+    await write(b, { body: "from B, queued" });
+    await inOrder(() => settle(b, "other"));
+    await write(a, { body: "the latest" });
+    await syncInTurn(a, b);
+    await assertEverywhere([a, b], versionId, "the latest", ["from A"]);
+});

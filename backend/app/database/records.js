@@ -103,7 +103,6 @@ export function recordsOf(db, ownerId) {
             ),
         find: async (table, id) => (await matching(table, "id", [id]))[0],
         withIds: (table, ids) => matching(table, "id", ids),
-        withParents: (table, parentIds) => matching(table, "parent_id", parentIds),
         outlinesWithIds: (table, ids) => outlinesMatching(table, "id", ids),
         outlinesWithParents: (table, parentIds, options) =>
             outlinesMatching(table, "parent_id", parentIds, options),

@@ -2,9 +2,7 @@ import { router } from "expo-router";
 import { TABLES } from "../../../../domain/tables.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useDeleteNotices } from "../../hooks/useDeleted.js";
-import { Icon } from "../shared/Icon.js";
-import { Text } from "../shared/Text.js";
-import { Touchable } from "../shared/Touchable.js";
+import { ReviewLine } from "./ReviewLine.js";
 
 function describe(notices) {
     const what =
@@ -15,20 +13,11 @@ function describe(notices) {
 }
 
 /** Stays until Recently deleted has been opened. */
-export function DeletedTextLine({ className }) {
+export function DeletedTextLine() {
     const notices = useDeleteNotices();
     const message = notices?.length > 0 && describe(notices);
     useAnnouncement(message);
     if (!message) return null;
-    return (
-        <Touchable className={`min-h-11 ${className}`} onPress={() => router.navigate("/deleted")}>
-            <Icon name="trash-outline" size={18} tone="warning" />
-            <Text variant="meta" className="flex-1">
-                {message}
-            </Text>
-            <Text variant="meta" tone="accent" weight="semibold">
-                Review
-            </Text>
-        </Touchable>
-    );
+    const open = () => router.navigate("/deleted");
+    return <ReviewLine icon="trash-outline" tone="warning" text={message} onPress={open} />;
 }

@@ -66,7 +66,7 @@ export function SyncBanner() {
             <ConnectionLine />
             <EarlierWorkLine />
             <RejectedLine />
-            <DeletedTextLine className={LINE} />
+            <DeletedTextLine />
             <LostMarksLine />
         </>
     );

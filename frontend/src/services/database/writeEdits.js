@@ -116,7 +116,9 @@ async function writeRun(db, table, edits) {
         if (before && !after.purged) {
             await keepEarlierText(db, table, before, after, { always: edit.keepEarlierText });
         }
-        if (written.has(edit.id) || !(await joinLastChange(db, change))) changes.push(change);
+        // A chosen text keeps its place in the queue, behind the delete of the copy that it came from.
+        const mayJoin = !written.has(edit.id) && !edit.keepEarlierText;
+        if (!mayJoin || !(await joinLastChange(db, change))) changes.push(change);
         if (edit.op !== "upsert") removed.set(edit.id, before);
         written.set(edit.id, after);
     }

@@ -25,7 +25,7 @@ async function split(db, record, copies, shared) {
     }
     const making = { table, id: await idForSecond(db, longest), payload: second };
     if (Object.keys(first).length === 0) return [making];
-    return [making, { table, id: record.id, payload: first }];
+    return [making, { table, id: record.id, payload: first, keepEarlierText: true }];
 }
 
 /** The edits that keep both a record's texts and those of its copies. */
