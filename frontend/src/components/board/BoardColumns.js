@@ -13,10 +13,11 @@ const DRAWN_WHOLE = 12;
 
 const isOnStrip = (target) => STRIP_TARGETS.has(target);
 
-/** The stages whose cards are drawn: those in view, then their neighbours, and none goes again. */
+/** The stages whose cards are drawn: those wholly in view, then those near, and none goes again. */
 function useDrawnStages({ first, inView }, total) {
     const reach = useDeferredValue(total > DRAWN_WHOLE ? 1 : STAGES.length, 0);
-    const near = STAGES.slice(Math.max(0, first - reach), first + inView + reach);
+    // Ahead, the next column is already partly in sight.
+    const near = STAGES.slice(Math.max(0, first - reach), first + inView + 2 * reach);
     // A column that went would lose its place, and end the drag of one of its cards.
     const [drawn, setDrawn] = useState(near);
     if (near.some((stage) => !drawn.includes(stage))) setDrawn([...new Set([...drawn, ...near])]);

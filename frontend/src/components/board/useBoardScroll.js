@@ -20,7 +20,7 @@ const remember = (boardStage) => {
 
 /**
  * The columns' width and sideways scrolling: all six if they fit, or else with the next in sight.
- * `stage` is where the user is, which the device remembers; `inView` columns show from `first` on.
+ * `stage` is where the user is, which the device remembers; `inView` columns fit from `first` on.
  */
 export function useBoardScroll() {
     const { left, right } = useSafeAreaInsets();
@@ -71,7 +71,7 @@ export function useBoardScroll() {
         fitsAll,
         stage,
         first: Math.floor(startOf(stage) / columnWidth),
-        inView: Math.ceil(width / columnWidth),
+        inView: Math.floor(width / columnWidth),
         onDragFrame,
         jump,
         reveal,
