@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { readBoard } from "../../frontend/src/services/board/readBoard.js";
 import { addToCampaign } from "../../frontend/src/services/campaigns/campaigns.js";
@@ -6,6 +7,7 @@ import { addManyToCampaign } from "../../frontend/src/services/campaigns/members
 import { deleteIdeas, setOnIdeas } from "../../frontend/src/services/ideas/bulkEdit.js";
 import { findCards } from "../../frontend/src/services/ideas/cards.js";
 import { markRecorded } from "../../frontend/src/services/ideas/moves.js";
+import { saveTeamState } from "../../frontend/src/services/team/teamState.js";
 import { startDevices } from "./device.js";
 import { serverForTests } from "./server.js";
 
@@ -133,4 +135,15 @@ test("a card has the hook of the chosen version, or else of the newest", async (
     assert.equal(await hook(), "Second");
     await device.update("ideas", ideaId, { chosenVersionId: first });
     assert.equal(await hook(), "First");
+});
+
+test("a card names its assignee while they are on the team", async () => {
+    const memberUserId = randomUUID();
+    const { device } = await startWith([{ title: "A", assigneeId: memberUserId }]);
+    async function nameWhen(state) {
+        const members = [{ memberUserId, displayName: "Camera", state }];
+        await device.transact((db) => saveTeamState(db, { members }));
+        return (await findCards(device, {}, 1))[0].assigneeName;
+    }
+    assert.deepEqual([await nameWhen("active"), await nameWhen("revoked")], ["Camera", null]);
 });
