@@ -6,8 +6,8 @@ const CONTROLS = ["button", "checkbox", "link", "radio", "switch", "tab"]
     .concat("input:not([type=file])", "textarea")
     .join();
 
-// These would end the walk, or leave it with nothing to press.
-const AVOIDED = /^(?:Sign out|Delete account|Leave)/;
+// These would end the walk, or turn a collaborator into an owner.
+const AVOIDED = /^(?:Sign out|Delete account|Leave team|Start .*workspace)/;
 
 const TEXTS = [
     "",
