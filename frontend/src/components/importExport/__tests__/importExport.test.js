@@ -43,6 +43,9 @@ async function openImport(account) {
 async function savedBy(action) {
     const folder = new Directory(Paths.document, randomUUID());
     folder.create();
+    // Android answers with an encoded address, and Expo's in-memory disk with a bare one.
+    const createFile = folder.createFile.bind(folder);
+    folder.createFile = (name, mimeType) => createFile(encodeURI(name), mimeType);
     jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(folder);
     shareAsync.mockClear();
     await action();
