@@ -1,9 +1,9 @@
 import { difference } from "./changes.js";
 import { TABLES } from "./tables.js";
 
-// A device stores each pulled record with its `changedAt`, which holds the server's time, in milliseconds, of the commit that last
-// changed each field and each switch. "*" stands for all that are not listed. After a restore,
-// these times tell whether one value came from the other or both sides changed it.
+// A device stores each pulled record with its `changedAt`: the server's time, in milliseconds, of
+// the commit that last changed each field and switch. "*" stands for all that are not listed. After
+// a restore, these times tell whether one value came from the other or both sides changed it.
 
 /** Release 1.0 kept no such times, so its records have the nearest thing. */
 export const timesOf = (record) => record.changedAt ?? { "*": Date.parse(record.updatedAt) };

@@ -69,7 +69,7 @@ test("typing goes on undisturbed through a slow sync", async ({ page, server, ac
     await hook.press("ArrowLeft");
     await request.response();
     await expect(page.getByText("1 pending change", { exact: true })).toBeVisible();
-    await page.waitForResponse("**/sync/pull*");
+    await page.waitForResponse("**/sync/push");
     server.setLatency(0);
 
     await stored(account, "hook").toBe("one two");

@@ -72,15 +72,19 @@ export async function startServer(chosenSettings) {
     const certificate = readCertificate(settings);
     const db = await openData(settings);
     const app = await buildApp(db, settings, certificate);
-    const { housekeeping, background } = app.services;
+    const { housekeeping, background, wakeups, waiting } = app.services;
 
     async function close() {
         const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
         // Fastify closes only the connections that are idle at first.
-        const reaper = setInterval(() => app.server.closeIdleConnections(), 20);
+        const reaper = setInterval(() => {
+            waiting.releaseAll();
+            app.server.closeIdleConnections();
+        }, 20);
         await app.close();
         clearInterval(reaper);
         clearTimeout(impatience);
+        wakeups.stop();
         await housekeeping.stop();
         await background.settled();
         await db.destroy();
@@ -90,6 +94,7 @@ export async function startServer(chosenSettings) {
         const port = await listen(app, settings);
         const { url, publicUrl } = addressesOf({ ...settings, port });
         settings.publicUrl = publicUrl;
+        wakeups.start();
         housekeeping.start();
         return { url, port, app, close };
     } catch (error) {

@@ -59,6 +59,7 @@ const expectationsFor = (owned) => ({
     },
     "POST /auth/logout": { statuses: signedIn(204) },
     "GET /sync/pull": { statuses: signedIn(200) },
+    "GET /sync/wait": { statuses: signedIn(200) },
     "POST /sync/push": {
         statuses: signedIn(200),
         body: {

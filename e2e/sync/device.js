@@ -9,6 +9,7 @@ import { parseRecords } from "../../frontend/src/services/database/records.js";
 import { openWorkspace } from "../../frontend/src/services/database/workspace.js";
 import { createEditors } from "../../frontend/src/services/editing/editors.js";
 import { createSyncEngine } from "../../frontend/src/services/sync/engine.js";
+import { createWatcher } from "../../frontend/src/services/sync/watcher.js";
 import { connectToSqlite } from "./sqliteConnection.js";
 
 /**
@@ -28,7 +29,7 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
         return async (...request) => {
             if (device.offline) throw errorFor();
             const reply = await api[method](...request);
-            await device.beforeReply?.(method, request);
+            await device.beforeReply?.(method, request, reply);
             if (!device.loseNextReply) return reply;
             device.loseNextReply = false;
             throw errorFor();
@@ -48,16 +49,14 @@ export async function startDevice(url, signIn, connection = connectToSqlite()) {
             newId: randomUUID,
             sha256: (text) => hash("sha256", text),
         });
-        const api = createApi({ baseUrl: url, token: signIn.token });
-        const engine = createSyncEngine({
-            workspace,
-            version: PRODUCT.version,
-            api: { get: unreliable(api, "get"), post: unreliable(api, "post") },
-        });
+        const reliable = createApi({ baseUrl: url, token: signIn.token });
+        const api = { get: unreliable(reliable, "get"), post: unreliable(reliable, "post") };
+        const engine = createSyncEngine({ workspace, version: PRODUCT.version, api });
         Object.assign(device, workspace, {
             workspace,
             editors: createEditors(workspace),
             trySync: engine.sync,
+            watch: createWatcher({ workspace, api, engine, onTeamChange() {} }),
         });
     };
     device.sync = async () => {

@@ -23,11 +23,15 @@ async function deviceOf(member) {
         if (path === "/assigned") replies.push(reply);
         return reply;
     }
-    const team = startTeam({ workspace: device, api: { get, post: api.post }, sync() {} });
+    const team = startTeam({ workspace: device, api: { get, post: api.post } });
     await team.syncStep();
     return {
         device,
         team,
+        refresh() {
+            team.markStale();
+            return team.syncStep();
+        },
         replies,
         held: () => device.read((db) => listAssigned(db, { limit: -1 })),
     };
@@ -42,7 +46,7 @@ test("a collaborator is sent only what changed, and ends with what a full list h
         await assign(owner, member),
     ];
     const script = (await owner.find("ideas", b)).chosenVersionId;
-    const { team, replies, held } = await deviceOf(member);
+    const { refresh, replies, held } = await deviceOf(member);
 
     const steps = [
         ["a script", 1, false, () => owner.apply(edit("versions", script, { body: "One lamps." }))],
@@ -58,7 +62,7 @@ test("a collaborator is sent only what changed, and ends with what a full list h
     ];
     for (const [what, count, reorders, act] of steps) {
         await act();
-        await team.syncStep();
+        await refresh();
         const { ideas, order } = replies.at(-1);
         assert.equal(ideas.length, count, what);
         if (reorders !== null) assert.equal(order !== null, reorders, what);
@@ -66,7 +70,7 @@ test("a collaborator is sent only what changed, and ends with what a full list h
     }
 
     await second.apply(edit("notes", randomUUID(), { text: "Private" }));
-    await team.syncStep();
+    await refresh();
     assert.ok(!replies.at(-1));
 });
 

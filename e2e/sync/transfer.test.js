@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import { test } from "node:test";
 import { change, create, signUp } from "../../backend/tests/support/client.js";
 import { createApi } from "../../frontend/src/services/api/client.js";
+import { findPulled } from "../../frontend/src/services/database/keyedRows.js";
 import { fetchPages } from "../../frontend/src/services/sync/fetchPages.js";
 import { startDevice, startDevices, syncInTurn } from "./device.js";
 import { serverForTests } from "./server.js";
@@ -18,25 +19,71 @@ async function withLongScript(deviceCount) {
     return story;
 }
 
-/** The sizes of the pushes that a device makes from now on. */
-function watchPushes(device) {
-    const sizes = [];
-    device.beforeReply = (method, [, body]) =>
-        method === "post" && sizes.push(JSON.stringify(body).length);
-    return sizes;
+/** The requests that a device makes from now on, each with the size of its body and its reply. */
+function watchTraffic(device) {
+    const traffic = [];
+    device.beforeReply = (_, [path, body], reply) =>
+        traffic.push({ path, size: JSON.stringify([body, reply]).length });
+    return traffic;
 }
 
-test("autosaves of a long script send only what changed", async () => {
+test("autosaves of a long script send only what changed, and get none of it back", async () => {
     const { devices, signIn, versionId } = await withLongScript(1);
     const [device] = devices;
-    const sizes = watchPushes(device);
+    const traffic = watchTraffic(device);
     for (const end of ["The", "The end"])
         await device.update("versions", versionId, { body: SCRIPT + end });
     await device.sync();
 
     assert.equal((await signIn.find("versions", versionId)).body, `${SCRIPT}The end`);
-    assert.equal(sizes.length, 1);
-    assert.ok(sizes[0] < 500, `The push took ${sizes[0]} characters.`);
+    assert.equal(traffic.length, 1);
+    assert.ok(traffic[0].size < 1200, `The push took ${traffic[0].size} characters.`);
+});
+
+test("a device that skips pulls after its own pushes stores just what a new device does", async () => {
+    const { devices, signIn, ideaId, versionId } = await withLongScript(1);
+    const [device] = devices;
+    const traffic = watchTraffic(device);
+    const categoryId = await device.create("categories", { name: "Lamps", color: "#112233" });
+    for (const edit of [
+        { table: "versions", id: versionId, payload: { hook: SCRIPT.slice(0, 90), name: "A" } },
+        { table: "ideas", id: ideaId, payload: { categoryId, stage: "ready" } },
+        { table: "categories", id: categoryId, op: "delete" },
+        { table: "ideas", id: ideaId, op: "delete" },
+        { table: "ideas", id: ideaId, op: "purge" },
+    ]) {
+        await device.write([edit]);
+        await device.sync();
+        const fresh = await startDevice(server.url, signIn);
+        await fresh.sync();
+        assert.deepEqual(await device.contents(), await fresh.contents());
+        const pulled = (db) => findPulled(db, edit.table, [edit.id]);
+        assert.deepEqual(await device.read(pulled), await fresh.read(pulled));
+    }
+    assert.deepEqual(new Set(traffic.map(({ path }) => path)), new Set(["/sync/push"]));
+});
+
+test("typing on during a push is kept, and still needs no pull", async () => {
+    const { devices, signIn, versionId } = await withLongScript(1);
+    const [device] = devices;
+    const paths = [];
+    await device.update("versions", versionId, { body: `${SCRIPT}The` });
+    device.beforeReply = async (_, [path]) => {
+        if (paths.push(path) === 1)
+            await device.update("versions", versionId, { body: `${SCRIPT}The end` });
+    };
+    await device.sync();
+    assert.deepEqual(paths, ["/sync/push", "/sync/push"]);
+    for (const holder of [device, signIn])
+        assert.equal((await holder.find("versions", versionId)).body, `${SCRIPT}The end`);
+});
+
+test("a long text that the server changes is pulled", async () => {
+    const [device] = (await startDevices(server.url, 1)).devices;
+    const name = "Lamps and lanterns of the world";
+    for (const color of ["#112233", "#445566"]) await device.create("categories", { name, color });
+    await device.sync();
+    assert.ok((await device.list("categories")).some((made) => made.name === `${name} (2)`));
 });
 
 test("an autosave that rewrites everything leaves no splice of the one before", async () => {

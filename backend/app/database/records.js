@@ -165,6 +165,8 @@ export function recordsOf(db, ownerId) {
             );
         },
 
+        after: (number) => entriesOf(owned.select(ENTRY_COLUMNS).where("number", ">", number)),
+
         sizesAfter: (number, limit) =>
             owned
                 .select(["number", "size"])

@@ -1,9 +1,8 @@
 import { z } from "zod";
 import { idSchema } from "../../../domain/fields.js";
-import { findAccountState } from "../database/deletedAccounts.js";
 import { jsonBody, noContent } from "./schemas.js";
 
-export async function accountRouter(app, { db, accountDeletion }) {
+export async function accountRouter(app, { accountDeletion }) {
     app.post("/auth/account-state", {
         config: { public: true },
         schema: {
@@ -11,7 +10,7 @@ export async function accountRouter(app, { db, accountDeletion }) {
             body: jsonBody({ userId: idSchema("userId") }),
             response: { 200: z.object({ state: z.enum(["exists", "deleted", "unknown"]) }) },
         },
-        handler: async ({ body }) => ({ state: await findAccountState(db, body.userId) }),
+        handler: async ({ body }) => ({ state: await accountDeletion.stateOf(body.userId) }),
     });
 
     app.delete("/account", {

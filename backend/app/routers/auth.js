@@ -61,7 +61,7 @@ export async function authRouter(
     app.post("/auth/logout", {
         schema: { summary: "End this session", response: { 204: noContent } },
         async handler(request, reply) {
-            await sessions.end(request.token);
+            await sessions.end(request);
             return reply.code(204).send();
         },
     });

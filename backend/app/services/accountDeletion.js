@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { isEmbedded } from "../database/connection.js";
 import { bytesInUse, emptyLog, rewriteWithoutDeletedBytes } from "../database/embeddedFile.js";
-import { noteDeletedAccount } from "../database/deletedAccounts.js";
+import { findAccountState, noteDeletedAccount } from "../database/deletedAccounts.js";
 import {
     closeAccount,
     deleteUser,
@@ -65,6 +65,8 @@ export function createAccountDeletion(services) {
             if (erasures.length > 0) await finish(erasures);
         },
 
+        stateOf: (userId) => findAccountState(db, userId),
+
         async remove({ id, email }) {
             const subjects = [id, email, ...(await signInSubjectsOf(db, id))].filter(Boolean);
             for (const ownerId of await ownersAssigningTo(db, id)) await unassign(ownerId, id);
@@ -76,6 +78,7 @@ export function createAccountDeletion(services) {
                 await noteDeletedAccount(trx, id);
                 await closeAccount(trx, id, deletedAt);
             });
+            services.wakeups.announce(id);
             await removeContents(id)
                 .then(() => finish([{ userId: id, deletedAt }]))
                 .catch((error) => log.error(error));

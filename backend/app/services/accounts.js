@@ -62,7 +62,7 @@ export function createAccounts({ db, now, sessions }) {
                 const signIn = await sessions.start(identity.user);
                 // A reset during the check must end this session too.
                 if (await hasSecret(db, PASSWORD, email, identity.secret)) return signIn;
-                await sessions.end(signIn.token);
+                await sessions.end(signIn);
             }
             throw new ApiError(401, "wrong_credentials", "The email or password is not right.");
         },

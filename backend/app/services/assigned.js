@@ -3,7 +3,7 @@ import { raiseUpdatedAt, toTime } from "../../../domain/merge/entries.js";
 import { activeMemberships } from "../database/memberships.js";
 import { recordsOf } from "../database/records.js";
 import { notFound } from "../errors.js";
-import { readChanges } from "./assignedChanges.js";
+import { readChanges, readLatestTag } from "./assignedChanges.js";
 import { digest } from "./secrets.js";
 import {
     assignedEntries,
@@ -42,6 +42,7 @@ function setRecorded(entry, statusId, now) {
 export function createAssigned({ db, now, workspaces }) {
     // By the memberships and counters that each came from, so that an idle check reads no script.
     const tags = new Lru(TAGS_KEPT);
+    const sourceOf = (memberships, changes) => digest(JSON.stringify([memberships, changes]));
 
     const markFor = (ownerId, userId, ideaId) =>
         workspaces.writeAs(ownerId, async ({ trx, records, save }) => {
@@ -66,12 +67,21 @@ export function createAssigned({ db, now, workspaces }) {
          */
         async snapshot(userId, { tag: heldTag, changes }) {
             const memberships = await activeMemberships(db, userId);
-            const source = digest(JSON.stringify([memberships, changes]));
+            const source = sourceOf(memberships, changes);
             if (heldTag && tags.get(source) === heldTag) return null;
             const read = changes ? readChanges : readWhole;
             const snapshot = await read(db, memberships, userId, heldTag);
             tags.set(source, snapshot.tag);
             return snapshot.tag === heldTag ? null : snapshot;
+        },
+
+        /** The tag of a snapshot with `changes`. */
+        async tagOf(userId) {
+            const memberships = await activeMemberships(db, userId);
+            const source = sourceOf(memberships, true);
+            const tag = tags.get(source) ?? (await readLatestTag(db, memberships, userId));
+            tags.set(source, tag);
+            return tag;
         },
 
         async markRecorded(userId, ideaId) {

@@ -1,6 +1,6 @@
 import { numbersOf } from "../database/recordNumbers.js";
 import { recordsOf } from "../database/records.js";
-import { digest } from "./secrets.js";
+import { shortDigest } from "./secrets.js";
 import {
     assignedEntries,
     byRecordingDate,
@@ -11,8 +11,6 @@ import {
 
 // A tag is "<order>.<team>-<number>.<team>-<number>": a digest of the ideas' order, and for each
 // team the change number up to which its holder has that owner's ideas.
-
-const shortDigest = (value) => digest(JSON.stringify(value)).slice(0, 16);
 
 function readTag(tag = "") {
     const [order, ...teams] = tag.split(".");
@@ -39,14 +37,13 @@ async function changesFrom(db, membership, userId, heldNumbers) {
 
     return {
         all: entries.map(({ record }) => record),
-        changed: await shareIdeas(records, changed, ownerName),
+        readChanged: () => shareIdeas(records, changed, ownerName),
         // The counter was read first, so a write that overtook these reads is sent next time.
         mark: `${key}-${Math.min(latest, counter)}`,
     };
 }
 
-/** The ideas that changed since a tag, and the ids of them all if their `order` did too. */
-export async function readChanges(db, memberships, userId, heldTag) {
+async function compare(db, memberships, userId, heldTag) {
     const held = readTag(heldTag);
     const parts = [];
     for (const membership of memberships) {
@@ -56,9 +53,19 @@ export async function readChanges(db, memberships, userId, heldTag) {
     const order = all.map(({ id }) => id);
     const orderDigest = shortDigest(order);
     return {
-        ideas: parts.flatMap((part) => part.changed),
+        parts,
         order: orderDigest === held.order ? null : order,
-        teams: memberships.map(shareTeam),
         tag: [orderDigest, ...parts.map((part) => part.mark)].join("."),
     };
+}
+
+/** The tag that `readChanges` would give, found without reading any script. */
+export const readLatestTag = async (db, memberships, userId) =>
+    (await compare(db, memberships, userId)).tag;
+
+/** The ideas that changed since a tag, and the ids of them all if their `order` did too. */
+export async function readChanges(db, memberships, userId, heldTag) {
+    const { parts, order, tag } = await compare(db, memberships, userId, heldTag);
+    const changed = await Promise.all(parts.map((part) => part.readChanged()));
+    return { ideas: changed.flat(), order, teams: memberships.map(shareTeam), tag };
 }

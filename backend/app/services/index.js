@@ -21,6 +21,8 @@ import { createWhatsapp } from "./signIn/whatsapp.js";
 import { createSignUpPolicy } from "./signUpPolicy.js";
 import { createStorage } from "./storage.js";
 import { createTeam } from "./team.js";
+import { createWaiting } from "./waiting.js";
+import { createWakeups } from "./wakeups.js";
 import { createWorkspaces } from "./workspaces.js";
 
 /** Each is given { db, settings, now, log } and the services above it. */
@@ -29,6 +31,7 @@ const SERVICES = {
     knownNetworks: createKnownNetworks,
     signUpPolicy: createSignUpPolicy,
     background: createBackground,
+    wakeups: createWakeups,
     mail: createMail,
     sessions: createSessions,
     accounts: createAccounts,
@@ -47,6 +50,7 @@ const SERVICES = {
     files: createFiles,
     team: createTeam,
     assigned: createAssigned,
+    waiting: createWaiting,
     accountDeletion: createAccountDeletion,
     housekeeping: createHousekeeping,
 };

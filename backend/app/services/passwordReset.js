@@ -41,7 +41,7 @@ const changedMail = (publicUrl) => ({
 });
 
 /** Mailed links that each set a new password once. */
-export function createPasswordReset({ db, now, settings, mail, background }) {
+export function createPasswordReset({ db, now, settings, mail, background, wakeups }) {
     async function linkFor({ id: userId, email }, minutes) {
         const token = newToken();
         const expiresAt = now() + minutes * 60_000;
@@ -84,6 +84,7 @@ export function createPasswordReset({ db, now, settings, mail, background }) {
                 await forgetNetworksOf(trx, link.userId);
                 return { id: link.userId, email: link.email };
             });
+            wakeups.announce(user.id);
             background.run(() => mail.send({ to: user.email, ...changedMail(settings.publicUrl) }));
             return user;
         },

@@ -1,14 +1,27 @@
 import { randomUUID } from "node:crypto";
 import { readChange } from "../../../domain/merge/change.js";
+import { toInstant } from "../../../domain/merge/entries.js";
 import { mergeChange } from "../../../domain/merge/mergeChange.js";
 import { RuleError } from "../../../domain/records.js";
+import { writtenFields } from "../../../domain/writtenText.js";
 import { findOwnCommits } from "../database/commits.js";
+import { fingerprint } from "../database/outlines.js";
 import { findApplied, rememberApplied } from "../database/syncState.js";
 import { locateCursor, toCursor } from "./cursor.js";
 import { createExpander } from "./expandSplices.js";
 import { loadWorkingSet } from "./loadWorkingSet.js";
 import { pushBatches } from "./pushBatches.js";
 import { requireAgreement } from "./versions.js";
+
+const MAX_ECHOED = 20;
+const LONGEST_ECHOED_TEXT = 30;
+
+/** An entry as a pull lists it, with a fingerprint for each text that its author already has. */
+function echoOf({ table, record, stored }) {
+    const long = writtenFields(table).filter((name) => record[name]?.length > LONGEST_ECHOED_TEXT);
+    for (const name of long) record[name] = { hash: fingerprint(record[name]) };
+    return { table, changedAt: stored.times, record };
+}
 
 const rejected = (id, { code, message }) => ({ id, status: "rejected", error: { code, message } });
 
@@ -45,24 +58,28 @@ async function mergeBatch({ trx, records, save }, ownerId, changes, { now, epoch
     return results;
 }
 
-/** Merges a device's changes in one transaction, and answers with a result for each. */
+/**
+ * Merges a device's changes in one transaction, and answers with a result for each. A client that
+ * lacks nothing else also gets their `echo`, which saves it a pull.
+ */
 export function createPush({ workspaces, now }) {
     return (ownerId, { changes, ...stated }) => {
         async function merge(writer) {
             requireAgreement(stated);
-            const { epoch } = await locateCursor(writer.trx, ownerId, stated);
+            const { epoch, counter, reached } = await locateCursor(writer.trx, ownerId, stated);
             const expand = createExpander();
             const results = [];
             for await (const batch of pushBatches(writer.records, changes.map(readChange))) {
                 const context = { now: now(), epoch, expand };
                 results.push(...(await mergeBatch(writer, ownerId, batch, context)));
             }
-            return {
-                results,
-                receipt: await toCursor(writer.trx, ownerId, epoch, writer.lastNumber()),
-            };
+            const receipt = await toCursor(writer.trx, ownerId, epoch, writer.lastNumber());
+            const isSmall = writer.lastNumber() - counter <= MAX_ECHOED;
+            if (!stated.client || reached < counter || !isSmall) return { results, receipt };
+            const records = (await writer.records.after(counter)).map(echoOf);
+            return { results, receipt, echo: { records, serverTime: toInstant(now()) } };
         }
         const onlyRemoves = changes.every((change) => ["delete", "purge"].includes(change?.op));
-        return workspaces.writeAs(ownerId, merge, { metered: !onlyRemoves });
+        return workspaces.writeAs(ownerId, merge, { metered: !onlyRemoves, client: stated.client });
     };
 }

@@ -2,7 +2,7 @@ import { deleteSession, findSessionUser, insertSession } from "../database/accou
 import { digest, newToken } from "./secrets.js";
 
 /** Bearer tokens, stored only as hashes. */
-export function createSessions({ db, now }) {
+export function createSessions({ db, now, wakeups }) {
     return {
         /** Signs the user in, and gives the reply that every kind of sign-in ends with. */
         async start(user) {
@@ -12,6 +12,9 @@ export function createSessions({ db, now }) {
             return { token, user };
         },
         userOf: (token) => findSessionUser(db, digest(token)),
-        end: (token) => deleteSession(db, digest(token)),
+        async end({ token, user }) {
+            await deleteSession(db, digest(token));
+            wakeups.announce(user.id);
+        },
     };
 }

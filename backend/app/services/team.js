@@ -63,7 +63,7 @@ export async function unassignAll({ records, save }, userId) {
 }
 
 /** Invitations and memberships. Only a code's hash is stored. */
-export function createTeam({ db, now, settings, log, mail, workspaces }) {
+export function createTeam({ db, now, settings, log, mail, workspaces, wakeups }) {
     /** The owner has the link in any case, so a failure here is only reported. */
     async function tryMail(to, invitation) {
         try {
@@ -87,6 +87,7 @@ export function createTeam({ db, now, settings, log, mail, workspaces }) {
             const code = codeFrom(randomBytes(CODE_LENGTH));
             const [id, codeHash, expiresAt] = [randomUUID(), digest(code), now() + INVITATION_LIFE];
             await insertInvitation(db, { id, ownerId, email, role, codeHash, expiresAt });
+            wakeups.announce(ownerId);
             const { ownerName } = await requireInvitation(db, code);
             const inviteCode = groupCode(code);
             // Browsers never send a fragment, so the code reaches no log.
@@ -103,7 +104,7 @@ export function createTeam({ db, now, settings, log, mail, workspaces }) {
         async accept(userId, code) {
             const { ownerId } = await requireInvitation(db, code);
             // Read again under the owner's lock, which lets one of two racers through.
-            return workspaces.writeAs(ownerId, async (writer) => {
+            const team = await workspaces.writeAs(ownerId, async (writer) => {
                 const { trx } = writer;
                 const invitation = await requireUsable(trx, userId, code);
                 // Only now, so that it covers what an offline owner assigned after they had gone.
@@ -113,13 +114,19 @@ export function createTeam({ db, now, settings, log, mail, workspaces }) {
                 await activateMembership(trx, invitation.id, userId);
                 return invitation;
             });
+            wakeups.announce(userId);
+            return team;
         },
 
         async leave(userId, id) {
             if (!(await leaveMembership(db, userId, id))) throw notFound("team");
+            wakeups.announce(userId);
         },
 
-        rename: (userId, name) => renamePerson(db, userId, name),
+        async rename(userId, name) {
+            await renamePerson(db, userId, name);
+            wakeups.announce(userId);
+        },
 
         async list(ownerId) {
             const members = await membersOf(db, ownerId);

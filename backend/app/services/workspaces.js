@@ -6,15 +6,16 @@ import { lockCounter, setCounter } from "../database/syncState.js";
 import { notFound } from "../errors.js";
 
 /** The one way to change an owner's records. */
-export function createWorkspaces({ db, now, storage, disk, quotas, log }) {
+export function createWorkspaces({ db, now, storage, disk, quotas, wakeups, log }) {
     /**
      * Runs `work({ trx, records, save })` in a transaction that first locks the owner's counter, so
      * that numbers are committed in order. `save(entries)` gives each entry the next number. Inside,
      * query through `trx` alone: the embedded database has a single connection.
      *
      * A `metered` write is undone and refused if the account or the disk has no room for it.
+     * Waiting devices are woken afterwards, but for the `client` that asked for the write.
      */
-    async function writeAs(ownerId, work, { metered = false } = {}) {
+    async function writeAs(ownerId, work, { metered = false, client } = {}) {
         const deletedFiles = [];
         const result = await db.transaction().execute(async (trx) => {
             const firstCounter = await lockCounter(trx, ownerId);
@@ -55,6 +56,7 @@ export function createWorkspaces({ db, now, storage, disk, quotas, log }) {
             if (counter > firstCounter) await setCounter(trx, ownerId, counter);
             return outcome;
         });
+        wakeups.announce(ownerId, client);
         if (metered) disk.noteGrowth();
         // The delete is committed either way, and the record's purge tries again.
         for (const id of deletedFiles) {

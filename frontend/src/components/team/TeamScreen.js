@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { attempt } from "../../context/attempt.js";
 import { confirm } from "../../context/usePrompts.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -104,11 +103,9 @@ function JoinedTeams() {
 }
 
 export function TeamScreen() {
-    const { sync } = useSession();
     const members = useMembers();
     const [invitation, setInvitation] = useState(null);
     const spent = members?.some(({ id, state }) => id === invitation?.id && state !== "invited");
-    useFocusEffect(useCallback(() => void sync(), [sync]));
 
     return (
         <InnerScreen scroll title="Team">

@@ -58,7 +58,7 @@ export async function openWorkspace({ database, userId, now, newId, sha256 }) {
             if (erased) throw new Error("This account is no longer signed in on this device.");
             async function saveSyncState(changes) {
                 const state = { ...syncState, ...changes };
-                // An idle pull, four times a minute, should not write to disk.
+                // A pull that brings nothing should not write to disk.
                 if (JSON.stringify(state) === JSON.stringify(syncState)) return;
                 savedState = state;
                 await sql.run(`UPDATE accounts SET syncState = ? WHERE id = ${account}`, [

@@ -2,6 +2,8 @@ import { afterFailedUpload, FRESH_UPLOAD, timeUntilRetry } from "../../../../dom
 import { oneAtATime } from "../taskQueue.js";
 import { nextUpload, saveUploadState } from "./heldFiles.js";
 
+const AFTER_GAP_MS = 15_000;
+
 /**
  * Sends the bytes that the server lacks, one file at a time and beside the sync of records. `run`
  * is for the end of each sync; `onSending` hears the id that is on its way, and then null.
@@ -48,6 +50,8 @@ export function createUploader({ workspace, api, sync, transfers, onSending }) {
             onSending(upload.id);
             reachable = await send(upload).finally(() => onSending(null));
         }
+        // A gap too short for sync to notice would leave the file waiting for the next edit.
+        if (!stopped) timer = setTimeout(sync, AFTER_GAP_MS);
     }
 
     return {

@@ -13,6 +13,7 @@ import { protectLastWords } from "../editing/lastWords";
 import { createSyncEngine } from "../sync/engine.js";
 import { countUnconfirmed } from "../sync/recovery.js";
 import { startSyncTriggers } from "../sync/triggers.js";
+import { createWatcher } from "../sync/watcher.js";
 import { askAccountState } from "./earlierAccounts.js";
 import { FEATURES } from "./features.js";
 
@@ -62,8 +63,9 @@ export async function startSession({ token, user }, onSyncState) {
     for (const [name, start] of Object.entries(FEATURES)) {
         features[name] = start({ workspace, api, user, baseUrl, token, sync: engine.sync });
     }
+    const watch = createWatcher({ workspace, api, engine, onTeamChange: features.team.markStale });
     const stoppers = [
-        startSyncTriggers(workspace, engine.sync),
+        startSyncTriggers(workspace, engine, watch),
         onStorageWanted(editors.flushAll),
         stopProtecting,
         engine.stop,

@@ -16,7 +16,8 @@ function unlessAnswered(error) {
  * sync, or null), `progress` (0 to 1 during a long pull, else null) and `slow`.
  */
 export function createSyncEngine({ workspace, api, version, afterRecords, onState }) {
-    const exchange = createExchange({ workspace, api, version });
+    const client = workspace.newId().slice(0, 8);
+    const exchange = createExchange({ workspace, api, version, client });
     let problem = null;
     let stopped = false;
 
@@ -46,6 +47,9 @@ export function createSyncEngine({ workspace, api, version, afterRecords, onStat
     return {
         /** Resolves, with its error or null, once a sync that began after this call has ended. */
         sync: oneAtATime(syncOnce),
+        /** What this run of the app calls itself, so that its own pushes do not end its wait. */
+        client,
+        hasProblem: () => Boolean(problem),
         stop() {
             stopped = true;
         },

@@ -9,8 +9,8 @@ import { reasonToHold, rewindAfterUpdate } from "./versions.js";
  * Gives the function for one round of sync: push in order, then pull. It rejects if the pull
  * fails, and otherwise resolves with the error that keeps changes waiting, or null.
  */
-export function createExchange({ workspace, api, version }) {
-    const pusher = createPusher({ workspace, api, version });
+export function createExchange({ workspace, api, version, client }) {
+    const pusher = createPusher({ workspace, api, version, client });
     const heldBy = () => reasonToHold(version, workspace.getSyncState());
 
     async function push() {
@@ -31,7 +31,8 @@ export function createExchange({ workspace, api, version }) {
         const hasChanges = await workspace.read(hasChangesToSend);
         const sends = hasChanges && !heldBy();
         const refusal = sends ? await push() : hasChanges ? heldBy() : null;
-        if (sends || !pullsFirst) await pullAll();
+        // A push whose echo was stored leaves no receipt, and nothing to pull.
+        if (sends ? refusal || workspace.getSyncState().receipt : !pullsFirst) await pullAll();
         if (refusal?.offline) pusher.sendLess();
         if (await rewindAfterUpdate(workspace)) await pullAll();
         return refusal;

@@ -1,6 +1,7 @@
 import { MAX_PUSH_CHANGES } from "../../../../domain/limits.js";
 import { ApiError, TIMEOUT_MS, unexpectedReply } from "../api/client.js";
 import { recordsWaitingFor, takeBatch } from "../database/changeQueue.js";
+import { storeEcho } from "./storeEcho.js";
 import { storeResults } from "./storeResults.js";
 
 // A poor mobile line. A large push that always timed out on one would never get through.
@@ -21,7 +22,7 @@ const answersEach = (results, changes) =>
             id === changes[index].id && ["applied", "rejected"].includes(status),
     );
 
-export function createPusher({ workspace, api, version }) {
+export function createPusher({ workspace, api, version, client }) {
     let firstLimit = MAX_PUSH_CHANGES;
     let lastCount = MAX_PUSH_CHANGES;
 
@@ -35,14 +36,18 @@ export function createPusher({ workspace, api, version }) {
             receipt: receipt ?? undefined,
             schema: server.id,
             app: version,
+            client,
         };
         const size = entries.reduce((sum, entry) => sum + entry.size, 0);
         const timeout = TIMEOUT_MS + Math.ceil(size / SLOWEST_BYTES_PER_MS);
+        const sentAt = workspace.now();
         const reply = await api.post("/sync/push", body, { timeout });
+        const trip = { sentAt, receivedAt: workspace.now() };
         if (!answersEach(reply.results, changes)) throw unexpectedReply();
         await workspace.transact(async (db) => {
             await storeResults(db, entries, reply.results);
-            await db.saveSyncState({ receipt: reply.receipt });
+            const isCaughtUp = reply.echo && (await storeEcho(db, reply, trip));
+            if (!isCaughtUp) await db.saveSyncState({ receipt: reply.receipt });
         });
     }
 

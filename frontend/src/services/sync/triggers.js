@@ -1,12 +1,19 @@
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { LOCAL_EDIT } from "../database/writeEdits.js";
+import { LONGEST_PAUSE_MS } from "./watcher.js";
 
-const AFTER_WRITE_MS = 1000;
-const WHILE_OPEN_MS = 15_000;
+// Long enough for the screen to draw the edit first.
+const AFTER_WRITE_MS = 300;
 
-/** Syncs now and whenever there may be something to exchange. Returns a function that stops. */
-export function startSyncTriggers(workspace, sync) {
+// An iPad's app is "inactive" while it is still in view beside another.
+const isInView = () => AppState.currentState !== "background";
+
+/**
+ * Syncs now and whenever there may be something to exchange, and runs `watch` while the app is in
+ * view. Returns a function that stops.
+ */
+export function startSyncTriggers(workspace, { sync, hasProblem }, watch) {
     let afterWrite = null;
     const unsubscribe = workspace.subscribe((tables) => {
         if (!tables.has(LOCAL_EDIT)) return;
@@ -15,17 +22,27 @@ export function startSyncTriggers(workspace, sync) {
             sync();
         }, AFTER_WRITE_MS);
     });
-    const interval = setInterval(() => AppState.currentState === "active" && sync(), WHILE_OPEN_MS);
+    const retries = setInterval(() => isInView() && hasProblem() && sync(), LONGEST_PAUSE_MS);
+
+    let watching;
+    // A request that waited on another network would never be answered.
+    function startAfresh() {
+        watching?.abort();
+        watching = new AbortController();
+        if (isInView()) watch(watching.signal);
+        if (isInView() || hasProblem()) sync();
+    }
     const subscriptions = [
-        addNetworkStateListener(() => sync()),
-        AppState.addEventListener("change", (state) => state === "active" && sync()),
+        addNetworkStateListener(startAfresh),
+        AppState.addEventListener("change", (state) => state !== "inactive" && startAfresh()),
     ];
-    sync();
+    startAfresh();
 
     return () => {
         unsubscribe();
         clearTimeout(afterWrite);
-        clearInterval(interval);
+        clearInterval(retries);
+        watching.abort();
         subscriptions.forEach((subscription) => subscription.remove());
     };
 }

@@ -8,9 +8,10 @@ function unlessAccessEnded(error) {
 }
 
 /** Keeps the device's copy of its team and assigned ideas fresh, and makes the team's requests. */
-export function startTeam({ workspace, api, sync }) {
+export function startTeam({ workspace, api }) {
     // In turn, so that an older reply never overwrites a newer one.
     const inTurn = createQueue();
+    let stale = true;
     const stored = () => workspace.read(readTeamState);
     const save = (changes) => workspace.transact((db) => saveTeamState(db, changes));
     const saveName = ({ displayName }) => save({ displayName });
@@ -61,9 +62,21 @@ export function startTeam({ workspace, api, sync }) {
     tryNow(async () => (await stored()).teams ?? refreshAssigned());
 
     return {
+        /** Makes the next sync fetch the team and the assigned ideas. */
+        markStale() {
+            stale = true;
+        },
+
         async syncStep() {
-            await inTurn(refreshAssigned);
-            await inTurn(refreshMembers);
+            if (!stale && (await workspace.read(queuedMarks)).length === 0) return;
+            stale = false;
+            try {
+                await inTurn(refreshAssigned);
+                await inTurn(refreshMembers);
+            } catch (error) {
+                stale = true;
+                throw error;
+            }
         },
 
         async invite(fields) {
@@ -92,7 +105,7 @@ export function startTeam({ workspace, api, sync }) {
                         startedWorkspace: hasWorkspace,
                     });
                 });
-                sync();
+                tryNow(refreshAssigned);
                 return team;
             }),
 
