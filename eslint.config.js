@@ -23,6 +23,26 @@ const NO_INTERFACE = {
     regex: folders("components", "hooks", "context"),
     message: "Services sit below components, hooks and context. Pass in what they need.",
 };
+const NO_DEVICE_DATABASE = {
+    regex: folders("services/database"),
+    message: "Each feature's service has its queries and named writes.",
+};
+const NO_COMPONENTS = {
+    regex: folders("components"),
+    message: "Hooks and context sit below components.",
+};
+const NO_SERVER_DATABASE = {
+    regex: `${folders("database")}|^(?:kysely|pg|better-sqlite3)$`,
+    message: "Routers reach the database through services.",
+};
+const NO_ROUTERS = {
+    regex: folders("routers", "http", "commands"),
+    message: "Services and queries sit below routers and commands.",
+};
+const NO_SERVICES = {
+    regex: folders("services"),
+    message: "Queries sit below services.",
+};
 const ONLY_PURE = {
     regex: "^(?:node:|react|expo|@expo/|@react-native|axios|fastify|kysely|better-sqlite3|pg$)",
     message: "domain/ is pure: no React and no I/O.",
@@ -48,6 +68,26 @@ const COLOR_LITERALS = [
     ]),
     `:matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$/i]) > Literal[value=${COLOR_NAME}]`,
 ];
+
+const NO_COLORS = COLOR_LITERALS.map((selector) => ({
+    selector,
+    message: "Ask src/constants/tokens.js for a colour by its role.",
+}));
+const NO_WRITES = {
+    selector:
+        "MemberExpression[property.name=/^(?:write|create|update|remove|transact)$/]" +
+        ":matches([object.name=workspace], [object.property.name=workspace])",
+    message: "Call a named write of the feature's service.",
+};
+
+const forbidSyntax = (files, ...rules) => ({
+    files,
+    ignores: ["frontend/src/constants/tokens.js", ...TESTS],
+    rules: { "no-restricted-syntax": ["error", ...rules] },
+});
+
+const SCREENS = ["frontend/{app,src/components}/**/*.js"];
+const STATE = ["frontend/src/{hooks,context}/**/*.js"];
 
 export default defineConfig([
     globalIgnores([
@@ -96,23 +136,17 @@ export default defineConfig([
         ],
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
     },
-    {
-        files: ["frontend/**/*.js"],
-        ignores: ["frontend/src/constants/tokens.js", ...TESTS],
-        rules: {
-            "no-restricted-syntax": [
-                "error",
-                ...COLOR_LITERALS.map((selector) => ({
-                    selector,
-                    message: "Ask src/constants/tokens.js for a colour by its role.",
-                })),
-            ],
-        },
-    },
+    forbidSyntax(["frontend/**/*.js"], ...NO_COLORS),
+    forbidSyntax([...SCREENS, ...STATE], ...NO_COLORS, NO_WRITES),
     // The bare app gets its packages only when the benchmark links them in.
     { files: ["bench/floor/**/*.js"], rules: { "import/no-unresolved": "off" } },
     forbidImports(["domain/**/*.js"], ONLY_PURE, ONLY_DOMAIN),
     forbidImports(["backend/**/*.js", "bin/**/*.js"], NO_FRONTEND),
+    forbidImports(["backend/app/{routers,http}/**/*.js"], NO_FRONTEND, NO_SERVER_DATABASE),
+    forbidImports(["backend/app/services/**/*.js"], NO_FRONTEND, NO_ROUTERS),
+    forbidImports(["backend/app/database/**/*.js"], NO_FRONTEND, NO_ROUTERS, NO_SERVICES),
     forbidImports(["frontend/**/*.js"], NO_BACKEND, NO_DIRECT_IO),
+    forbidImports(SCREENS, NO_BACKEND, NO_DIRECT_IO, NO_DEVICE_DATABASE),
+    forbidImports(STATE, NO_BACKEND, NO_DIRECT_IO, NO_DEVICE_DATABASE, NO_COMPONENTS),
     forbidImports(["frontend/src/services/**/*.js"], NO_BACKEND, NO_INTERFACE),
 ]);

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { expect } from "@playwright/test";
 import { startServer } from "../../backend/app/server.js";
-import { updateSearchIndex } from "../../frontend/src/services/database/searchIndex.js";
+import { updateSearchIndex } from "../../frontend/src/services/search/searchIndex.js";
 import { findCards } from "../../frontend/src/services/ideas/cards.js";
 import { startDevice } from "../sync/device.js";
 import { connectToSqlite } from "../sync/sqliteConnection.js";

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
 import { listHistory, TEXTS_PER_VERSION } from "../../frontend/src/services/database/history.js";
-import { updateSearchIndex } from "../../frontend/src/services/database/searchIndex.js";
+import { updateSearchIndex } from "../../frontend/src/services/search/searchIndex.js";
 import { startDevice, startDevices, syncInTurn } from "./device.js";
 import { serverForTests } from "./server.js";
 import { connectToSqlite } from "./sqliteConnection.js";

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { campaignItemId } from "../../domain/campaigns.js";
 import { listCampaignCards } from "../../frontend/src/services/campaigns/campaigns.js";
 import { IN_LIST } from "../../frontend/src/services/database/database.js";
-import { updateSearchIndex } from "../../frontend/src/services/database/searchIndex.js";
+import { updateSearchIndex } from "../../frontend/src/services/search/searchIndex.js";
 import { findCards } from "../../frontend/src/services/ideas/cards.js";
 import { startDevices } from "./device.js";
 import { serverForTests } from "./server.js";

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { clientOf, signUp } from "../../backend/tests/support/client.js";
 import { nextDate } from "../../domain/ideas.js";
 import { postId } from "../../domain/posts.js";
-import { updateSearchIndex } from "../../frontend/src/services/database/searchIndex.js";
+import { updateSearchIndex } from "../../frontend/src/services/search/searchIndex.js";
 import { findCards } from "../../frontend/src/services/ideas/cards.js";
 import { moveIdeas } from "../../frontend/src/services/ideas/moves.js";
 import {

@@ -4,6 +4,7 @@ import { createAssigned } from "./assigned.js";
 import { createBackground } from "./background.js";
 import { createDisk } from "./disk.js";
 import { createFiles } from "./files.js";
+import { createHealth } from "./health.js";
 import { createHousekeeping } from "./housekeeping.js";
 import { createKnownNetworks } from "./knownNetworks.js";
 import { createLimiter } from "./limiter.js";
@@ -43,6 +44,7 @@ const SERVICES = {
     whatsapp: createWhatsapp,
     storage: createStorage,
     disk: createDisk,
+    health: createHealth,
     quotas: createQuotas,
     workspaces: createWorkspaces,
     push: createPush,

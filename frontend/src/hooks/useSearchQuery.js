@@ -1,4 +1,4 @@
-import { awaitSearchIndex } from "../services/database/searchIndex.js";
+import { awaitSearchIndex } from "../services/search/searchIndex.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
 /**

@@ -1,5 +1,5 @@
 import { STAGES } from "../../../../domain/stages.js";
-import { updateSearchIndex } from "../database/searchIndex.js";
+import { updateSearchIndex } from "../search/searchIndex.js";
 import { countIdeasBy, findCards } from "../ideas/cards.js";
 
 const sortOf = (stage) => (stage === "published" ? "published" : "nextDate");

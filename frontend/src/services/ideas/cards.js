@@ -5,7 +5,7 @@ import { STAGES } from "../../../../domain/stages.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { NEWEST_FIRST } from "../database/records.js";
 import { IN_LIST } from "../database/database.js";
-import { holdsTerms, searchedTexts, updateSearchIndex } from "../database/searchIndex.js";
+import { holdsTerms, searchedTexts, updateSearchIndex } from "../search/searchIndex.js";
 
 /** The tables that a list of cards depends on. */
 export const CARD_TABLES = ["ideas", ...typedChildTables("ideas"), "conflicts", "teamState"];

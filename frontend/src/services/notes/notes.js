@@ -2,7 +2,7 @@ import { findExcerpt } from "../../../../domain/excerpt.js";
 import { titleFrom } from "../../../../domain/ideas.js";
 import { searchTerms } from "../../../../domain/search.js";
 import { NEWEST_FIRST } from "../database/records.js";
-import { holdsTerms } from "../database/searchIndex.js";
+import { holdsTerms } from "../search/searchIndex.js";
 
 /** The newest notes that hold every word of `search`, each with the `excerpt` that shows a hit. */
 export async function findNotes(workspace, search, limit) {

@@ -1,5 +1,5 @@
 import { startPriorities } from "../campaigns/priorities.js";
-import { startSearchIndexing } from "../database/searchIndex.js";
+import { startSearchIndexing } from "../search/searchIndex.js";
 import { startFiles } from "../files/files.js";
 import { notifier } from "../reminders/notifier";
 import { startReminders } from "../reminders/reminders.js";

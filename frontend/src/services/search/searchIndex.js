@@ -1,9 +1,9 @@
 import { searchedChildTables } from "../../../../domain/relations.js";
 import { searchEntry, splitTerms } from "../../../../domain/search.js";
 import { TABLES } from "../../../../domain/tables.js";
+import { IN_LIST } from "../database/database.js";
+import { findRecords, listRecords } from "../database/records.js";
 import { oneAtATime } from "../taskQueue.js";
-import { IN_LIST } from "./database.js";
-import { findRecords, listRecords } from "./records.js";
 
 // Small enough that a tap never waits long behind one round.
 const RECORDS_PER_ROUND = 100;
