@@ -56,7 +56,11 @@ test("owner and collaborator each hear of what they can see, and of nothing else
         ["the owner's note", [owner], () => owner.apply(note())],
         ["the member's note", [member], () => member.apply(note())],
         ["another's idea", [owner], () => assign(owner, other)],
-        ["a title", [owner, member], () => owner.apply(change("upsert", "ideas", ideaId, { title: "B" }))],
+        [
+            "a title",
+            [owner, member],
+            () => owner.apply(change("upsert", "ideas", ideaId, { title: "B" })),
+        ],
         ["a mark", [owner, member], () => member.post(`/assigned/${ideaId}/recorded`)],
         ["the member's name", [owner], () => rename(member)],
         ["the owner's name", [member], () => rename(owner)],
