@@ -29,7 +29,7 @@ const withoutUnusedEntitlements = (config) =>
 module.exports = {
     name: "Video Script Planner",
     slug: "video-script-planner",
-    version: "1.0.0",
+    version: "1.1.0",
     scheme: "videoscriptplanner",
     orientation: "default",
     userInterfaceStyle: "automatic",

@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
+import { PRODUCT } from "../../backend/app/product.js";
 import { expo, expoOptions } from "../lib/commands.js";
 import { FRONTEND } from "../lib/paths.js";
 import { temporaryFolder } from "./folders.js";
@@ -42,6 +43,10 @@ const schemesOf = (info) => info.CFBundleURLTypes.flatMap((type) => type.CFBundl
 
 test("the generated projects launch, and ask only for what the app uses", async (t) => {
     const { inside, text, info, entitlements } = await prebuild(t, "all");
+
+    await t.test("the app states the server's version", () => {
+        assert.equal(info.CFBundleShortVersionString, PRODUCT.version);
+    });
 
     await t.test("iOS has the scene life cycle, the link scheme and HTTPS only", () => {
         const scenes = info.UIApplicationSceneManifest.UISceneConfigurations;
