@@ -1,3 +1,4 @@
+import { campaignItemId } from "../domain/campaigns.js";
 import {
     button,
     card,
@@ -160,13 +161,17 @@ test("an idea joins several campaigns from its editor", async ({ app, account })
 });
 
 test("a deleted idea is neither shown nor counted until it returns", async ({ app, account }) => {
-    const { ideaIds } = await addCampaign(account, "Spring", ["Lamp", "Mic", "Desk"]);
+    const { campaignId, ideaIds } = await addCampaign(account, "Spring", ["Lamp", "Mic", "Desk"]);
     await account.remove("ideas", ideaIds[1]);
     await openCampaign(app, "Spring, 2 ideas");
     await expectOrder(app, ["Lamp", "Desk"]);
 
-    await account.update("ideas", ideaIds[1], {});
-    await syncNow(app);
+    const deskId = campaignItemId(campaignId, ideaIds[2]);
+    await expect.poll(() => account.record("campaignItems", deskId)).toMatchObject({ priority: 2 });
+    await account.push([
+        { table: "ideas", recordId: ideaIds[1], payload: {} },
+        { table: "campaignItems", recordId: deskId, payload: { priority: 3 } },
+    ]);
     await expectOrder(app, ["Lamp", "Mic", "Desk"]);
     await goBack(app);
     await expect(card(app, "Spring, 3 ideas")).toBeVisible();
