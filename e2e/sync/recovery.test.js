@@ -197,6 +197,7 @@ test("a snapshot put back with no command is noticed, though another device writ
 test("a push that was acknowledged, but not pulled before a snapshot went back, is sent again", async () => {
     const { devices, settle, putBack, versionId } = await backedUp(2);
     const [a, b] = devices;
+    await b.create("notes", { text: "To be pulled" }).then(b.sync);
     await a.update("versions", versionId, { body: "acknowledged" });
     a.beforeReply = () => (a.offline = true);
     await a.trySync();

@@ -62,9 +62,10 @@ test("starter items come once, from the server", async () => {
     assert.equal((await second.list("statuses")).length, 4);
 });
 
-test("text typed during a push stays in the editor and stays pending", async () => {
-    const { devices, versionId } = await startDevices(server.url, 1);
-    const [device] = devices;
+test("text typed during a pull stays in the editor and stays pending", async () => {
+    const { devices, versionId } = await startDevices(server.url, 2);
+    const [device, other] = devices;
+    await other.create("notes", { text: "To be pulled" }).then(other.sync);
     const editor = await device.edit("versions", versionId);
     editor.type("hook", "one");
     await editor.flush();
@@ -119,8 +120,9 @@ test("a run of offline autosaves is one change, and a move sends only the stage"
 });
 
 test("an acknowledged change shows until a pull has brought it back, restarts included", async () => {
-    const { devices, ideaId } = await startDevices(server.url, 1);
-    const [device] = devices;
+    const { devices, ideaId } = await startDevices(server.url, 2);
+    const [device, other] = devices;
+    await other.create("notes", { text: "To be pulled" }).then(other.sync);
     await device.update("ideas", ideaId, { stage: "editing" });
     device.beforeReply = () => (device.offline = true);
     assert.ok((await device.trySync()).offline);
