@@ -143,3 +143,12 @@ for (const [provider, proofOf] of Object.entries(PROOFS)) {
         assert.deepEqual((await signIn()).body.user, body.user);
     });
 }
+
+test("a WhatsApp code that met a closed sign-up works again with an invitation, once", async (t) => {
+    const server = await serverWithProviders(t, INVITED);
+    const proof = await PROOFS.whatsapp(server);
+    assertClosed(await server.oauth("whatsapp", proof));
+    const { inviteCode } = await invite(server.owner);
+    assert.equal((await server.oauth("whatsapp", { ...proof, inviteCode })).status, 200);
+    assertRefused(await server.oauth("whatsapp", proof), 401, "invalid_code");
+});

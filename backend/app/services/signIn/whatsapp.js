@@ -105,9 +105,10 @@ export function createWhatsapp({ db, now, log, settings, limiter, knownNetworks,
             if (!(await isRightPassword(sent.hash, parseDigits(token)))) {
                 throw new ApiError(401, "invalid_code", "That code is not right.");
             }
-            if (!(await takeSecret(db, keyOf(phone), now()))) throw spentCode();
             const name = phone.formatInternational();
             const user = await identities.userFor("whatsapp", phone.number, { name }, admission);
+            // Only now, so that someone who lacked an invitation can send the same code with one.
+            if (!(await takeSecret(db, keyOf(phone), now()))) throw spentCode();
             await knownNetworks.remember(user, phone.number, network);
             return user;
         },
