@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readSettings } from "../app/settings.js";
 import { assertRefused, clientOf, logIn, newEmail, PASSWORD, signUp } from "./support/client.js";
-import { serverFor } from "./support/testServer.js";
+import { MINUTE, serverFor } from "./support/testServer.js";
 
 const guess = (guest, email, from) =>
     guest.post(
@@ -94,6 +94,18 @@ test("signing out ends that session alone", async (t) => {
     assert.equal((await owner.post("/auth/logout", undefined, emptyJson)).status, 204);
     assertRefused(await owner.get("/sync/pull"), 401, "signed_out");
     assert.equal((await second.get("/sync/pull")).status, 200);
+});
+
+test("an account keeps its latest 1,000 sessions, and ends nobody else's", async (t) => {
+    const { owner, url, services, advance } = await serverFor(t);
+    const neighbour = await signUp(url);
+    advance(MINUTE);
+    for (let count = 1; count < 1000; count++) await services.sessions.start(owner.user);
+    assert.equal((await owner.get("/sync/pull")).status, 200);
+    const newest = await logIn(url, owner.user.email);
+    assertRefused(await owner.get("/sync/pull"), 401, "signed_out");
+    for (const kept of [newest, neighbour])
+        assert.equal((await kept.get("/sync/pull")).status, 200);
 });
 
 test("every route that is described as private refuses a missing or wrong token", async (t) => {

@@ -108,11 +108,26 @@ test("several codes sent at once make one membership", async (t) => {
 });
 
 test("trying codes and inviting are limited", async (t) => {
-    const { owner } = await serverFor(t, { attemptScale: 1 });
+    const { owner, advance } = await serverFor(t, { attemptScale: 1 });
     for (let count = 0; count < 20; count++) await accept(owner, "2222222222222222");
     assertRefused(await accept(owner, "2222222222222222"), 429, "too_many_attempts");
     for (let count = 0; count < 50; count++) await invite(owner);
+    advance(DAY / 2);
     assertRefused(await owner.post("/team/invite", { role: "camera" }), 429, "too_many_attempts");
+});
+
+test("invitations that nobody took go 30 days after they expired, and members stay", async (t) => {
+    const { url, owner, services, advance } = await serverFor(t);
+    await newMember(url, owner);
+    await invite(owner);
+    await owner.send("DELETE", `/team/${(await invite(owner)).id}`);
+    async function statesAfter(days) {
+        advance(days * DAY);
+        await services.housekeeping.run();
+        return (await membersOf(owner)).map(({ state }) => state).sort();
+    }
+    assert.deepEqual(await statesAfter(36), ["active", "invited", "revoked"]);
+    assert.deepEqual(await statesAfter(2), ["active"]);
 });
 
 test("a new epoch ends memberships and invitations", async (t) => {

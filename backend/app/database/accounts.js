@@ -1,6 +1,8 @@
 import { sql } from "kysely";
 import { isEmbedded } from "./connection.js";
 
+const SESSIONS_PER_USER = 1000;
+
 const USER_COLUMNS = [
     "users.id",
     "users.email",
@@ -39,11 +41,24 @@ export async function findIdentity(db, provider, subject) {
     return { user, secret };
 }
 
-export const insertSession = (db, { tokenHash, userId, createdAt }) =>
-    db
+/** Adds a session, and ends the user's oldest where they have too many. */
+export async function insertSession(db, { tokenHash, userId, createdAt }) {
+    const latest = db
+        .selectFrom("sessions")
+        .select("token_hash")
+        .where("user_id", "=", userId)
+        .orderBy("created_at", "desc")
+        .limit(SESSIONS_PER_USER - 1);
+    await db
+        .deleteFrom("sessions")
+        .where("user_id", "=", userId)
+        .where("token_hash", "not in", latest)
+        .execute();
+    await db
         .insertInto("sessions")
         .values({ token_hash: tokenHash, user_id: userId, created_at: createdAt })
         .execute();
+}
 
 export const findSessionUser = (db, tokenHash) =>
     db

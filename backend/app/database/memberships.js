@@ -40,6 +40,14 @@ export const insertInvitation = (db, { id, ownerId, email, role, codeHash, expir
 export const findInvitation = (db, codeHash) =>
     withOwners(db).where("code_hash", "=", codeHash).executeTakeFirst();
 
+/** Removes the invitations that nobody took, and that expired before this time. */
+export const deleteUnusedInvitations = (db, time) =>
+    db
+        .deleteFrom("memberships")
+        .where("member_id", "is", null)
+        .where("expires_at", "<", time)
+        .execute();
+
 export const activateMembership = (db, id, memberId) =>
     db
         .updateTable("memberships")

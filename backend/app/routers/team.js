@@ -4,7 +4,7 @@ import { ApiError } from "../errors.js";
 import { networkOf } from "../services/limiter.js";
 import { idParams, jsonBody, noContent, requireId, teamSchema } from "./schemas.js";
 
-const INVITATIONS_PER_ACCOUNT = { name: "invite-account", attempts: 50, minutes: 60 };
+const INVITATIONS_PER_ACCOUNT = { name: "invite-account", attempts: 50, minutes: 24 * 60 };
 const INVITATIONS_PER_NETWORK = { name: "invite-network", attempts: 200, minutes: 60 };
 const INVITATIONS_PER_MAILBOX = { name: "invite-mailbox", attempts: 5, minutes: 24 * 60 };
 const CODES_PER_ACCOUNT = { name: "join-account", attempts: 20, minutes: 15 };

@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { purge } from "../../../domain/merge/deletion.js";
 import { deleteExpiredAttempts } from "../database/attempts.js";
 import { COMMITS_KEPT, forgetCommitsBefore } from "../database/commits.js";
+import { deleteUnusedInvitations } from "../database/memberships.js";
 import { deleteExpiredSecrets } from "../database/oneTimeSecrets.js";
 import { findDueForPurge } from "../database/records.js";
 import { forgetAppliedBefore } from "../database/syncState.js";
@@ -11,6 +12,7 @@ import { loadWorkingSet } from "./loadWorkingSet.js";
 const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
 const CHANGE_IDS_KEPT = 365 * DAY;
+const EXPIRED_INVITATIONS_KEPT = 30 * DAY;
 const PURGES_PER_BATCH = 200;
 
 /** Hourly clearing-up. Any number of instances may run it at once. */
@@ -58,6 +60,7 @@ export function createHousekeeping(services) {
         purgeExpired,
         () => deleteExpiredAttempts(db, now()),
         () => deleteExpiredSecrets(db, now()),
+        () => deleteUnusedInvitations(db, now() - EXPIRED_INVITATIONS_KEPT),
         () => forgetAppliedBefore(db, now() - CHANGE_IDS_KEPT),
         () => forgetCommitsBefore(db, now() - COMMITS_KEPT),
         () => mail.removeBefore(now() - 7 * DAY),
