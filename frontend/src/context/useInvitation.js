@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
-import { heldInvitation } from "../services/team/heldInvitation.js";
+import { codeForThisServer, heldInvitation } from "../services/team/heldInvitation.js";
 
-export const useHeldCode = () => useStore(heldInvitation, ({ code }) => code);
+export const useHeldCode = () => useStore(heldInvitation, codeForThisServer);
 
 export const useUntriedCode = () =>
-    useStore(heldInvitation, ({ code, tried }) => (tried ? null : code));
+    useStore(heldInvitation, (held) => (held.tried ? null : codeForThisServer(held)));

@@ -15,7 +15,7 @@ function follow(code, linkServer) {
         showToast({ tone: "info", message });
         return router.dismissTo("/");
     }
-    if (code) holdInvitation(String(code));
+    if (code) holdInvitation(String(code), server);
     if (signedIn) router.dismissTo("/join-team");
     else router.dismissTo({ pathname: "/sign-in", params: elsewhere ? { server } : {} });
 }

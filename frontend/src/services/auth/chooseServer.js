@@ -1,6 +1,7 @@
 import { serverAddressSchema, serverName } from "../../../../domain/servers.js";
 import { createApi } from "../api/client.js";
 import { saveServerAddress } from "../api/serverAddress";
+import { setInvitationTried } from "../team/heldInvitation.js";
 
 const PATIENCE_MS = 10_000;
 
@@ -27,4 +28,6 @@ export async function chooseServer(typed) {
     }
     await requirePlanner(address);
     await saveServerAddress(address);
+    // A held invitation may have been waiting for this server.
+    setInvitationTried(false);
 }

@@ -1,21 +1,28 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { serverAddress } from "../api/serverAddress";
 
 /**
- * The `code` of an invitation, kept until it is answered or refused. `tried` lasts for one sign-in
- * in one run of the app, so that the Join screen can be left without an answer.
+ * The `code` of an invitation, with its `server` if the link named one, kept until it is answered or
+ * refused. `tried` lasts for one sign-in in one run of the app, so that the Join screen can be left
+ * without an answer.
  */
 export const heldInvitation = createStore(
-    persist(() => ({ code: null, tried: false }), {
+    persist(() => ({ code: null, server: null, tried: false }), {
         name: "invitation",
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: ({ code }) => ({ code }),
-        merge: (stored, current) => ({ ...current, code: current.code ?? stored?.code ?? null }),
+        partialize: ({ code, server }) => ({ code, server }),
+        merge: (stored, current) => (current.code ? current : { ...current, ...stored }),
     }),
 );
 
-export const holdInvitation = (code) => heldInvitation.setState({ code, tried: false });
+/** A code can make an account, so no server but its own may learn it. */
+export const codeForThisServer = ({ code, server }) =>
+    !server || server === serverAddress() ? code : null;
+
+export const holdInvitation = (code, server) =>
+    heldInvitation.setState({ code, server, tried: false });
 
 export const setInvitationTried = (tried) => heldInvitation.setState({ tried });
 
@@ -24,5 +31,5 @@ export const dropInvitation = () => heldInvitation.setState({ code: null });
 /** Adds the held code to a request that may make an account, for a server that wants one. */
 export const withInvitation = (body) => ({
     ...body,
-    inviteCode: heldInvitation.getState().code ?? undefined,
+    inviteCode: codeForThisServer(heldInvitation.getState()) ?? undefined,
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Axios } from "axios";
 import { invite } from "../../../../../e2e/support/team.js";
 import { createAccount } from "../../../../../e2e/support/account.js";
 import { processForTests } from "../../../../testing/processForTests.js";
@@ -78,16 +79,37 @@ test("a queue waits for its own server, even if another has an account of the sa
     expect(await account.records("ideas")).toMatchObject([{ title: "Queued" }]);
 });
 
-test("an invitation from another server offers that server, and changes nothing unasked", async () => {
+async function openOtherServersInvitation() {
     const { inviteCode } = await invite(await createAccount(other.url));
     await renderApp({
         url: `/join?${new URLSearchParams({ code: inviteCode, server: other.url })}`,
     });
     await screen.findByDisplayValue(other.url);
+    return inviteCode;
+}
+
+test("an invitation from another server offers that server, and changes nothing unasked", async () => {
+    await openOtherServersInvitation();
     expect(serverAddress()).toBe(server.url);
     await press("Use this server");
     await screen.findByText(other.url);
+    await screen.findByText(/^You are invited to a team/);
     await signIn(await createAccount(other.url));
     await press("Decline");
     await screen.findByText(NO_IDEAS);
+});
+
+test("another server's invitation code is not sent to this one", async () => {
+    const sent = jest.spyOn(Axios.prototype, "request");
+    const inviteCode = await openOtherServersInvitation();
+    await press("Cancel");
+    await press("Create account");
+    await type("Email", "newcomer@example.com");
+    await type("Password", "correct horse");
+    await press("Create account");
+    await screen.findByText(NO_IDEAS);
+    await session().sync();
+    const requests = JSON.stringify(sent.mock.calls.map(([{ url, data }]) => [url, data]));
+    expect(requests).toContain("/auth/signup");
+    expect(requests).not.toContain(inviteCode);
 });
