@@ -101,6 +101,7 @@ export const listAccounts = (db) =>
         .innerJoin("identities", "users.id", "identities.user_id")
         .select([...USER_COLUMNS, "provider", "subject", "text_bytes as textBytes"])
         .orderBy("users.created_at")
+        .orderBy("users.id")
         .execute();
 
 export async function countUsers(db) {

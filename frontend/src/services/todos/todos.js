@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { withDueTime } from "../../../../domain/reminders.js";
-import { findRecord } from "../database/records.js";
+import { findRecord, NEWEST_FIRST } from "../database/records.js";
 import { writeEdits } from "../database/writeEdits.js";
 
 const REMINDER_NOTES = {
@@ -12,12 +12,16 @@ const REMINDER_NOTES = {
 export const listOpenTodos = (workspace, limit) =>
     workspace.list("todos", {
         where: "done = 0",
-        orderBy: "dueAt IS NULL, dueAt, createdAt DESC",
+        orderBy: `dueAt IS NULL, dueAt, ${NEWEST_FIRST}`,
         limit,
     });
 
 export const listCompletedTodos = (workspace, limit) =>
-    workspace.list("todos", { where: "done = 1", orderBy: "updatedAt DESC", limit });
+    workspace.list("todos", {
+        where: "done = 1",
+        orderBy: `updatedAt DESC, ${NEWEST_FIRST}`,
+        limit,
+    });
 
 export const countCompletedTodos = (workspace) =>
     workspace.read(async (db) => {
