@@ -6,6 +6,7 @@ import { assign, join } from "./support/team.js";
 // For a longer run: WALK_SEEDS=1,2,3 WALK_STEPS=500 npm test -- browser random-walk
 const SEEDS = (process.env.WALK_SEEDS ?? "2027").split(",").map(Number);
 const STEPS = Number(process.env.WALK_STEPS ?? 60);
+const FAULT = /Something went wrong|A fault in the app/;
 
 async function furnish(owner, collaborator) {
     const today = new Date().toISOString();
@@ -57,7 +58,7 @@ for (const seed of SEEDS) {
             const trail = [];
             for (const step of planWalk(seed, STEPS)) {
                 trail.push(await take(step));
-                const crashed = await page.getByText("Something went wrong").allInnerTexts();
+                const crashed = await page.getByText(FAULT).allInnerTexts();
                 const errors = [...crashed, ...logged, ...pageErrors];
                 if (errors.length > 0) expect(errors, trail.slice(-15).join("\n")).toEqual([]);
             }

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native-paper";
 import { completeSignIn } from "../../context/useAuth.js";
 import { finishFromBrowser } from "../../services/auth/browserSignIn.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice } from "../shared/Notice.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn, returnToSignIn } from "./BackToSignIn.js";
 import { InvitationField, isSignUpClosed } from "./InvitationField.js";
@@ -26,7 +26,7 @@ export function FinishSignInScreen() {
             subtitle={failure ? "You are not signed in" : "Signing you in…"}
         >
             {failure ? (
-                <Notice tone="error" message={failure.message} />
+                <ErrorNotice error={failure} />
             ) : (
                 <ActivityIndicator aria-label="Signing in" />
             )}

@@ -7,7 +7,7 @@ import { signInWithApple } from "../../services/auth/apple.js";
 import { signInWithGoogle } from "../../services/auth/google";
 import { requireProvider } from "../../services/auth/providers.js";
 import { Button } from "../shared/Button.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice } from "../shared/Notice.js";
 import { AppleButton } from "./AppleButton.js";
 import { InvitationField, isSignUpClosed } from "./InvitationField.js";
 
@@ -51,7 +51,7 @@ export function ProviderButtons() {
         <View className="gap-2.5">
             {OPTIONS.map((option) => (
                 <Fragment key={option.label}>
-                    {error && option === chosen && <Notice tone="error" message={error.message} />}
+                    {error && option === chosen && <ErrorNotice error={error} />}
                     {isSignUpClosed(error) && option === chosen && <InvitationField />}
                     <option.Control
                         variant="outlined"

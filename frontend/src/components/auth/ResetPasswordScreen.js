@@ -6,7 +6,7 @@ import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { checkResetLink, resetPassword } from "../../services/auth/emailSignIn.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice } from "../shared/Notice.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { ForgotPassword } from "./ForgotPassword.js";
@@ -53,7 +53,7 @@ function ResetSteps({ token }) {
                 title="Link no longer works"
                 subtitle="Each one sets a password once"
             >
-                <Notice tone="error" message={refusal.message} />
+                <ErrorNotice error={refusal} />
                 <Button label="Get a new link" onPress={() => setStep("newLink")} />
                 <Button variant="text" label="Cancel" onPress={leave} />
             </AuthPage>

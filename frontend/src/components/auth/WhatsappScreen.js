@@ -7,7 +7,7 @@ import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { sendWhatsappCode, signInWithWhatsapp } from "../../services/auth/whatsapp.js";
 import { Button } from "../shared/Button.js";
 import { FormField } from "../shared/FormField.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice, Notice } from "../shared/Notice.js";
 import { SubmitButton } from "../shared/SubmitButton.js";
 import { AuthPage } from "./AuthPage.js";
 import { BackToSignIn } from "./BackToSignIn.js";
@@ -65,7 +65,7 @@ function CodeStep({ phone, onChangeNumber }) {
             {isSignUpClosed(request.refusal) && <InvitationField />}
             <SubmitButton request={request} label="Continue" />
             {resend.isSuccess && <Notice tone="success" message="A new code is on its way." />}
-            {resend.error && <Notice tone="error" message={resend.error.message} />}
+            <ErrorNotice error={resend.error} />
             <View>
                 <Button
                     variant="text"

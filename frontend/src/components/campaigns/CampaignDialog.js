@@ -1,20 +1,15 @@
 import { useRef, useState } from "react";
 import { unusedColor } from "../../../../domain/colors.js";
 import { TABLES } from "../../../../domain/tables.js";
-import { confirm } from "../../context/usePrompts.js";
 import { useCampaigns } from "../../hooks/useCampaigns.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useWorkspace } from "../../hooks/useSession.js";
 import { createCampaign, editCampaign } from "../../services/campaigns/campaigns.js";
-import { Button } from "../shared/Button.js";
 import { ColorField } from "../shared/ColorField.js";
 import { DayRow } from "../shared/DayRow.js";
-import { Dialog } from "../shared/Dialog.js";
+import { FormDialog } from "../shared/FormDialog.js";
 import { FormField } from "../shared/FormField.js";
-import { Notice } from "../shared/Notice.js";
 import { RowGroup } from "../shared/RowGroup.js";
-
-const DISCARD = { title: "Discard changes?", confirmLabel: "Discard", cancelLabel: "Keep editing" };
 
 function CampaignForm({ campaign, onCreated, onClose }) {
     const workspace = useWorkspace();
@@ -22,16 +17,13 @@ function CampaignForm({ campaign, onCreated, onClose }) {
     const [initial] = useState({ name, color, deadline });
     const colorField = useRef(null);
 
-    // Only what the user changed is sent, so that another device's edit of the rest survives.
-    const changesIn = (values) =>
-        Object.entries(values).filter(([field, value]) => value !== initial[field]);
-
     async function store(values) {
         if (!id) {
             const createdId = await createCampaign(workspace, values);
             return onCreated?.(createdId);
         }
-        const changes = changesIn(values);
+        // Only what the user changed is sent, so that another device's edit of the rest survives.
+        const changes = Object.entries(values).filter(([field, value]) => value !== initial[field]);
         if (changes.length > 0) await editCampaign(workspace, id, Object.fromEntries(changes));
     }
 
@@ -41,24 +33,15 @@ function CampaignForm({ campaign, onCreated, onClose }) {
         onClose();
     }
 
-    const { form, submit, refusal } = useRequestForm(initial, save, { name_taken: "name" });
-    async function dismiss() {
-        if (changesIn(form.state.values).length === 0 || (await confirm(DISCARD))) onClose();
-    }
+    const request = useRequestForm(initial, save, { name_taken: "name" });
+    const { form, submit } = request;
 
     return (
-        <Dialog
-            visible
+        <FormDialog
             title={id ? "Edit campaign" : "New campaign"}
-            onClose={dismiss}
-            actions={
-                <>
-                    <Button variant="outlined" label="Cancel" onPress={onClose} />
-                    <Button label="Save" onPress={submit} />
-                </>
-            }
+            request={request}
+            onClose={onClose}
         >
-            {refusal && <Notice tone="error" message={refusal.message} />}
             <FormField
                 form={form}
                 name="name"
@@ -80,7 +63,7 @@ function CampaignForm({ campaign, onCreated, onClose }) {
                     <ColorField ref={colorField} value={state.value} onChange={handleChange} />
                 )}
             </form.Field>
-        </Dialog>
+        </FormDialog>
     );
 }
 

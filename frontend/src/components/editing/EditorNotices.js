@@ -8,6 +8,7 @@ import { useConflicts } from "../../hooks/useConflicts.js";
 import { useEditorState } from "../../hooks/useEditor.js";
 import { useRecord } from "../../hooks/useLocalQuery.js";
 import { useWorkspace } from "../../hooks/useSession.js";
+import { explain } from "../../services/explain.js";
 import { restoreRecord } from "../../services/ideas/deleted.js";
 import { savePurgedAsIdea } from "../../services/sync/rejections.js";
 import { Button } from "../shared/Button.js";
@@ -86,7 +87,7 @@ export function EditorNotices({ editor }) {
             {error && (
                 <Line
                     tone="error"
-                    message={`${error.message} Your text is still here, and saving is tried again.`}
+                    message={`${explain(error)} Your text is still here, and saving is tried again.`}
                 />
             )}
             {parentId ? (

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Image, View } from "react-native";
 import { kindOf, textIn } from "../../../../domain/files.js";
 import { useFiles } from "../../hooks/useFiles.js";
+import { explain } from "../../services/explain.js";
 import { Icon } from "../shared/Icon.js";
 import { Notice } from "../shared/Notice.js";
 import { Text } from "../shared/Text.js";
@@ -52,7 +53,7 @@ export function FilePreview({ file }) {
             <View className="p-3">
                 <Notice
                     tone="error"
-                    message={file.held ? error.message : `Not downloaded. ${error.message}`}
+                    message={file.held ? explain(error) : `Not downloaded. ${explain(error)}`}
                     action={{ label: "Try again", onPress: () => refetch() }}
                 />
             </View>

@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { formatSize, kindOf } from "../../../../domain/files.js";
 import { MAX_FILE_BYTES } from "../../../../domain/limits.js";
 import { useFileList, useFiles } from "../../hooks/useFiles.js";
-import { isAccessDenied, pickDocument, pickImage } from "../../services/files/pickers.js";
-import { deniedNotice } from "../../services/systemSettings.js";
+import { pickDocument, pickImage } from "../../services/files/pickers.js";
 import { DraftCards } from "../editing/DraftCards.js";
 import { Button } from "../shared/Button.js";
 import { Card } from "../shared/Card.js";
@@ -18,6 +17,7 @@ import { Text } from "../shared/Text.js";
 import { Touchable } from "../shared/Touchable.js";
 import { KIND_ICONS, sizeAndDate } from "./fileFacts.js";
 import { UploadStatus } from "./UploadStatus.js";
+import { whyNotAdded } from "./whyNotAdded.js";
 
 const EMPTY = `No files yet. Add a document or an image of up to ${formatSize(MAX_FILE_BYTES)}.`;
 const SOURCES = [
@@ -66,11 +66,7 @@ function AddButtons() {
             setSaving(source);
             openFile(await files.add(picked));
         } catch (error) {
-            setProblem(
-                isAccessDenied(error)
-                    ? deniedNotice("The file was not added: this app may not read it.")
-                    : { message: error.message },
-            );
+            setProblem(whyNotAdded(error));
         }
         setSaving(null);
     }

@@ -4,10 +4,10 @@ import { choose } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
 import { useFiles } from "../../hooks/useFiles.js";
 import { useLocalQuery } from "../../hooks/useLocalQuery.js";
-import { isAccessDenied, pickDocument, pickImage } from "../../services/files/pickers.js";
+import { pickDocument, pickImage } from "../../services/files/pickers.js";
 import { listFilesOfIdea } from "../../services/ideas/files.js";
-import { deniedNotice } from "../../services/systemSettings.js";
 import { KIND_ICONS } from "../files/fileFacts.js";
+import { whyNotAdded } from "../files/whyNotAdded.js";
 import { Chip } from "../shared/Chip.js";
 import { ChipRow } from "../shared/ChipRow.js";
 import { Row } from "../shared/Row.js";
@@ -56,10 +56,7 @@ export function AddFileRow({ ideaId, ensureStored }) {
             const action = { label: "Open", onPress: () => router.navigate(`/file/${id}`) };
             showToast({ message: `“${picked.name}” added`, action });
         } catch (error) {
-            const problem = isAccessDenied(error)
-                ? deniedNotice("The file was not added: this app may not read it.")
-                : { message: error.message };
-            showToast({ tone: "error", ...problem });
+            showToast({ tone: "error", ...whyNotAdded(error) });
         }
     }
 

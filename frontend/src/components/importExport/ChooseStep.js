@@ -6,6 +6,7 @@ import { confirmDelete } from "../../context/usePrompts.js";
 import { useLastImport } from "../../hooks/useImport.js";
 import { useCaughtUp } from "../../hooks/useSyncSummary.js";
 import { formatInstant } from "../../services/days.js";
+import { explain } from "../../services/explain.js";
 import { MAX_CHOSEN_BYTES, MAX_ROWS } from "../../services/importing/limits.js";
 import { pickFiles, readPicked } from "../../services/importing/pickFiles.js";
 import { readText } from "../../services/importing/readers/index.js";
@@ -66,7 +67,7 @@ export function ChooseStep({ onRead, onUndo }) {
         try {
             await task();
         } catch (error) {
-            setProblem(error.message);
+            setProblem(explain(error));
         }
         setReading(false);
     }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { Button } from "../shared/Button.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice } from "../shared/Notice.js";
 import { Outcome } from "./Outcome.js";
 import { Caveats, Creations } from "./PlanSummary.js";
 
@@ -39,7 +39,7 @@ export function DoneStep({ result, onUndo, onResume, onMore }) {
                         : `Ideas that had arrived, each of them whole: ${formatCount(summary.ideas)}.`
                 }
             />
-            {error && <Notice tone="error" message={error.message} />}
+            <ErrorNotice error={error} />
             {finished && <Creations plan={plan} title="Created" />}
             {finished && <Caveats plan={plan} />}
             <Button variant="text" label="Import something else" onPress={onMore} />

@@ -15,7 +15,7 @@ import { Button } from "../shared/Button.js";
 import { CheckRow } from "../shared/CheckRow.js";
 import { goBack } from "../shared/goBack.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
-import { Notice } from "../shared/Notice.js";
+import { ErrorNotice } from "../shared/Notice.js";
 import { RowGroup } from "../shared/RowGroup.js";
 import { Section } from "../shared/Section.js";
 import { Text } from "../shared/Text.js";
@@ -87,7 +87,7 @@ function LabelForm({ kind, editor, deleting, onDeleting }) {
                 )
             }
         >
-            {error && !error.field && <Notice tone="error" message={error.message} />}
+            {error && !error.field && <ErrorNotice error={error} />}
             <Section small title="Preview">
                 <LabelPreview
                     kind={kind}

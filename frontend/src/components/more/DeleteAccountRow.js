@@ -2,6 +2,7 @@ import { useState } from "react";
 import { deleteAccount } from "../../context/useAuth.js";
 import { confirmDelete } from "../../context/usePrompts.js";
 import { showToast } from "../../context/useToast.js";
+import { explain } from "../../services/explain.js";
 import { EXPORT_OFFER } from "../importExport/exportOffer.js";
 import { Row } from "../shared/Row.js";
 
@@ -23,7 +24,7 @@ export function DeleteAccountRow({ name }) {
             await deleteAccount();
             showToast({ message: "Your account has been deleted." });
         } catch (error) {
-            showToast({ tone: "error", message: error.offline ? NEEDS_NETWORK : error.message });
+            showToast({ tone: "error", message: error.offline ? NEEDS_NETWORK : explain(error) });
             setDeleting(false);
         }
     }

@@ -1,7 +1,7 @@
 import { confirm } from "../../context/usePrompts.js";
 import { Button } from "./Button.js";
 import { Dialog } from "./Dialog.js";
-import { Notice } from "./Notice.js";
+import { ErrorNotice } from "./Notice.js";
 
 const DISCARD = { title: "Discard changes?", confirmLabel: "Discard", cancelLabel: "Keep editing" };
 
@@ -30,7 +30,7 @@ export function FormDialog({
             }
             {...props}
         >
-            {refusal && <Notice tone="error" message={refusal.message} />}
+            <ErrorNotice error={refusal} />
             {children}
         </Dialog>
     );

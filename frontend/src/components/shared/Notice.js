@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { explain } from "../../services/explain.js";
 import { Button } from "./Button.js";
 import { Text } from "./Text.js";
 import { ToneIcon } from "./ToneIcon.js";
@@ -26,4 +27,9 @@ export function Notice({ tone = "info", message, action }) {
             {action && <Button variant="text" className="-mt-3 self-end" {...action} />}
         </View>
     );
+}
+
+/** Shows an error, if there is one, in words for the user. */
+export function ErrorNotice({ error }) {
+    return error ? <Notice tone="error" message={explain(error)} /> : null;
 }

@@ -4,6 +4,7 @@ import { countOf } from "../../../../domain/text.js";
 import { useSyncState } from "../../context/useSyncState.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useAppIsBehind, usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
+import { explain } from "../../services/explain.js";
 import { LostMarksLine } from "../assigned/LostMarksLine.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
@@ -15,7 +16,7 @@ function describe({ problem, progress, slow }, pending, appIsBehind) {
     if (problem?.offline) {
         return { icon: "cloud-offline-outline", text: "Offline – changes saved on device" };
     }
-    if (problem) return { icon: "warning-outline", text: `Not synced. ${problem.message}` };
+    if (problem) return { icon: "warning-outline", text: `Not synced. ${explain(problem)}` };
     if (progress !== null) {
         return { icon: "cloud-download-outline", text: `Syncing – ${Math.floor(progress * 100)}%` };
     }

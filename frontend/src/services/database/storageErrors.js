@@ -17,7 +17,7 @@ export function explainFailure(cause) {
     const [, code, message] = KNOWN_FAILURES.find(([pattern]) => pattern.test(cause.message)) ?? [
         null,
         "query_failed",
-        `A fault in the app stopped this, and nothing was changed (${cause.message}).`,
+        "A fault in the app stopped this, and nothing was changed.",
     ];
     const error = Object.assign(new Error(message, { cause }), { code });
     log("Database failed:", error);

@@ -1,13 +1,16 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { CodedError } from "expo-modules-core";
 import { useLayoutEffect, useState } from "react";
 import { BackHandler, TextInput } from "react-native";
 import { attempt } from "../../../context/attempt.js";
 import { useAuth } from "../../../context/useAuth.js";
 import { usePreferences } from "../../../context/usePreferences.js";
 import { confirm } from "../../../context/usePrompts.js";
+import { useRequestForm } from "../../../hooks/useRequestForm.js";
 import { useWorkspace } from "../../../hooks/useSession.js";
 import { AppProviders } from "../../shell/AppProviders.js";
 import { Dialog } from "../Dialog.js";
+import { FormDialog } from "../FormDialog.js";
 import { Text } from "../Text.js";
 import { useEcho } from "../useEcho.js";
 
@@ -89,4 +92,19 @@ test("a fault in the code is logged, and the user gets plain words", async () =>
     await act(() => attempt(() => null.title));
     expect(screen.getByText(/^Something went wrong\. Try again/)).toBeOnTheScreen();
     expect(log).toHaveBeenCalledWith(expect.any(TypeError));
+});
+
+test.each([
+    new RangeError("Invalid time value"),
+    new CodedError("ERR_UNEXPECTED", "Call to function 'setValueWithKeyAsync' has been rejected."),
+])("a form that fails with %s shows plain words", async (error) => {
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    function FailingForm() {
+        const request = useRequestForm({}, () => Promise.reject(error));
+        return <FormDialog title="Name" request={request} onClose={() => {}} />;
+    }
+    await show(<FailingForm />);
+    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Save" })));
+    expect(await screen.findByText(/^Something went wrong\. Try again/)).toBeOnTheScreen();
+    expect(screen.queryByText(error.message)).toBeNull();
 });
