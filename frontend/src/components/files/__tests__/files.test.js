@@ -4,7 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { MAX_FILE_BYTES } from "../../../../../domain/limits.js";
 import { newAccount, renderApp, restartApp, server } from "../../../../testing/renderApp.js";
 import { press } from "../../../../testing/user.js";
@@ -43,6 +43,9 @@ test("a file added offline outlives a restart, counts as unsynced, and is then u
     offer(getDocumentAsync, "Take one", { name: NAME, mimeType: "text/plain" });
     await press("Add document");
     await screen.findByText("Take one");
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(
+        expect.objectContaining({ copyToCacheDirectory: Platform.OS !== "android" }),
+    );
 
     await restartApp({ url: URL });
     await screen.findByText("Saved on this device, waiting to upload");

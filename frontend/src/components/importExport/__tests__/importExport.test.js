@@ -30,6 +30,9 @@ async function choose(name, content) {
     copy.write(content);
     getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: copy.uri, name, size: copy.size }] });
     await press("Choose files");
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(
+        expect.objectContaining({ copyToCacheDirectory: Platform.OS !== "android" }),
+    );
     return copy;
 }
 
