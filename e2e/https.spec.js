@@ -8,6 +8,7 @@ import { expect, signInByForm, test } from "./support/index.js";
 
 // Unlike localhost, a name such as this one is safe in a browser's eyes only over HTTPS.
 const HOST = "laptop.test";
+const HOST_IS_THIS_COMPUTER = ["--no-proxy-server", `--host-resolver-rules=MAP ${HOST} 127.0.0.1`];
 
 function fingerprintOf(file) {
     const { publicKey } = new X509Certificate(readFileSync(file));
@@ -28,8 +29,7 @@ test("over the server's own HTTPS, the app installs and then launches offline", 
             serviceWorkers: "allow",
             args: [
                 ...launchOptions.args,
-                "--no-proxy-server",
-                `--host-resolver-rules=MAP ${HOST} 127.0.0.1`,
+                ...HOST_IS_THIS_COMPUTER,
                 `--ignore-certificate-errors-spki-list=${fingerprintOf(certificate.httpsCert)}`,
             ],
         });
@@ -64,5 +64,25 @@ test("over the server's own HTTPS, the app installs and then launches offline", 
         await expect(page.getByText("Offline – changes saved on device")).toBeVisible();
     } finally {
         await offline.close();
+    }
+});
+
+test("over plain HTTP, another device is told what to do before any form", async ({
+    launchOptions,
+    server,
+}) => {
+    const browser = await chromium.launch({
+        args: [...launchOptions.args, ...HOST_IS_THIS_COMPUTER],
+    });
+    try {
+        const page = await browser.newPage({ baseURL: `http://${HOST}:${server.port}` });
+        for (const path of ["/", "/join#2222-2222-2222-2222", "/reset-password#token=abc"]) {
+            await page.goto(path);
+            await expect(page.getByText("This address is not secure")).toBeVisible();
+            await expect(page.getByText(`open http://localhost:${server.port}`)).toBeVisible();
+            await expect(page.locator("input")).toHaveCount(0);
+        }
+    } finally {
+        await browser.close();
     }
 });

@@ -102,5 +102,7 @@ test("an invitation waits while the browser is away at the provider", async ({ p
     await page.goto(link);
     await press(page, "Continue with Google");
     await press(page, "Allow");
+    await expect(page.getByText(/^Join .*’s team as /)).toBeVisible();
+    await press(page, "Join");
     await expect(tab(page, "Assigned")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
+import { AppleAuthenticationButton } from "expo-apple-authentication";
 import Apple from "expo-apple-authentication/build/ExpoAppleAuthentication";
 import Browser from "expo-web-browser/build/ExpoWebBrowser";
 import { Linking, Platform } from "react-native";
@@ -115,10 +116,11 @@ test("Google says what this phone or build lacks", async () => {
 });
 
 if (onIos) {
-    test("cancelling Apple's sheet is no error", async () => {
+    test("Apple's button is the system's own, and cancelling its sheet is no error", async () => {
         Apple.requestAsync.mockRejectedValueOnce(failure("ERR_REQUEST_CANCELED"));
         await renderApp();
         await press("Continue with Apple");
+        expect(screen.UNSAFE_getAllByType(AppleAuthenticationButton)).toHaveLength(1);
         await waitFor(() => expect(Apple.requestAsync).toHaveBeenCalled());
         await expectSignInAtRest();
     });

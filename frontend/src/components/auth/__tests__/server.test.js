@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Axios } from "axios";
+import { Linking } from "react-native";
 import { invite } from "../../../../../e2e/support/team.js";
 import { createAccount } from "../../../../../e2e/support/account.js";
 import { processForTests } from "../../../../testing/processForTests.js";
@@ -7,6 +8,7 @@ import { newAccount, renderApp, restartApp, server } from "../../../../testing/r
 import { press, type } from "../../../../testing/user.js";
 import { useAuth } from "../../../context/useAuth.js";
 import { serverAddress } from "../../../services/api/serverAddress";
+import { chooseServer } from "../../../services/auth/chooseServer.js";
 import { forgetSignIn } from "../../../services/auth/savedSignIn.js";
 import { deleteSecret } from "../../../services/auth/secretStorage";
 
@@ -31,6 +33,7 @@ async function signIn({ email, password }) {
 
 afterEach(async () => {
     process.env.EXPO_PUBLIC_API_URL = server.url;
+    delete process.env.EXPO_PUBLIC_PRIVACY_URL;
     await deleteSecret("server");
 });
 
@@ -112,4 +115,24 @@ test("another server's invitation code is not sent to this one", async () => {
     const requests = JSON.stringify(sent.mock.calls.map(([{ url, data }]) => [url, data]));
     expect(requests).toContain("/auth/signup");
     expect(requests).not.toContain(inviteCode);
+});
+
+test("the build's privacy policy is on sign-in and in Settings", async () => {
+    const policy = "https://planner.example.com/privacy";
+    process.env.EXPO_PUBLIC_PRIVACY_URL = policy;
+    const open = jest.spyOn(Linking, "openURL").mockResolvedValue();
+    await renderApp();
+    await press("Privacy policy", "link");
+    await signIn(await newAccount());
+    await screen.findByText(NO_IDEAS);
+    await restartApp({ url: "/settings" });
+    await press("Privacy policy", "link");
+    expect(open.mock.calls).toEqual([[policy], [policy]]);
+});
+
+test("a release build takes no server over plain HTTP", async () => {
+    const release = jest.replaceProperty(globalThis, "__DEV__", false);
+    const choice = chooseServer(other.url);
+    release.restore();
+    await expect(choice).rejects.toThrow("needs an https:// address");
 });
