@@ -9,7 +9,7 @@ export function PrivacyLink() {
     if (!url) return null;
     return (
         <Button
-            role="link"
+            accessibilityRole="link"
             variant="text"
             label="Privacy policy"
             className="self-center"
