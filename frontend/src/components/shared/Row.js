@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { labelColorOn } from "../../../../domain/colors.js";
 import { ColorDot } from "./ColorDot.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
@@ -14,8 +15,12 @@ export function Row({ icon, color, label, detail, value, danger, children, ...pr
             className="min-h-[52px] flex-row items-center gap-3 px-4 py-2"
             {...props}
         >
-            {icon && <Icon name={icon} color={color} tone={danger ? "error" : "secondary"} />}
-            {color && !icon && <ColorDot color={color} size={12} />}
+            {icon && !color && <Icon name={icon} tone={danger ? "error" : "secondary"} />}
+            {color && (
+                <ColorDot color={color} size={icon ? 28 : 12}>
+                    {icon && <Icon name={icon} size={16} color={labelColorOn(color)} />}
+                </ColorDot>
+            )}
             <View className="shrink grow">
                 <Text tone={danger ? "error" : "primary"}>{label}</Text>
                 {Boolean(detail) && <Text variant="meta">{detail}</Text>}

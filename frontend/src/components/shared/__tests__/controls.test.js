@@ -8,7 +8,9 @@ import { InstantRows } from "../../todos/InstantRows.js";
 import { ColorField } from "../ColorField.js";
 import { DayRow } from "../DayRow.js";
 import { Dialog } from "../Dialog.js";
+import { Icon } from "../Icon.js";
 import { ReorderList } from "../ReorderList.js";
+import { Row } from "../Row.js";
 import { TimePicker } from "../TimePicker.js";
 
 async function show(children) {
@@ -147,4 +149,12 @@ describe("moving a row by its menu", () => {
         expect(screen.getByText("The order was not saved. The device is full.")).toBeOnTheScreen();
         expect(shownOrder()).toEqual(["A", "B", "C"]);
     });
+});
+
+test.each([
+    ["#000080", "#FFFFFF"],
+    ["#FFFFFF", "#000000"],
+])("a row's icon stays legible in the colour %s", async (color, ink) => {
+    await show(<Row icon="star" color={color} label="Favourite" />);
+    expect(screen.UNSAFE_getByType(Row).findByType(Icon).props.color).toBe(ink);
 });
