@@ -63,7 +63,7 @@ test("acceptance 10: a collaborator sees one of five ideas and marks it recorded
     await camera.goto(link);
     await expect(shown(camera, "You are invited to a team.")).toBeVisible();
     await camera.reload();
-    const credentials = { email: newEmail(), password: PASSWORD };
+    const credentials = { email: newEmail().replaceAll("-", "."), password: PASSWORD };
     await camera.setViewportSize({ width: 375, height: 667 });
     await expect(button(camera, "Create account")).toBeInViewport({ ratio: 1 });
     await button(camera, "Create account").click();
@@ -71,7 +71,7 @@ test("acceptance 10: a collaborator sees one of five ideas and marks it recorded
     await field(camera, "Email").fill(credentials.email);
     await field(camera, "Password").fill(PASSWORD);
     await button(camera, "Create account").click();
-    await expect(shown(camera, `’s team as ${credentials.email}?`)).toBeVisible();
+    await expect(shown(camera, `’s team as ${credentials.email}?`)).toBeInViewport({ ratio: 1 });
     await button(camera, "Join").click();
     await expect(shown(camera, "Nothing to record yet.")).toBeVisible();
 

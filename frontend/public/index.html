@@ -44,6 +44,10 @@
                 outline: 2px solid rgb(var(--accent));
                 outline-offset: -2px;
             }
+            /* A phone breaks a word that is too long. Centred text would grow past both edges. */
+            .text-center {
+                overflow-wrap: anywhere !important;
+            }
             /* The router takes a covered screen out of the layout, and its lists lose their place. */
             [aria-hidden="true"][style*="display: none"] {
                 display: flex !important;
