@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { MAX_FILE_BYTES } from "../domain/limits.js";
 import { pickFile, PIXEL_PNG } from "./support/files.js";
 import {
@@ -18,6 +18,13 @@ import {
 } from "./support/index.js";
 
 const fileOf = (name, buffer, mimeType = "application/pdf") => ({ name, mimeType, buffer });
+
+/** Playwright takes many seconds to hand a large buffer to the page. */
+async function largeFile(name, size) {
+    const path = test.info().outputPath(name);
+    await writeFile(path, Buffer.alloc(size));
+    return path;
+}
 
 const storedCount = (page) =>
     page.evaluate(async () => {
@@ -123,13 +130,13 @@ test("HTML and SVG are shown as their text, and are saved rather than opened", a
 
 test("25 MiB is uploaded, and one byte more is refused when picked", async ({ app, account }) => {
     await openFromMore(app, "Files");
-    await pickFile(app, fileOf("over.pdf", Buffer.alloc(MAX_FILE_BYTES + 1)));
+    await pickFile(app, await largeFile("over.pdf", MAX_FILE_BYTES + 1));
     await expect(
         app.getByText("“over.pdf” is 25.1 MB. A file can be at most 25 MB."),
     ).toBeVisible();
     expect(await storedCount(app)).toBe(0);
 
-    await pickFile(app, fileOf("full.pdf", Buffer.alloc(MAX_FILE_BYTES)));
+    await pickFile(app, await largeFile("full.pdf", MAX_FILE_BYTES));
     await expect
         .poll(() => account.records("files"), { timeout: 60_000 })
         .toMatchObject([{ sizeBytes: MAX_FILE_BYTES, remoteStorageId: expect.any(String) }]);
