@@ -17,6 +17,11 @@ config.cacheVersion = JSON.stringify(
     Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")),
 );
 
+// A module runs when it is first used, so a launch does not wait for the other screens' code.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // SQLite on the web is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../shared/Icon.js";
+import { KeyboardAwareScrollView } from "../shared/keyboard";
 import { Text } from "../shared/Text.js";
 
 const ROOM_FOR_BUTTON = 96;

@@ -1,11 +1,11 @@
 import { Children, Fragment, useRef, useState } from "react";
 import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Dialog as PaperDialog } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../../constants/tokens.js";
 import { IconBadge } from "./IconBadge.js";
+import { KeyboardAvoidingView } from "./keyboard";
 import { Text } from "./Text.js";
 import { useDialogFocus } from "./useDialogFocus";
 

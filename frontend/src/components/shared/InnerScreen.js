@@ -1,16 +1,12 @@
 import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
-import {
-    KeyboardAvoidingView,
-    KeyboardAwareScrollView,
-    KeyboardStickyView,
-} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { claimHeaderSurface } from "../../context/useHeaderSurface.js";
 import { Column } from "./Column.js";
 import { goBack } from "./goBack.js";
 import { IconButton } from "./IconButton.js";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { Text } from "./Text.js";
 
 const FILL = { flex: 1 };

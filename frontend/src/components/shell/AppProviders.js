@@ -1,7 +1,7 @@
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { KeyboardProvider } from "../shared/keyboard";
 import { Layer } from "../shared/Layer.js";
 import { PromptHost } from "../shared/PromptHost.js";
 import { TapGuard } from "../shared/TapGuard";

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FAB_CLEARANCE, GUTTER, TAB_BAR_HEIGHT } from "../../constants/tokens.js";
@@ -7,6 +6,7 @@ import { useOpenDialogs } from "../../context/useOpenDialogs.js";
 import { hideToast, useToast } from "../../context/useToast.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useTheme } from "../../hooks/useTheme.js";
+import { KeyboardStickyView } from "../shared/keyboard";
 import { Text } from "../shared/Text.js";
 import { ToneIcon } from "../shared/ToneIcon.js";
 

@@ -1,13 +1,10 @@
 import { DarkTheme, DefaultTheme } from "expo-router";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 
-/** The app's theme in the shape that Paper reads. */
+/** The app's theme in the shape that Paper reads. Importing Paper's own would bundle all of Paper. */
 export function paperTheme({ colors, dark }) {
-    const base = dark ? MD3DarkTheme : MD3LightTheme;
     return {
-        ...base,
+        dark,
         colors: {
-            ...base.colors,
             primary: colors.accent,
             onPrimary: colors.raised,
             primaryContainer: colors.brand,
@@ -15,6 +12,7 @@ export function paperTheme({ colors, dark }) {
             secondaryContainer: colors.low,
             onSecondaryContainer: colors.primary,
             inverseSurface: colors.raised,
+            inverseOnSurface: colors.primary,
             inversePrimary: colors.accent,
             surfaceDisabled: colors.divider,
             onSurfaceDisabled: colors.muted,
