@@ -1,4 +1,4 @@
-import { createQueue } from "../taskQueue.js";
+import { createReadWriteQueue } from "../taskQueue.js";
 import { migrations } from "./migrations/index.js";
 import { explainFailure } from "./storageErrors.js";
 
@@ -31,15 +31,16 @@ function statementsOn(connection) {
 
 /**
  * Wraps an expo-sqlite connection and brings its schema up to date. All work goes through one
- * queue, because overlapping transactions on a connection corrupt each other.
+ * queue, because overlapping transactions on a connection corrupt each other. Reads may overlap:
+ * each takes several trips to SQLite's thread, and a screen makes many.
  */
 export async function openDatabase(connection) {
-    const enqueue = createQueue();
+    const queue = createReadWriteQueue();
     const statements = statementsOn(connection);
     const execute = (sql) => connection.execAsync(sql).catch(explainFailure);
-    const read = (task) => enqueue(() => task(statements));
+    const read = (task) => queue.read(() => task(statements));
     const transact = (task) =>
-        enqueue(async () => {
+        queue.write(async () => {
             await execute("BEGIN IMMEDIATE");
             try {
                 const result = await task(statements);

@@ -182,11 +182,11 @@ export function createEditor({ workspace, table, id, initial = {}, rescued }) {
     }
 
     enqueue(async () => {
-        let draft;
-        await workspace.read(async (db) => {
-            record = await findRecord(db, table, id);
-            draft = (await drafts.find(db, table, [id])).get(id);
-        });
+        const [stored, draft] = await Promise.all([
+            workspace.find(table, id),
+            workspace.read(async (db) => (await drafts.find(db, table, [id])).get(id)),
+        ]);
+        record = stored;
         for (const field of fields) texts[field] = was[field] = record?.[field] ?? "";
         fallbacks.settle({ ...texts, ...rescued?.emptied });
         hasDraft = Boolean(draft);
