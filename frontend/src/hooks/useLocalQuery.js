@@ -1,11 +1,20 @@
 import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { useNavigationContainerRef } from "expo-router";
+import { useNavigation } from "expo-router/react-navigation";
+import { useEffect, useMemo } from "react";
 import { useWorkspace } from "./useSession.js";
 
 const REREAD_AFTER_MS = 1000;
 
+const OUTDATED_IN_VIEW = {
+    type: "active",
+    fetchStatus: "idle",
+    predicate: ({ state: { data, isInvalidated } }) =>
+        isInvalidated || data === undefined || Boolean(data?.unfinished),
+};
+
 /** A query client that refreshes the queries over each table as the workspace changes it. */
-export function createLocalQueryClient(workspace) {
+function createLocalQueryClient(workspace) {
     const client = new QueryClient();
     const cache = client.getQueryCache();
     // A read that a write overtakes may finish, or a long first sync would never show anything.
@@ -25,6 +34,17 @@ export function createLocalQueryClient(workspace) {
     return client;
 }
 
+/** The query client for a workspace. A screen that shows again reads what changed meanwhile. */
+export function useLocalQueryClient(workspace) {
+    const client = useMemo(() => createLocalQueryClient(workspace), [workspace]);
+    const navigation = useNavigationContainerRef();
+    useEffect(
+        () => navigation.addListener("state", () => client.refetchQueries(OUTDATED_IN_VIEW)),
+        [client, navigation],
+    );
+    return client;
+}
+
 /**
  * Reads from the device database, and again whenever one of `tables` changes. A screen that is
  * covered waits until it shows again. `read` gets the workspace and must not return undefined.
@@ -33,6 +53,7 @@ export function createLocalQueryClient(workspace) {
  */
 export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
     const workspace = useWorkspace();
+    const navigation = useNavigation();
     return useQuery({
         queryKey: key,
         queryFn: () => read(workspace),
@@ -45,7 +66,8 @@ export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
         // With no whole result to show, the error screen is truer than an empty or a short list.
         throwOnError: (_, { state }) => state.data === undefined || Boolean(state.data?.unfinished),
         placeholderData: keepShowing ? keepPreviousData : undefined,
-        enabled: useIsFocused(),
+        // Asked when needed, since useIsFocused would redraw a screen as it is covered.
+        enabled: () => navigation.isFocused(),
     });
 }
 

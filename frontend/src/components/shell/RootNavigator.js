@@ -1,8 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack, usePathname } from "expo-router";
-import { useMemo } from "react";
 import { useAuth } from "../../context/useAuth.js";
-import { createLocalQueryClient } from "../../hooks/useLocalQuery.js";
+import { useLocalQueryClient } from "../../hooks/useLocalQuery.js";
 import { SyncBanner } from "../sync/SyncBanner.js";
 import { BlockedScreen } from "./BlockedScreen.js";
 import { TopBar } from "./TopBar.js";
@@ -16,7 +15,7 @@ function WhileBlocked({ error, children }) {
 /** Shows the signed-in or the signed-out routes. Each session has a query cache of its own. */
 export function RootNavigator() {
     const { phase, session, error } = useAuth();
-    const queryClient = useMemo(() => createLocalQueryClient(session?.workspace), [session]);
+    const queryClient = useLocalQueryClient(session?.workspace);
     const signedIn = phase === "signedIn";
 
     if (phase === "opening") return null;
