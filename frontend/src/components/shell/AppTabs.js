@@ -1,49 +1,47 @@
 import { Tabs } from "expo-router/js-tabs";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { TAB_BAR_HEIGHT } from "../../constants/tokens.js";
-import { useTheme } from "../../hooks/useTheme.js";
-import { Icon } from "../shared/Icon.js";
+import { TabButton } from "./TabButton.js";
 import { TabScene } from "./TabScene.js";
+
+const NO_HEADER = { headerShown: false };
 
 const sceneLayout = ({ children }) => <TabScene>{children}</TabScene>;
 
-/** The bottom tabs, from a list of { name, title, icon }; `icon` is the filled Ionicon's name. */
+// The router's own bar draws every icon twice, and all of itself three times for each change of tab.
+function TabBar({ tabs, state, navigation, insets: { bottom, left, right } }) {
+    return (
+        <View
+            role="tablist"
+            className="flex-row border-t border-divider bg-canvas"
+            style={{
+                height: TAB_BAR_HEIGHT + bottom,
+                paddingBottom: bottom,
+                paddingHorizontal: Math.max(left, right),
+            }}
+        >
+            {tabs.map((tab) => (
+                <TabButton
+                    key={tab.name}
+                    {...tab}
+                    selected={tab.name === state.routes[state.index].name}
+                    navigation={navigation}
+                />
+            ))}
+        </View>
+    );
+}
+
+/** The bottom tabs, from a list of { name, title, icon }. */
 export function AppTabs({ tabs }) {
-    const { colors } = useTheme();
-    const { bottom } = useSafeAreaInsets();
     return (
         <Tabs
             screenLayout={sceneLayout}
-            screenOptions={{
-                headerShown: false,
-                tabBarActiveTintColor: colors.accent,
-                tabBarInactiveTintColor: colors.muted,
-                tabBarLabelPosition: "below-icon",
-                tabBarLabelStyle: {
-                    fontFamily: "System",
-                    fontSize: 11,
-                    lineHeight: 16,
-                    fontWeight: "500",
-                },
-                tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopWidth: 1, paddingTop: 2 },
-            }}
+            screenOptions={NO_HEADER}
+            tabBar={(props) => <TabBar tabs={tabs} {...props} />}
         >
-            {tabs.map(({ name, title, icon }) => (
-                <Tabs.Screen
-                    key={name}
-                    name={name}
-                    options={{
-                        title,
-                        tabBarAccessibilityLabel: title,
-                        tabBarIcon: ({ focused, color }) => (
-                            <Icon
-                                name={focused ? icon : `${icon}-outline`}
-                                size={24}
-                                color={color}
-                            />
-                        ),
-                    }}
-                />
+            {tabs.map(({ name, title }) => (
+                <Tabs.Screen key={name} name={name} options={{ title }} />
             ))}
         </Tabs>
     );
