@@ -21,6 +21,7 @@ export const isBlank = (text) => !VISIBLE.test(text);
 
 /** The longest start of the text within the limit that ends between two characters. */
 export function cutText(text, limit) {
+    if (text.length <= limit) return text;
     let kept = "";
     let room = limit;
     for (const [character] of text.matchAll(CHARACTER)) {

@@ -1,4 +1,5 @@
 import "../global.css";
+import { preloadIcons } from "../src/components/shared/Icon.js";
 import { AppProviders } from "../src/components/shell/AppProviders.js";
 import { RootNavigator } from "../src/components/shell/RootNavigator.js";
 import { resumeSession } from "../src/context/useAuth.js";
@@ -7,6 +8,7 @@ export { ErrorScreen as ErrorBoundary } from "../src/components/shell/ErrorScree
 
 // The database opens while the theme is being read.
 resumeSession();
+preloadIcons();
 
 export default function RootLayout() {
     return (

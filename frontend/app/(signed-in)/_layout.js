@@ -15,11 +15,11 @@ const screenOptions = ({ route }) => ({
 export default function SignedInLayout() {
     useTodayTicker();
     return (
-        <LabelsProvider>
-            <StandingProvider>
+        <StandingProvider>
+            <LabelsProvider>
                 <Stack screenOptions={screenOptions} />
                 <ReminderTaps />
-            </StandingProvider>
-        </LabelsProvider>
+            </LabelsProvider>
+        </StandingProvider>
     );
 }

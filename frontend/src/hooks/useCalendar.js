@@ -9,19 +9,24 @@ import { CARD_TABLES } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePagedQuery } from "./usePagedQuery.js";
 
-const LOADING = { counts: {}, previews: {} };
-
-/** By day: the `counts` (see countEntries), and `previews` of the first `previewed` entries. */
+/**
+ * By day: the `counts` (see countEntries), and `previews` of the first `previewed` entries.
+ * Undefined until the first period is read.
+ */
 export const usePeriod = (days, previewed) =>
-    useLocalQuery(["period", days, previewed], ENTRY_TABLES, (workspace) =>
-        workspace.read(async (db) => {
-            const spans = spansOfDays(days);
-            return {
-                counts: await countEntries(db, spans),
-                previews: previewed > 0 ? await listEntries(db, spans, previewed) : {},
-            };
-        }),
-    ).data ?? LOADING;
+    useLocalQuery(
+        ["period", days, previewed],
+        ENTRY_TABLES,
+        (workspace) =>
+            workspace.read(async (db) => {
+                const spans = spansOfDays(days);
+                return {
+                    counts: await countEntries(db, spans),
+                    previews: previewed > 0 ? await listEntries(db, spans, previewed) : {},
+                };
+            }),
+        { keepShowing: true },
+    ).data;
 
 /** A day's entries, a page at a time. */
 export const useDayEntries = (day) =>

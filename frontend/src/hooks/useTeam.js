@@ -5,7 +5,10 @@ import { useSession } from "./useSession.js";
 
 export const StandingContext = createContext(null);
 
-/** { tabSet, teams }: which tabs this account gets (null until known), and the teams it is on. */
+/**
+ * { tabSet, teams }: which tabs this account gets (undefined while loading, null until the server
+ * has told), and the teams it is on.
+ */
 export const useStanding = () => use(StandingContext);
 
 export const useTeamActions = () => useSession().features.team;

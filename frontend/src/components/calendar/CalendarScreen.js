@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { usePeriod } from "../../hooks/useCalendar.js";
+import { weeksAround } from "../../services/calendar/periods.js";
 import { today } from "../../services/days.js";
 import { DragArea } from "../drag/DragArea.js";
 import { SegmentedControl } from "../shared/SegmentedControl.js";
@@ -12,6 +14,8 @@ const PERIODS = [
     { value: "month", label: "Month" },
     { value: "week", label: "Week" },
 ];
+/** How many titles a day shows, in a narrow pane and in a wide one. */
+const PREVIEWED = { month: [0, 3], week: [2, 4] };
 const ROOM_FOR_BOTH = 700;
 const ROOM_FOR_TITLES = 960;
 
@@ -21,6 +25,9 @@ export function CalendarScreen() {
     const mover = useEntryMove();
     const { width } = useWindowDimensions();
     const beside = width >= ROOM_FOR_BOTH;
+    const wide = width >= ROOM_FOR_TITLES;
+    const weeks = weeksAround(selected, period);
+    const entries = usePeriod(weeks.flat(), PREVIEWED[period][Number(wide)]);
 
     return (
         <TabScreen
@@ -39,24 +46,28 @@ export function CalendarScreen() {
                 </View>
             }
         >
-            <DragArea>
-                <View className={beside ? "flex-1 flex-row" : "flex-1"}>
-                    <PeriodPane
-                        period={period}
-                        selected={selected}
-                        onSelect={setSelected}
-                        wide={width >= ROOM_FOR_TITLES}
-                        onMove={mover.move}
-                        className={beside ? "flex-1" : "max-h-[70%]"}
-                    />
-                    <DayList
-                        key={selected}
-                        day={selected}
-                        mover={mover}
-                        className={beside ? "w-[360px]" : "flex-1"}
-                    />
-                </View>
-            </DragArea>
+            {entries && (
+                <DragArea>
+                    <View className={beside ? "flex-1 flex-row" : "flex-1"}>
+                        <PeriodPane
+                            period={period}
+                            selected={selected}
+                            onSelect={setSelected}
+                            wide={wide}
+                            weeks={weeks}
+                            entries={entries}
+                            onMove={mover.move}
+                            className={beside ? "flex-1" : "max-h-[70%]"}
+                        />
+                        <DayList
+                            key={selected}
+                            day={selected}
+                            mover={mover}
+                            className={beside ? "w-[360px]" : "flex-1"}
+                        />
+                    </View>
+                </DragArea>
+            )}
             {mover.dialog}
         </TabScreen>
     );

@@ -1,7 +1,6 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { usePeriod } from "../../hooks/useCalendar.js";
-import { addPeriods, periodTitle, weeksAround } from "../../services/calendar/periods.js";
+import { addPeriods, periodTitle } from "../../services/calendar/periods.js";
 import { today } from "../../services/days.js";
 import { Button } from "../shared/Button.js";
 import { IconButton } from "../shared/IconButton.js";
@@ -11,18 +10,23 @@ import { EntryMark } from "./EntryMark.js";
 import { MonthGrid } from "./MonthGrid.js";
 import { WeekRows } from "./WeekRows.js";
 
-/** How many titles a day shows, in a narrow pane and in a wide one. */
-const PREVIEWED = { month: [0, 3], week: [2, 4] };
 const FILL = { flexGrow: 1 };
 
 /**
  * The "month" or "week" around the selected day, with the buttons that turn to another. When `wide`
- * it fills its room.
+ * it fills its room. `entries` are from usePeriod.
  */
-export function PeriodPane({ period, wide, selected, onSelect, onMove, className }) {
+export function PeriodPane({
+    period,
+    weeks,
+    entries,
+    wide,
+    selected,
+    onSelect,
+    onMove,
+    className,
+}) {
     const pane = useRef(null);
-    const weeks = weeksAround(selected, period);
-    const entries = usePeriod(weeks.flat(), PREVIEWED[period][Number(wide)]);
     const picker = { ...entries, selected, onSelect, onMove, pane };
     const Days = period === "month" ? MonthGrid : WeekRows;
     const turn = (count) => onSelect(addPeriods(selected, count, period));

@@ -2,7 +2,8 @@ import { useCallback, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useLatest } from "../../hooks/useLatest.js";
-import { IconButton } from "../shared/IconButton.js";
+import { Icon } from "../shared/Icon.js";
+import { Touchable } from "../shared/Touchable.js";
 import { useDrag } from "./dragStore.js";
 import { useDragGesture } from "./useDragGesture.js";
 
@@ -37,9 +38,13 @@ export function Draggable({ id, lifted, small, onDrop, menu, children }) {
                 <View collapsable={false} className={away ? "opacity-0" : "opacity-100"}>
                     {children}
                     {menu && (
-                        <View className="absolute right-0 top-1.5">
-                            <IconButton icon="ellipsis-vertical" size={18} tone="muted" {...menu} />
-                        </View>
+                        <Touchable
+                            aria-label={menu.label}
+                            onPress={menu.onPress}
+                            className="absolute right-0 top-1.5 h-11 w-11 items-center justify-center rounded-full"
+                        >
+                            <Icon name="ellipsis-vertical" size={18} tone="muted" />
+                        </Touchable>
                     )}
                 </View>
                 {away && (

@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useRef } from "react";
+import { useDeferredValue, useRef } from "react";
 import { View } from "react-native";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
 import { useCategories } from "../../hooks/useLabels.js";
+import { useVersions } from "../../hooks/useVersions.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
 import { RecordRoute } from "../editing/RecordRoute.js";
 import { useDeleteWithUndo } from "../editing/useDeleteWithUndo.js";
@@ -17,6 +18,15 @@ import { IdeaFooter } from "./IdeaFooter.js";
 import { IdeaStatuses } from "./IdeaStatuses.js";
 import { IdeaTexts } from "./IdeaTexts.js";
 import { StageStepper } from "./StageStepper.js";
+
+/** For what lies low on the screen, so that the top need not wait for it. */
+const AfterFirstFrame = ({ children }) => useDeferredValue(true, false) && children;
+
+/** Reads the versions beside the idea and not after it, so that both are drawn at once. */
+function ReadAhead({ ideaId }) {
+    useVersions(ideaId);
+    return null;
+}
 
 function IdeaForm({ editor, isNew }) {
     const form = useEditorForm(editor);
@@ -55,15 +65,22 @@ function IdeaForm({ editor, isNew }) {
                 <StageStepper editor={editor} />
             </View>
             <VersionList editor={editor} ensureStored={ensureStored} />
-            <PostList editor={editor} ensureStored={ensureStored} />
-            <IdeaDetails editor={editor} ensureStored={ensureStored} />
+            <AfterFirstFrame>
+                <PostList editor={editor} ensureStored={ensureStored} />
+                <IdeaDetails editor={editor} ensureStored={ensureStored} />
+            </AfterFirstFrame>
         </EditorScreen>
     );
 }
 
 export function IdeaScreen() {
-    const { categoryId } = useLocalSearchParams();
+    const { id: ideaId, categoryId } = useLocalSearchParams();
     const category = useCategories().find(({ id }) => id === categoryId);
     const initial = { categoryId: category?.id ?? null };
-    return <RecordRoute table="ideas" title="Idea" initial={initial} Form={IdeaForm} />;
+    return (
+        <>
+            <ReadAhead ideaId={ideaId} />
+            <RecordRoute table="ideas" title="Idea" initial={initial} Form={IdeaForm} />
+        </>
+    );
 }

@@ -16,16 +16,29 @@ import { newIdeaHref, openIdea } from "./openIdea.js";
 import { QuickStatusDialog } from "./QuickStatusDialog.js";
 import { SelectionBar } from "./SelectionBar.js";
 
-function summarise(counts, matches) {
+// The counts are read here and not by the screen, which would be drawn again for each.
+function Summary({ filter }) {
+    const counts = useIdeaCounts("stage") ?? {};
+    const matches = useMatchCount(filter);
     if (matches !== null) return `${formatCount(matches)} of ${countOf(totalOf(counts), "idea")}`;
     const ready = counts.ready ? ` · ${formatCount(counts.ready)} ready to record` : "";
     return countOf(totalOf(counts), "idea") + ready;
 }
 
+function SelectButton({ selecting, selection }) {
+    const hasIdeas = totalOf(useIdeaCounts("stage") ?? {}) > 0;
+    if (!selecting && !hasIdeas) return null;
+    return (
+        <Button
+            variant="text"
+            label={selecting ? "Cancel" : "Select"}
+            onPress={() => (selecting ? selection.end() : selection.pick([]))}
+        />
+    );
+}
+
 export function IdeasScreen() {
     const filter = useIdeaFilter();
-    const counts = useIdeaCounts("stage") ?? {};
-    const matches = useMatchCount(filter);
     const selection = useSelection();
     const [heldCard, setHeldCard] = useState(null);
     const selecting = selection.picked !== null;
@@ -39,16 +52,8 @@ export function IdeasScreen() {
         <TabScreen
             dense
             title="Ideas"
-            subtitle={summarise(counts, matches)}
-            actions={
-                (selecting || totalOf(counts) > 0) && (
-                    <Button
-                        variant="text"
-                        label={selecting ? "Cancel" : "Select"}
-                        onPress={() => (selecting ? selection.end() : selection.pick([]))}
-                    />
-                )
-            }
+            subtitle={<Summary filter={filter} />}
+            actions={<SelectButton selecting={selecting} selection={selection} />}
         >
             <FilterBar sortable filter={filter} />
             <HiddenCaptures filter={filter} />

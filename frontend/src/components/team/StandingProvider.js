@@ -24,7 +24,7 @@ export function StandingProvider({ children }) {
         workspace.read(readStanding),
     );
     const stalled = useSyncState((state) => state.problem !== null);
-    const tabSet = data ? tabSetFor({ ...data, stalled }) : null;
+    const tabSet = data && tabSetFor({ ...data, stalled });
     const teams = data?.teams;
     const standing = useMemo(() => ({ tabSet, teams: teams ?? [] }), [tabSet, teams]);
     useLostTeamNotice(standing.teams);
