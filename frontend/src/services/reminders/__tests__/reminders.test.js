@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { reportAppState } from "../../../../testing/native/appState.js";
 import { createRecordingNotifier } from "../../../../testing/recordingNotifier.js";
 import { deviceDatabase } from "../../database/deviceDatabase.js";
@@ -22,6 +22,7 @@ beforeEach(async () => {
         userId: randomUUID(),
         now: () => now,
         newId: randomUUID,
+        sha256: (text) => hash("sha256", text),
     });
     notifier = createRecordingNotifier();
     reminders = startReminders({ workspace, notifier });
