@@ -1,1 +1,0 @@
-export { versionNames } from "../../../../domain/versions.js";
