@@ -53,6 +53,14 @@ test("the same file adds nothing again, on any device, while rows that share a t
     assert.deepEqual((await titles(device)).sort(), ["Edited", "Mic", "Vlog", "Vlog"]);
 });
 
+test("a script that differs only in a word far down is not taken for the same", async () => {
+    const device = await newDevice(server.url);
+    const script = (code) => [file("Kettle.txt", `${"It boils. ".repeat(500)}Use code ${code}.`)];
+    await importFiles(device, script("BREW15"));
+    const plan = await importFiles(device, script("BREW20"));
+    assert.deepEqual([plan.already, plan.counts.ideas], [0, 1]);
+});
+
 for (const synced of [false, true]) {
     test(`Undo ${synced ? "after" : "before"} a sync leaves nothing, and the file can come again`, async () => {
         const device = await newDevice(server.url);

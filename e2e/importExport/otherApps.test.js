@@ -34,7 +34,7 @@ describe("another app's export", () => {
                 ["Videos"],
             );
             assert.deepEqual(bodies(ideas), [
-                "The first week.\n\nSee this (https://example.com/a).",
+                "The first week.\n\nSee [this](https://example.com/a).",
                 "The second week.",
                 "Angle: this line is the script.",
             ]);
@@ -103,7 +103,7 @@ describe("another app's export", () => {
 
     test("text files are one script each, and one that cannot be read is named", async () => {
         const { ideas, unread } = await check([
-            file("draft 2.md", "\uFEFF\r\n# Lamp\r\n\r\n# Intro\r\nHello"),
+            file("draft 2.md", "\uFEFF\r\n#\u00A0Lamp\r\n\r\n# Intro\r\nHello"),
             file("Cheap mic.txt", "#1 mistake"),
             file("vault.md", "---\nstatus: draft\n---\nText"),
             { ...file("Shared", "No extension"), mimeType: "text/plain" },

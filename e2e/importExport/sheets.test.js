@@ -68,6 +68,7 @@ describe("a spreadsheet", () => {
         for (const variant of [
             'Title;Script;Date\nLamp;"One, two;\nthree";2027-03-10\nMic;;\n',
             'Title\tScript\tDate\nLamp\t"One, two;\nthree"\t2027-03-10\nMic\t\t\n',
+            `${clean}Total,2\n`,
             `\uFEFF${clean.replaceAll("\n", "\r\n")}`,
             'March, at last\n\n TITLE ;script ;DATE\n;;\n---;---\nLamp;"One, two;\nthree";2027-03-10\n\nMic',
         ])
@@ -165,6 +166,11 @@ describe("a spreadsheet", () => {
                 ["Wait", [["", "Wait", ""]]],
             ],
         );
+    });
+
+    test("takes Content for the title only where no column is surer", async () => {
+        assert.deepEqual(pluck(await csv("Day,Content\nMon,Lamp"), "title"), ["Lamp"]);
+        assert.deepEqual(pluck(await csv("Content,Topic\nOne lamp.,Lamp"), "title"), ["Lamp"]);
     });
 
     test("gives a script the format that its length fits", async () => {

@@ -24,7 +24,8 @@ export const ROLES = {
 export const roleNamed = glossary({
     title: `title, video title, post title, content title, working title, hook/title, title/hook,
         name, task name, card name, project name, topic, topic idea, idea, video idea, content idea,
-        post idea, ideas, headline, subject, video, titulo, titre, titel, titolo, nombre, nome, tema`,
+        post idea, ideas, headline, subject, video, concept, content, titulo, titre, titel, titolo,
+        nombre, nome, tema`,
     description: `description, desc, notes, note, angle, what to show, details, summary, descripcion,
         descricao, beschreibung, notas`,
     hook: "hook, opening hook, opening line, gancho",

@@ -2,7 +2,6 @@ import { v5 } from "uuid";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { checkTableSize } from "./limits.js";
 
-const KEY_LENGTH = 200;
 const NAMED = 5;
 
 /** A cell is text, or a list where the source has one, such as a card's labels. */
@@ -22,14 +21,20 @@ export function nameSome(names) {
 export const tally = (count, noun, reason) =>
     count > 0 ? [`${countOf(count, noun)}: ${reason}`] : [];
 
-// Long scripts are not hashed whole, which would take a phone many seconds.
+// v5's SHA-1 over thousands of whole scripts would take a phone minutes.
+function checksum(text) {
+    let sum = 0;
+    for (let at = 0; at < text.length; at++) sum = (sum * 65_599 + text.charCodeAt(at)) | 0;
+    return `${text.length}:${sum}`;
+}
+
 const contentKey = (cells) =>
     v5(
         JSON.stringify(
             cells
                 .map((cell) => cellText(cell).replaceAll("\r\n", "\n"))
                 .filter(Boolean)
-                .map((text) => `${text.length}:${text.slice(0, KEY_LENGTH)}`)
+                .map(checksum)
                 .sort(),
         ),
         v5.URL,

@@ -8,7 +8,8 @@ export const LEADING_ROWS = 20;
 const LONGEST_HEADER = 60;
 
 const filled = (row) => row.filter(Boolean);
-const isData = (cell) => /^https?:|^[\d\s.,%]+$/.test(cell) || isDate(cell);
+const isNumber = (cell) => /^[\d\s.,%]+$/.test(cell);
+const isData = (cell) => /^https?:/.test(cell) || isNumber(cell) || isDate(cell);
 
 /** Trimmed, with every line break as \n, and without the empty cells at its end. */
 export function tidyRow(row) {
@@ -35,6 +36,13 @@ const looksLikeNames = (row) =>
     row.length > 1 &&
     !filled(row).some((cell) => cell.length > LONGEST_HEADER || isData(cell) || guessStage(cell));
 
+const isRule = (row) => /^[-=_*`~\s]*$/.test(row.join(""));
+
+function isTotal(row) {
+    const [label, ...sums] = filled(row);
+    return /^(?:grand )?totals?:?$/i.test(label) && sums.length > 0 && sums.every(isNumber);
+}
+
 const letterOf = (index) =>
     (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : "") +
     String.fromCharCode(65 + (index % 26));
@@ -55,8 +63,7 @@ export function sheetFromGrid(source, hasHeader) {
     const below = hasHeader ? grid.slice(at + 1) : grid;
     const repeatsHeader = (row) =>
         names.length > 1 && row.length === names.length && row.every((c, i) => c === names[i]);
-    const isRule = (row) => /^[-=_*`~\s]*$/.test(row.join(""));
-    const rows = below.filter((row) => !repeatsHeader(row) && !isRule(row));
+    const rows = below.filter((row) => !repeatsHeader(row) && !isRule(row) && !isTotal(row));
     return makeSheet({
         name,
         columns: Array.from({ length: width }, (_, index) => ({
@@ -68,7 +75,7 @@ export function sheetFromGrid(source, hasHeader) {
             ...tally(
                 below.length - rows.length,
                 "row",
-                "only a dividing line, or the column names again.",
+                "only a dividing line, a total, or the column names again.",
             ),
             ...leftOut,
         ],

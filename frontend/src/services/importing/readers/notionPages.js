@@ -33,8 +33,8 @@ export const tidyBody = (body) =>
         .replaceAll("\u00A0", " ")
         .replace(/^[ \t]*<\/?aside>[ \t]*$|<img src="[^"\n]*"[^>\n]*>/gm, "")
         .replace(IMAGE, (_, address) => (isRemote(address) ? address : ""))
-        .replace(LINK, (_, words, address) =>
-            isRemote(address) && words !== address ? `${words} (${address})` : words,
+        .replace(LINK, (link, words, address) =>
+            isRemote(address) && words !== address ? link : words,
         )
         .replace(/\n(?:[ \t]*\n){2,}/g, "\n\n")
         .trim();

@@ -3,7 +3,7 @@ import { makeSheet } from "../sheet.js";
 import { decode, withoutExtension } from "./decode.js";
 
 const FRONT_MATTER = /^---\n(?=[\w-]+:)([^]*?)\n---(?:\n|$)/;
-const HEADING = /^\s*# +(.*)/;
+const HEADING = /^\s*#[^\S\n]+(.*)/;
 
 export const TEXT_EXTENSIONS = ["txt", "text", "md", "markdown"];
 
