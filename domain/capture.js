@@ -1,11 +1,13 @@
 import { splitTitle } from "./ideas.js";
 import { findLinks, linkParts } from "./links.js";
+import { isRule, withoutBold } from "./script/line.js";
 import { isBlank, LINE_BREAK } from "./text.js";
 
 export const MAX_LIST_ITEMS = 500;
 
-const BULLET = /[-*+–—]\s|[•◦▪▫●○■□‣⁃·・☐☑✓✔\uF000-\uF0FF]|o\t/;
-const NUMBER = /\(?\d{1,3}(?:[.)]\s|[、．）])|\(?[a-z]\)\s|\d\uFE0F?\u20E3/;
+// A sign or a point before a digit is part of a number, as in "-10% off" and "1.5x speed".
+const BULLET = /[*+]\s|[-–—](?![\d$€£>–—-])|[•◦▪▫●○■□‣⁃·・→➤☐☑✓✔\uF000-\uF0FF]\uFE0F?|o\t/;
+const NUMBER = /\(?\d{1,3}(?:[.):](?![\d.])| [-–—] |[、．）])|\(?[a-z][.)]\s|\d\uFE0F?\u20E3/;
 const CHECKBOX = /\[[ xX]?\]\s/;
 const MARKER = new RegExp(`^\\s*(?:${BULLET.source}|${NUMBER.source})?\\s*(?:${CHECKBOX.source})?`);
 const LIST_HEADING = /^#+ |[:：]$/;
@@ -84,7 +86,9 @@ const indentOf = (line) => line.length - line.trimStart().length;
  * line or a bare link belongs to the item above it, and a heading to the item below.
  */
 export function listedIdeas(text) {
-    const lines = text.split(LINE_BREAK).filter((line) => !isBlank(withoutMarker(line)));
+    const lines = withoutBold(text)
+        .split(LINE_BREAK)
+        .filter((line) => !isBlank(withoutMarker(line)) && !isRule(line));
     const itemIndent = indentOf(lines.find((line) => !isHeading(line)) ?? "");
     const items = [];
     let headings = [];

@@ -49,6 +49,15 @@ test("a link moves when it is pasted, and not while it is typed", () => {
     assert.equal(isPasted("x".repeat(typed.length), typed), true);
 });
 
+test("a list typed in a hurry, or copied as Markdown, is as clean", () => {
+    assert.deepEqual(
+        titlesIn("-One\n2.Two\n3 - Three\n4: Four\n---\n**5. Five**\n6. **Six** – why\n✔️ Seven"),
+        ["One", "Two", "Three", "Four", "Five", "Six – why", "Seven"],
+    );
+    const unmarked = ["5:30 routine", "9-5 life", "-$50 a month", "3... 2... 1"];
+    assert.deepEqual(titlesIn(unmarked.join("\n")), unmarked);
+});
+
 test("a pasted list loses its bullets and numbers, and nothing else", () => {
     assert.deepEqual(titlesIn("- Sour coffee\n- Cheap grinder\n\n3) Milk art"), [
         "Sour coffee",

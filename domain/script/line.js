@@ -14,12 +14,15 @@ const PASTED_FORMS = [
 const HEADING = /^#{1,6} +(?=\S)/;
 const RULE = /^(?:[-*_=—–─] *){3,}$/;
 const MARKDOWN_LINK = /(!?)\[([^[\]]*)\]\((?:[a-z]+:|www\.|[/#])(?:[^()]|\([^()]*\))*\)/gi;
-const BOLD = /\*\*([^*]+)\*\*/g;
+const BOLD = /\*\*([^*\n]+)\*\*/g;
 const CUE = /([[［][^[\]［］]*[\]］])/;
 const BRACKET = /[[\]［］]/g;
 const OPENING_BRACKETS = "[［";
 
 const EMPTY_LINE = { source: "\n", kind: "blank", parts: [], ...countSpeech("") };
+
+export const isRule = (line) => RULE.test(line.trim());
+export const withoutBold = (text) => text.replace(BOLD, "$1");
 
 const spoken = (text) => ({ text, spoken: true });
 const silent = (text) => ({ text, spoken: false });
@@ -46,7 +49,7 @@ function partsOf(kind, text) {
 
 function kindOf(text) {
     if (HEADING.test(text)) return "heading";
-    return isBlank(text) || RULE.test(text) ? "blank" : "text";
+    return isBlank(text) || isRule(text) ? "blank" : "text";
 }
 
 /**
@@ -56,9 +59,11 @@ function kindOf(text) {
  */
 export function readLine(source) {
     if (source === "\n") return EMPTY_LINE;
-    const text = PASTED_FORMS.reduce((line, [form, look]) => line.replace(form, look), source)
+    const text = PASTED_FORMS.reduce(
+        (line, [form, look]) => line.replace(form, look),
+        withoutBold(source),
+    )
         .replace(MARKDOWN_LINK, (_, image, words) => (image ? `[${words}]` : words))
-        .replace(BOLD, "$1")
         .trim();
     const kind = kindOf(text);
     const parts = partsOf(kind, text);
