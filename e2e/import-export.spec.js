@@ -8,6 +8,7 @@ import {
     dialog,
     expect,
     expectCards,
+    field,
     goBack,
     heading,
     openFromMore,
@@ -69,6 +70,26 @@ test("a calendar moves in from the empty Ideas screen, once, and can be undone",
     await expect(heading(app, "Import cancelled")).toBeVisible();
     await app.reload();
     await expect(shown(app, /The import of “Long” stopped after/)).toBeVisible();
+});
+
+test("pasted rows outlast Back, and one sheet leads on to the next", async ({ app }) => {
+    await button(app, "Import").click();
+    await button(app, "Paste rows").click();
+    await field(app, "Rows").fill("Title\nKettle");
+    await button(app, "Check rows").click();
+    await expect(button(app, "Import 1 idea")).toBeVisible();
+    await goBack(app);
+    await button(app, "Paste rows").click();
+    await expect(field(app, "Rows")).toHaveValue("Title\nKettle");
+    await goBack(app);
+
+    const sheets = { Shorts: [["Title"], ["Lamp"]], Long: [["Title"], ["Mic"], ["Desk"]] };
+    await chooseFile(app, "plan.xlsx", workbookOf(sheets));
+    await button(app, "Import 1 idea").click();
+    await card(app, "Long").click();
+    await button(app, "Import 2 ideas").click();
+    await button(app, "Import something else").click();
+    await expect(shown(app, /Last import: 2 ideas from “Long”/)).toBeVisible();
 });
 
 test.describe("with the app kept for offline use", () => {

@@ -56,9 +56,9 @@ function LastImport({ onUndo }) {
 }
 
 /** The first step: files from the picker, or pasted rows. `onRead` gets what they hold. */
-export function ChooseStep({ onRead, onUndo }) {
+export function ChooseStep({ pasted, onPaste, onRead, onUndo }) {
     const caughtUp = useCaughtUp();
-    const [pasted, setPasted] = useState(null);
+    const [pasting, setPasting] = useState(false);
     const [reading, setReading] = useState(false);
     const [problem, setProblem] = useState(null);
 
@@ -77,18 +77,18 @@ export function ChooseStep({ onRead, onUndo }) {
         setReading(true);
         onRead(await readPicked(assets));
     }
-    function showPasting(text) {
+    function showPasting(shown) {
         setProblem(null);
-        setPasted(text);
+        setPasting(shown);
     }
 
-    if (pasted !== null) {
+    if (pasting) {
         const check = () => read(() => onRead(readText(pasted)));
         return (
             <InnerScreen
                 title="Paste rows"
                 scroll
-                onBack={() => showPasting(null)}
+                onBack={() => showPasting(false)}
                 footer={<Button label="Check rows" onPress={check} />}
             >
                 {problem && <Notice tone="error" message={problem} />}
@@ -96,7 +96,7 @@ export function ChooseStep({ onRead, onUndo }) {
                     label="Rows"
                     hint="Copy the rows in your spreadsheet, with their column names, and paste them here."
                     value={pasted}
-                    onChangeText={setPasted}
+                    onChangeText={onPaste}
                     multiline
                     minHeight={160}
                     autoFocus
@@ -117,7 +117,7 @@ export function ChooseStep({ onRead, onUndo }) {
                         label="Paste rows"
                         className="flex-1"
                         disabled={waiting || reading}
-                        onPress={() => showPasting("")}
+                        onPress={() => showPasting(true)}
                     />
                     <Button
                         label={reading ? "Reading…" : "Choose files"}

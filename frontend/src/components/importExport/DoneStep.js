@@ -4,6 +4,9 @@ import { countOf, formatCount } from "../../../../domain/text.js";
 import { Button } from "../shared/Button.js";
 import { InnerScreen } from "../shared/InnerScreen.js";
 import { ErrorNotice } from "../shared/Notice.js";
+import { Row } from "../shared/Row.js";
+import { RowGroup } from "../shared/RowGroup.js";
+import { Section } from "../shared/Section.js";
 import { Outcome } from "./Outcome.js";
 import { Caveats, Creations } from "./PlanSummary.js";
 
@@ -13,7 +16,7 @@ export function headline({ summary, error }) {
 }
 
 /** The last step: what arrived and what did not, with the way back. */
-export function DoneStep({ result, onUndo, onResume, onMore }) {
+export function DoneStep({ result, otherSheets = [], onUndo, onResume, onSheet, onMore }) {
     const { plan, summary, error } = result;
     const { finished } = summary;
     const next = finished
@@ -41,6 +44,21 @@ export function DoneStep({ result, onUndo, onResume, onMore }) {
             />
             <ErrorNotice error={error} />
             {finished && <Creations plan={plan} title="Created" />}
+            {finished && otherSheets.length > 0 && (
+                <Section title="Import another sheet">
+                    <RowGroup>
+                        {otherSheets.map((sheet, index) => (
+                            <Row
+                                key={index}
+                                icon="document-outline"
+                                label={sheet.name}
+                                value={countOf(sheet.rows.length, "row")}
+                                onPress={() => onSheet(sheet)}
+                            />
+                        ))}
+                    </RowGroup>
+                </Section>
+            )}
             {finished && <Caveats plan={plan} />}
             <Button variant="text" label="Import something else" onPress={onMore} />
         </InnerScreen>

@@ -26,6 +26,8 @@ export function ImportScreen() {
     const { job, start, undo } = useImportJob();
     const source = useSource();
     const [result, setResult] = useState(null);
+    // Kept here, so that going back from the check finds the rows still there to correct.
+    const [pasted, setPasted] = useState("");
     const inView = useLatest(useIsFocused());
     useEffect(() => () => void (inView.current = false), [inView]);
 
@@ -54,13 +56,19 @@ export function ImportScreen() {
                 result={result}
                 onUndo={undoNow}
                 onResume={importNow}
+                otherSheets={source.sheets?.filter((sheet) => sheet !== source.sheet)}
+                onSheet={(sheet) => {
+                    source.pickSheet(sheet);
+                    setResult(null);
+                }}
                 onMore={() => {
-                    if (!(source.sheets?.length > 1)) source.close();
+                    source.close();
+                    setPasted("");
                     setResult(null);
                 }}
             />
         );
     }
     if (source.makePlan) return <CheckStep source={source} onImport={importNow} />;
-    return <ChooseStep onRead={source.open} onUndo={undoNow} />;
+    return <ChooseStep pasted={pasted} onPaste={setPasted} onRead={source.open} onUndo={undoNow} />;
 }
