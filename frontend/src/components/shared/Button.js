@@ -9,7 +9,7 @@ const VARIANTS = {
     filled: { mode: "contained", tone: "onBrand" },
     outlined: { mode: "outlined", tone: "primary" },
     danger: { mode: "outlined", tone: "error" },
-    text: { mode: "text", tone: "accent", size: "supporting" },
+    text: { mode: "text", tone: "accent" },
 };
 
 const PILL = { borderRadius: 24, minWidth: 44 };
@@ -27,6 +27,7 @@ const CONTENT = {
 export function Button({
     label,
     variant = "filled",
+    small = variant === "text",
     icon,
     busy,
     repeats,
@@ -35,7 +36,7 @@ export function Button({
     ...props
 }) {
     const { colors } = useTheme();
-    const { mode, tone, size } = VARIANTS[variant];
+    const { mode, tone } = VARIANTS[variant];
     const { "aria-label": name, ...rest } = { "aria-label": label, ...props };
 
     const press = (event) => {
@@ -44,11 +45,11 @@ export function Button({
 
     // Paper cuts its own label off at one line, so ours rides in the icon's place.
     const face = ({ color }) => (
-        <View className="flex-row items-center justify-center gap-2">
+        <View className={`flex-row items-center justify-center ${small ? "gap-1" : "gap-2"}`}>
             {busy && <ActivityIndicator aria-hidden size={18} color={color} />}
-            {icon && !busy && <Icon name={icon} size={size ? 18 : 20} color={color} />}
+            {icon && !busy && <Icon name={icon} size={small ? 18 : 20} color={color} />}
             <Text
-                variant={size}
+                variant={small ? "supporting" : "body"}
                 weight="semibold"
                 selectable={false}
                 className="shrink text-center"

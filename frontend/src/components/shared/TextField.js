@@ -10,7 +10,7 @@ import { ThemedInput } from "./ThemedInput.js";
 const BOXED_TEXT = "px-4 py-3 text-[16px] text-primary";
 export const PLAIN_TEXT = {
     title: "px-0 py-1.5 text-[24px] font-bold text-primary",
-    body: "px-0 py-2.5 text-[16px] text-secondary",
+    body: "px-0 py-2.5 text-[16px] leading-[22px] text-secondary",
     name: "px-0 pb-5 pt-1 text-[18px] font-semibold text-primary",
     lead: "px-0 pb-3 pt-1 text-[20px] font-bold leading-[26px] text-primary",
     page: "px-0 pb-3 pt-1 text-[17px] leading-[26px] text-primary",

@@ -43,6 +43,7 @@ function ChooseButton({ idea, version, name }) {
     }
     return (
         <Button
+            small
             className="flex-1"
             variant={chosen ? "filled" : "outlined"}
             label={`Choose ${shortened(name)}`}
