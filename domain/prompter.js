@@ -102,6 +102,13 @@ export function timesOfSpeech(tops, passages) {
     return times;
 }
 
+/** Whole seconds to show. They start at the editor's rounded time, and are 0 only at the very end. */
+export function secondsLeft(durationMs, elapsedMs) {
+    "worklet";
+    const whole = Math.max(1, Math.round(Math.round(durationMs) / 1000));
+    return Math.min(whole, Math.max(0, Math.ceil(Math.round(durationMs - elapsedMs) / 1000)));
+}
+
 /**
  * The milliseconds that a frame should `spend` scrolling, and those still `owed` after it. A stall
  * is made up over the next few frames, so that the text neither leaps nor falls behind.

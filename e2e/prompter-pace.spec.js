@@ -1,5 +1,5 @@
-import { button, expect, test } from "./support/index.js";
-import { openPrompterOn } from "./support/production.js";
+import { button, card, expect, test } from "./support/index.js";
+import { openIdeaWith, openPrompterOn } from "./support/production.js";
 import {
     LINE,
     matchTime,
@@ -73,6 +73,13 @@ test("matched to read time, 150 words take a minute at any size", async ({ app, 
     await expect(timeLeft(app)).toHaveText("0:01 left");
     await show(frames(20, 0.7));
     await expect(button(app, "Again")).toBeVisible();
+});
+
+test("the time left starts at the time that the editor shows", async ({ app, account }) => {
+    await openIdeaWith(app, account, [{ body: "word ".repeat(36) }]);
+    await expect(card(app, "60 seconds")).toContainText("0:14");
+    await button(app, "Teleprompter").click();
+    await expect(timeLeft(app)).toHaveText("0:14 left");
 });
 
 test("it counts down, stops at the end and plays again from the top", async ({ app, account }) => {

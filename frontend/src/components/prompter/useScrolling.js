@@ -7,7 +7,7 @@ import {
     useSharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { movePlace, offsetOf, spendTime } from "../../../../domain/prompter.js";
+import { movePlace, offsetOf, secondsLeft, spendTime } from "../../../../domain/prompter.js";
 
 /** Moves the script by the clock and by dragging, both on the UI thread. */
 export function useScrolling({ stretch, clock, duration, playing, onPassage, onProgress, onTap }) {
@@ -51,11 +51,8 @@ export function useScrolling({ stretch, clock, duration, playing, onPassage, onP
     useAnimatedReaction(
         () => {
             const now = track.get();
-            const left = now.duration - offsetOf(now.clock, place.get());
-            return {
-                seconds: Math.max(0, Math.ceil(left / 1000 - 1e-6)),
-                at: place.get(),
-            };
+            const at = place.get();
+            return { seconds: secondsLeft(now.duration, offsetOf(now.clock, at)), at };
         },
         ({ seconds, at }, before) => {
             const moved = before !== null && at !== before.at;
