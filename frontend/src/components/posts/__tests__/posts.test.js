@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
+import { router } from "expo-router";
 import { postId } from "../../../../../domain/posts.js";
 import { newAccount, renderApp, server, syncNow } from "../../../../testing/renderApp.js";
 import { find, press, type } from "../../../../testing/user.js";
@@ -82,6 +83,36 @@ test("moving to Published offers today and asks which posts went out", async () 
     await expectStored(account, "ideas", ideaId, { publishDate: day(0), publishUrl });
     await expectStored(account, "posts", tiktok, { posted: true, publishDate: day(0) });
     await expectStored(account, "posts", reels, { posted: false, publishDate: day(45) });
+});
+
+test("Same as last time repeats the last idea's platforms", async () => {
+    const account = await newAccount();
+    const [mic, lamp] = await account.addMany("ideas", [{ title: "Mic" }, { title: "Lamp" }]);
+    await account.addMany(
+        "posts",
+        ["Reels", "Newsletter"].map((platform) => ({ ideaId: mic, platform, posted: true })),
+    );
+    await renderApp({ account });
+    await press(/^Lamp/);
+    await press("Add post");
+    await press(/^Same as last time/);
+    for (const platform of ["Reels", "Newsletter"])
+        await expectStored(account, "posts", postId({ ideaId: lamp, platform }), { posted: false });
+});
+
+test("a deleted post waits in Recently deleted, and comes back with its caption", async () => {
+    const account = await newAccount();
+    const ideaId = await account.add("ideas", { title: "Mic" });
+    const id = await account.add("posts", { ideaId, platform: "Reels", caption: "Sound on" });
+    await renderApp({ account });
+    await press(/^Mic/);
+    await press(/^Reels/);
+    await press("Delete");
+    await press("Delete");
+    await expectStored(account, "posts", id, { deletedAt: expect.any(String) });
+    await act(async () => router.navigate("/deleted"));
+    await press("Restore Mic · Reels");
+    await expectStored(account, "posts", id, { deletedAt: null, caption: "Sound on" });
 });
 
 test("Up next ticks off a shoot, a to-do and a deadline, and moves a publish date", async () => {
