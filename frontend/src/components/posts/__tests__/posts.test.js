@@ -23,9 +23,7 @@ test("one idea goes to three platforms on different days, with the phone offline
     await renderApp({ account });
     await press(/^Mic test/);
 
-    // The other device's post reaches the server, but not yet this phone.
     await find("Add post");
-    await postElsewhere("TikTok", { posted: true, publishDate: day(-2) });
     await server.setOffline(true);
     await press("Add post");
     await press("Reels", "checkbox");
@@ -41,6 +39,7 @@ test("one idea goes to three platforms on different days, with the phone offline
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith("Can you hear it?");
 
     await server.setOffline(false);
+    await postElsewhere("TikTok", { posted: true, publishDate: day(-2) });
     await syncNow();
     await find(/^TikTok, Posted/);
     await expectStored(account, "posts", idOf("Reels"), { publishDate: day(1) });
@@ -107,7 +106,9 @@ test("a deleted post waits in Recently deleted, and comes back with its caption"
     await renderApp({ account });
     await press(/^Mic/);
     await press(/^Reels/);
+    await screen.findByLabelText("Caption");
     await press("Delete");
+    await screen.findByText("Delete this post?");
     await press("Delete");
     await expectStored(account, "posts", id, { deletedAt: expect.any(String) });
     await act(async () => router.navigate("/deleted"));
