@@ -15,7 +15,9 @@ export const timeLeft = (page) => page.getByRole("timer");
 /** How far a passage's top has risen above the reading line. */
 export async function risen(page, text) {
     const line = await page.getByTestId("reading-line").boundingBox();
-    return line.y - (await passage(page, text).boundingBox()).y;
+    // A dimmed part is a span, whose own top depends on the font.
+    const block = passage(page, text).locator("xpath=ancestor-or-self::div[1]");
+    return line.y - (await block.boundingBox()).y;
 }
 
 // Without Playwright's wait for a frame, since some tests hand those out themselves.
