@@ -129,8 +129,8 @@ test("a failure between an idea and its script leaves no half of an idea", async
     const device = await newDevice(server.url);
     const plan = await planFor(device, await readFiles(rowsOf(100)));
     await device.connection.execAsync(`CREATE TRIGGER full BEFORE INSERT ON versions
-        WHEN NEW.data LIKE '%Script 40%' BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
-    await assert.rejects(runImport(device, plan), /disk full/);
+        WHEN NEW.data LIKE '%Script 40%' BEGIN SELECT RAISE(ABORT, 'disk is full'); END`);
+    await assert.rejects(runImport(device, plan), /storage is full/);
     await device.restart();
     const counts = [(await titles(device)).length, (await device.list("versions")).length];
     assert.deepEqual(counts, [25, 25]);
