@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { newAccount, renderApp, syncNow } from "../../../../testing/renderApp.js";
+import { newAccount, renderApp, setAppState, syncNow } from "../../../../testing/renderApp.js";
 import { find, press, type } from "../../../../testing/user.js";
 
 const eventually = (check) => waitFor(check, { timeout: 30_000 });
@@ -39,6 +39,8 @@ test("a conflict is settled from the editor, and the text that was not kept is r
     await press(/^Kettle/);
     await press(/^Story/);
     await screen.findByDisplayValue(/BREW15/);
+    // In view, the app would hear of the other edit before making its own.
+    await setAppState("background");
     await account.update(
         "versions",
         versionId,
@@ -46,6 +48,7 @@ test("a conflict is settled from the editor, and the text that was not kept is r
         { body: script("BREW15") },
     );
     await type("Script", script("PHONE"));
+    await setAppState("active");
 
     await press("Review");
     await screen.findByText(/Current: written on this device/);

@@ -24,12 +24,12 @@ function slowDownIndexing() {
 test("a new device shows the newest hits while it indexes, and never claims too few", async () => {
     const finishIndexing = slowDownIndexing();
     const account = await newAccount();
-    const others = Array.from({ length: 4000 }, () => "Window");
-    const titles = ["Old lamp", ...others, "New lamp"];
-    await account.addMany(
-        "ideas",
-        titles.map((title) => ({ title })),
-    );
+    await account.addMany("ideas", [
+        ...Array.from({ length: 4000 }, () => ({ title: "Window" })),
+        { title: "New lamp" },
+        // It is pulled last, so that a pause between pages does not get it indexed early.
+        { title: "Old lamp", createdAt: "2020-01-01T00:00:00.000Z" },
+    ]);
     await renderApp({ account });
     await screen.findByText("4,002 ideas");
 
