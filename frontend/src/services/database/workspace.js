@@ -104,8 +104,6 @@ export async function openWorkspace({ database, userId, now, newId, sha256 }) {
         async erase() {
             await transact(eraseAccount);
             erased = true;
-            // A phone's write-ahead log would go on holding the erased text.
-            await database.read((db) => db.all("PRAGMA wal_checkpoint(TRUNCATE)"));
         },
     };
 }
