@@ -4,6 +4,7 @@ import { mkdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { startServer } from "../../backend/app/server.js";
 import { campaignItemId } from "../../domain/campaigns.js";
+import { postId } from "../../domain/posts.js";
 import { createAccount } from "../support/account.js";
 import { startDevice } from "../sync/device.js";
 import { connectToSqlite } from "../sync/sqliteConnection.js";
@@ -36,6 +37,7 @@ const [ideaId, deletedId, purgedId] = await owner.addMany("ideas", [
 const versionId = await owner.add("versions", {
     ideaId,
     format: "s60",
+    name: "Approved",
     hook: "إضاءة",
     body: "The first text of the script",
 });
@@ -51,6 +53,8 @@ await owner.update("campaignItems", campaignItemId(campaignId, ideaId), {
 });
 await owner.update("ideas", ideaId, { chosenVersionId: versionId });
 await owner.update("versions", versionId, { hook: "Replaces the hook unseen" });
+const post = { ideaId, platform: "TikTok", versionId, caption: "One lamp #lighting" };
+await owner.update("posts", postId(post), post);
 await owner.add("notes", { text: "A loose idea" });
 await owner.add("todos", {
     title: "Charge",
@@ -67,6 +71,7 @@ await owner.push(["delete", "purge"].map((op) => ({ table: "ideas", recordId: pu
 await device.update("ideas", purgedId, { description: "Rejected text" });
 await device.sync();
 await device.update("versions", versionId, { body: "Queued" });
+await device.update("posts", postId(post), { posted: true, publishDate: "2027-03-12" });
 await device.create("ideas", { title: "Not synced yet" });
 const draft = await device.edit("ideas", device.newId());
 draft.type("description", "A draft with no title");
