@@ -16,18 +16,21 @@ const schemaIdSchema = z.string("schema is the schema's id from the last pull.")
 
 const clientSchema = z.string("client is text.").max(64, "client has at most 64 characters.");
 
-const recordsSchema = z.array(
-    z.object({
-        table: z.enum(TABLE_NAMES),
-        changedAt: z.record(z.string(), z.number()).optional(),
-        record: z.looseObject({
-            id: z.string(),
-            createdAt: z.string(),
-            updatedAt: z.string(),
-            deletedAt: z.string().nullable(),
-        }),
+const entrySchema = z.object({
+    table: z.enum(TABLE_NAMES),
+    changedAt: z.record(z.string(), z.number()).optional(),
+    record: z.looseObject({
+        id: z.string(),
+        createdAt: z.string(),
+        updatedAt: z.string(),
+        deletedAt: z.string().nullable(),
     }),
-);
+});
+
+const echoSchema = z.object({
+    records: z.array(entrySchema.extend({ hash: z.string() })),
+    serverTime: z.string(),
+});
 
 // Described here but checked one by one, so that a malformed change is rejected alone.
 const describedChange = z
@@ -56,7 +59,7 @@ const pushSchema = {
                 }),
             ),
             receipt: z.string(),
-            echo: z.object({ records: recordsSchema, serverTime: z.string() }).optional(),
+            echo: echoSchema.optional(),
         }),
     },
 };
@@ -70,7 +73,7 @@ const pullSchema = {
     }),
     response: {
         200: z.object({
-            records: recordsSchema,
+            records: z.array(entrySchema),
             cursor: z.string(),
             hasMore: z.boolean(),
             nextCursor: z.string().optional(),

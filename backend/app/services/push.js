@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { splitForEcho } from "../../../domain/echo.js";
 import { readChange } from "../../../domain/merge/change.js";
 import { toInstant } from "../../../domain/merge/entries.js";
 import { mergeChange } from "../../../domain/merge/mergeChange.js";
 import { RuleError } from "../../../domain/records.js";
-import { writtenFields } from "../../../domain/writtenText.js";
 import { findOwnCommits } from "../database/commits.js";
 import { fingerprint } from "../database/outlines.js";
 import { findApplied, rememberApplied } from "../database/syncState.js";
@@ -14,13 +14,12 @@ import { pushBatches } from "./pushBatches.js";
 import { requireAgreement } from "./versions.js";
 
 const MAX_ECHOED = 20;
-const LONGEST_ECHOED_TEXT = 30;
 
-/** An entry as a pull lists it, with a fingerprint for each text that its author already has. */
+/** An entry as a pull lists it, with a fingerprint in place of what its author already has. */
 function echoOf({ table, record, stored }) {
-    const long = writtenFields(table).filter((name) => record[name]?.length > LONGEST_ECHOED_TEXT);
-    for (const name of long) record[name] = { hash: fingerprint(record[name]) };
-    return { table, changedAt: stored.times, record };
+    const { authored, rest } = splitForEcho(table, record);
+    const hash = fingerprint(JSON.stringify(authored));
+    return { table, changedAt: stored.times, record: rest, hash };
 }
 
 const rejected = (id, { code, message }) => ({ id, status: "rejected", error: { code, message } });

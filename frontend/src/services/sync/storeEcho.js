@@ -1,5 +1,6 @@
 import { layOver } from "../../../../domain/changes.js";
 import { correctOffset } from "../../../../domain/clock.js";
+import { splitForEcho } from "../../../../domain/echo.js";
 import { TABLES } from "../../../../domain/tables.js";
 import { toFingerprint } from "../../../../domain/writtenText.js";
 import { entriesFor } from "../database/changeQueue.js";
@@ -14,23 +15,14 @@ async function asAcknowledged(db, table, id) {
         .reduce((record, { change }) => layOver(record, change), pulled);
 }
 
-/** Puts this device's texts in place of a record's fingerprints, and says whether they all fit. */
-async function fillTexts(db, { table, record }) {
-    const ours = await asAcknowledged(db, table, record.id);
-    for (const [field, value] of Object.entries(record)) {
-        if (!value?.hash) continue;
-        record[field] = ours?.[field] ?? "";
-        if (toFingerprint(await db.sha256(record[field])) !== value.hash) return false;
-    }
-    return true;
-}
-
 /** Stores a push's echo as the page that a pull would bring, and says whether it could. */
 export async function storeEcho(db, { echo, receipt }, trip) {
-    const records = echo.records.filter(({ table }) => table in TABLES);
-    for (const entry of records) {
-        if (!(await fillTexts(db, entry))) return false;
-        entry.record.changedAt = entry.changedAt;
+    const records = [];
+    for (const { table, changedAt, record, hash } of echo.records) {
+        if (!TABLES[table]) return false;
+        const { authored } = splitForEcho(table, await asAcknowledged(db, table, record.id));
+        if (toFingerprint(await db.sha256(JSON.stringify(authored))) !== hash) return false;
+        records.push({ table, record: { ...record, ...authored, changedAt } });
     }
     const { clockOffset, server } = db.syncState;
     await storePage(
