@@ -175,7 +175,7 @@ export function recordsOf(db, ownerId) {
                 .limit(limit)
                 .execute(),
 
-        /** The bytes of a pull's list of records, one to a line. */
+        /** The bytes of a pull's list of records. */
         async listBetween(after, upTo, { withTimes } = {}) {
             const rows = owned
                 .select(["table_name", "json", "changed_at"])
@@ -184,7 +184,7 @@ export function recordsOf(db, ownerId) {
                 .orderBy("number");
             const times = withTimes ? sql`coalesce(',"changedAt":' || changed_at, '')` : sql`''`;
             const item = sql`'{"table":"' || table_name || '"' || ${times} || ',"record":' || json || '}'`;
-            const items = sql`string_agg(${item}, ${",\n"})`;
+            const items = sql`string_agg(${item}, ',')`;
             // As text, SQLite's reply would be decoded only to be encoded again.
             const { list } = await db
                 .selectFrom(rows.as("page"))

@@ -76,7 +76,6 @@ const pullSchema = {
             records: z.array(entrySchema),
             cursor: z.string(),
             hasMore: z.boolean(),
-            nextCursor: z.string().optional(),
             progress: z.number().min(0).max(1),
             serverTime: z.string(),
             schema: z.object({

@@ -27,10 +27,8 @@ async function findPageEnd(records, start, counter, page) {
 export function createPull({ db, now }) {
     return async (ownerId, { since: cursor, receipt, schema }) => {
         const { epoch, counter, reached } = await locateCursor(db, ownerId, { cursor, receipt });
-        const cursorAt = (number) => toCursor(db, ownerId, epoch, number);
         const records = recordsOf(db, ownerId);
         const end = await findPageEnd(records, reached, counter, cursor ? LATER_PAGE : FIRST_PAGE);
-        const nextEnd = await findPageEnd(records, end, counter, LATER_PAGE);
         const list =
             reached < end
                 ? [await records.listBetween(reached, end, { withTimes: Boolean(schema) })]
@@ -38,17 +36,16 @@ export function createPull({ db, now }) {
         // A write meanwhile may have moved a record out of this page, so it cannot be the last.
         const latest = reached < end ? (await locateCursor(db, ownerId)).counter : counter;
         const rest = JSON.stringify({
-            cursor: await cursorAt(end),
+            cursor: await toCursor(db, ownerId, epoch, end),
             hasMore: end < latest,
-            nextCursor: nextEnd < counter ? await cursorAt(nextEnd) : undefined,
             progress: end / counter,
             serverTime: new Date(now()).toISOString(),
             schema: stateSchema(schema),
         });
         return Buffer.concat([
-            Buffer.from('{"records":[\n'),
+            Buffer.from('{"records":['),
             ...list,
-            Buffer.from(`\n],${rest.slice(1)}`),
+            Buffer.from(`],${rest.slice(1)}`),
         ]);
     };
 }

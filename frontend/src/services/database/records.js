@@ -34,9 +34,6 @@ const QUERY_COLUMNS = {
     files: { ideaId: (file) => file.ideaId },
 };
 
-/** The JSON that a pulled record was parsed from, which saves writing it out again. */
-export const receivedJson = new WeakMap();
-
 export const NEWEST_FIRST = "createdAt DESC, id DESC";
 
 export const parseRows = (rows) => rows.map((row) => JSON.parse(row.data));
@@ -81,7 +78,7 @@ export async function storeRecords(db, table, records) {
         const { id, createdAt, updatedAt, deletedAt } = record;
         const row = { account: db.account, id, createdAt, updatedAt, deletedAt };
         for (const [column, valueOf] of columns) row[column] = valueOf(record) ?? null;
-        row.data = receivedJson.get(record) ?? JSON.stringify(record);
+        row.data = JSON.stringify(record);
         return row;
     });
     const purgedIds = records.filter((record) => record.purged).map((record) => record.id);
