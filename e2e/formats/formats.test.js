@@ -12,7 +12,7 @@ import { connectToSqlite } from "../sync/sqliteConnection.js";
 import { readDevice, readServer } from "./contents.js";
 
 // Each folder was written by a release and never changes. Later releases may add fields.
-const FORMATS = ["1", "2"];
+const FORMATS = ["1", "2", "3"];
 
 for (const format of FORMATS) {
     test(`a device and a server stored in format ${format} open whole, and sync`, async (t) => {

@@ -88,3 +88,4 @@ await writeFile(join(folder, "expected.json"), `${JSON.stringify(expected, null,
 await device.connection.closeAsync();
 await rm(join(folder, "device.db-journal"));
 await server.close();
+await rm(join(folder, "server", "reserve"));
