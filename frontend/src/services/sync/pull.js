@@ -15,6 +15,12 @@ async function fetchPage(api, now, params) {
     return { ...page, trip };
 }
 
+/** For work that runs beside other work. Its failure is met where it is next awaited. */
+function meanwhile(promise) {
+    promise.catch(() => {});
+    return promise;
+}
+
 async function storePages(workspace, pages, onProgress) {
     const joined = { ...pages.at(-1), records: pages.flatMap((page) => page.records) };
     const trips = pages.map((page) => page.trip);
@@ -26,26 +32,25 @@ async function storePages(workspace, pages, onProgress) {
 /** Pages keep coming while one is stored, and share the next commit, whose cost grows with the data. */
 export async function pull(workspace, api, onProgress) {
     const { cursor, receipt, server } = workspace.getSyncState();
-    const params = { receipt, schema: server?.id ?? "none" };
+    const request = (since) =>
+        meanwhile(fetchPage(api, workspace.now, { since, receipt, schema: server?.id ?? "none" }));
     const arrived = [];
     let storing;
     let busy = false;
     let commits = 0;
     try {
-        for (let page = { cursor, hasMore: true }; page.hasMore;) {
-            page = await fetchPage(api, workspace.now, { ...params, since: page.cursor });
+        let next = request(cursor);
+        while (next) {
+            const page = await next;
+            next = page.hasMore && request(page.cursor);
             arrived.push(page);
             // The first commits are short, as the screen has to read between them to show anything.
-            const limit = Math.min(commits, MAX_PAGES_PER_COMMIT);
-            if (page.hasMore && busy && arrived.length < limit) continue;
+            if (next && busy && arrived.length < Math.min(commits, MAX_PAGES_PER_COMMIT)) continue;
             await storing;
             commits += 1;
             busy = true;
-            storing = storePages(workspace, arrived.splice(0), onProgress).then(
-                () => (busy = false),
-            );
-            // A failure is met where it is next awaited.
-            storing.catch(() => {});
+            const stored = storePages(workspace, arrived.splice(0), onProgress);
+            storing = meanwhile(stored.then(() => (busy = false)));
         }
     } finally {
         await storing;
