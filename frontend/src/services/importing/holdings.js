@@ -11,6 +11,16 @@ async function liveness(db, table) {
     return new Map(Object.entries(JSON.parse(rows)));
 }
 
+// A file is planned for each preview and again for the import, and hashing is most of that.
+const knownIds = new WeakMap();
+
+function idFor(workspace, name) {
+    const ids = knownIds.get(workspace) ?? new Map();
+    if (!ids.has(name))
+        knownIds.set(workspace, ids.set(name, v5(`${workspace.userId}:${name}`, v5.URL)));
+    return ids.get(name);
+}
+
 /** What the workspace holds already, which is all that planning an import needs to know of it. */
 export const readHoldings = (workspace) =>
     workspace.read(async (db) => {
@@ -32,7 +42,7 @@ export const readHoldings = (workspace) =>
              */
             place(table, key) {
                 for (let attempt = 0; ; attempt++) {
-                    const id = v5(`${workspace.userId}:${table}:${attempt}:${key}`, v5.URL);
+                    const id = idFor(workspace, `${table}:${attempt}:${key}`);
                     const live = isLive[table].get(id);
                     if (live !== 0) return { id, here: live === 1 };
                 }

@@ -12,8 +12,12 @@ const BATCH_MS = 600;
 const byTable = (edits) =>
     TABLE_NAMES.flatMap((name) => edits.filter(({ table }) => table === name));
 
-/** A sync beside the import would compete for the database, so batches do not ask for one. */
-const quietly = (db) => ({ ...db, touch: (table) => table !== LOCAL_EDIT && db.touch(table) });
+// After each batch, a sync and a count of the growing queue would compete for the database.
+const TOLD_AT_END = [LOCAL_EDIT, "changes"];
+const quietly = (db) => ({
+    ...db,
+    touch: (table) => TOLD_AT_END.includes(table) || db.touch(table),
+});
 
 async function writeUnits(db, units) {
     const edits = byTable(units.flatMap((unit) => unit.edits()));
@@ -44,16 +48,19 @@ export async function runImport({ workspace, keepFile }, plan, { signal, onProgr
         for (const edits of plan.preparations) await writeEdits(quietly(db), edits);
         await addToReceipt(db, { edits: plan.labels, looks: plan.preparations.flat() });
     });
-    let size = FIRST_BATCH;
-    for (let done = 0; done < plan.units.length && !signal?.aborted;) {
-        const batch = nextBatch(plan.units, done, size);
-        const [{ file }] = batch;
-        const started = workspace.now();
-        const write = (db) => writeUnits(db, batch);
-        await (file ? keepFile(file.id, file.bytes, write) : workspace.transact(write));
-        size = workspace.now() - started < BATCH_MS ? Math.min(2 * size, LARGEST_BATCH) : size;
-        done += batch.length;
-        onProgress?.(done / plan.units.length);
+    try {
+        let size = FIRST_BATCH;
+        for (let done = 0; done < plan.units.length && !signal?.aborted;) {
+            const batch = nextBatch(plan.units, done, size);
+            const [{ file }] = batch;
+            const started = workspace.now();
+            const write = (db) => writeUnits(db, batch);
+            await (file ? keepFile(file.id, file.bytes, write) : workspace.transact(write));
+            size = workspace.now() - started < BATCH_MS ? Math.min(2 * size, LARGEST_BATCH) : size;
+            done += batch.length;
+            onProgress?.(done / plan.units.length);
+        }
+    } finally {
+        await workspace.transact((db) => TOLD_AT_END.forEach(db.touch));
     }
-    await workspace.transact((db) => db.touch(LOCAL_EDIT));
 }
