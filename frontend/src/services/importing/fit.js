@@ -23,11 +23,21 @@ export function splitToFit(text, limit) {
 const SHORT_FORMATS = ["s15_20", "s60"];
 // Far more than any short holds, and measuring thousands of long scripts takes a phone seconds.
 const SURELY_LONG = 6000;
+const SAMPLE = 400;
+
+/** Reading every long script would be a third of an import, so a clear case goes by its start. */
+function roughSeconds({ hook, body }) {
+    const secondsIn = (text) => measureScript({ hook: "", body: text }).seconds;
+    const samples = body.length / SAMPLE;
+    const estimate = samples > 3 ? secondsIn(body.slice(0, SAMPLE)) * samples : 0;
+    if (estimate >= FORMATS.youtube.min) return estimate;
+    return secondsIn(hook) + secondsIn(body.slice(0, SURELY_LONG));
+}
 
 /** The format that a column named, or else the one of the three lengths that the script is nearest. */
-export function formatFor({ hook, body }, named) {
+export function formatFor(script, named) {
     if (named && named !== "short") return named;
-    const { seconds } = measureScript({ hook, body: body.slice(0, SURELY_LONG) });
+    const seconds = roughSeconds(script);
     const candidates = named ? SHORT_FORMATS : [...SHORT_FORMATS, "youtube"];
     const miss = (format) => Math.max(FORMATS[format].min / seconds, seconds / FORMATS[format].max);
     return candidates.reduce((best, format) => (miss(format) < miss(best) ? format : best));
