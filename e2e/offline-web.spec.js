@@ -97,7 +97,11 @@ test("a new release waits for the next opening once text is typed", async ({ pag
     await expect(email).toHaveValue("owner@example.com");
     await expect(nextRelease(page)).not.toBeAttached();
 
-    await page.reload();
+    // After a mere reload, Chromium may keep the old worker for minutes if a request reaches it.
+    const newWorker = page.context().serviceWorkers().at(-1);
+    await page.goto("about:blank");
+    await expect.poll(() => newWorker.evaluate(() => self.serviceWorker.state)).toBe("activated");
+    await page.goto("/");
     await expect(nextRelease(page)).toBeAttached();
 });
 
