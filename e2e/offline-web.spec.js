@@ -77,9 +77,10 @@ test("the API is never cached or answered with the page", async ({ page, server 
 test("an untouched page takes a new release by itself", async ({ page, server }) => {
     await page.goto("/");
     await untilKept(page);
+    await expect(page.getByLabel("Email", { exact: true })).toBeVisible();
     await publishNextRelease(server);
 
-    await page.reload();
+    await returnToApp(page);
     await expect(nextRelease(page)).toBeAttached();
 });
 
