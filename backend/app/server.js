@@ -84,7 +84,7 @@ export async function startServer(chosenSettings) {
         await app.close();
         clearInterval(reaper);
         clearTimeout(impatience);
-        wakeups.stop();
+        await wakeups.stop();
         await housekeeping.stop();
         await background.settled();
         await db.destroy();

@@ -8,6 +8,7 @@ export function createWakeups({ db, settings, log, background }) {
     const instance = randomUUID();
     const byUser = new EventEmitter().setMaxListeners(0);
     const stopping = new AbortController();
+    let listening;
 
     return {
         /** Call it after the commit. The `client` that made the change is not woken. */
@@ -40,17 +41,18 @@ export function createWakeups({ db, settings, log, background }) {
 
         start() {
             if (isEmbedded(db)) return;
-            background.run(() =>
-                listenForNotifications(settings.databaseUrl, {
-                    signal: stopping.signal,
-                    onConnect: () => byUser.eventNames().forEach((userId) => byUser.emit(userId)),
-                    onMessage: (heard) =>
-                        heard.instance !== instance && byUser.emit(heard.userId, heard.client),
-                    onError: (error) => log.warn(error),
-                }),
-            );
+            listening = listenForNotifications(settings.databaseUrl, {
+                signal: stopping.signal,
+                onConnect: () => byUser.eventNames().forEach((userId) => byUser.emit(userId)),
+                onMessage: (heard) =>
+                    heard.instance !== instance && byUser.emit(heard.userId, heard.client),
+                onError: (error) => log.warn(error),
+            });
         },
 
-        stop: () => stopping.abort(),
+        stop() {
+            stopping.abort();
+            return listening;
+        },
     };
 }
