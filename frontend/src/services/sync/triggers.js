@@ -30,11 +30,14 @@ export function startSyncTriggers(workspace, { sync, hasProblem }, watch) {
         watching?.abort();
         watching = new AbortController();
         if (isInView()) watch(watching.signal);
-        if (isInView() || hasProblem()) sync();
+        sync();
     }
     const subscriptions = [
         addNetworkStateListener(startAfresh),
-        AppState.addEventListener("change", (state) => state !== "inactive" && startAfresh()),
+        AppState.addEventListener("change", (state) => {
+            if (state === "active") startAfresh();
+            if (state === "background") watching.abort();
+        }),
     ];
     startAfresh();
 
