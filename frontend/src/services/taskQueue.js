@@ -1,13 +1,3 @@
-/** Runs tasks one at a time, in the order given. */
-export function createQueue() {
-    let last = Promise.resolve();
-    return (task) => {
-        const result = last.then(task);
-        last = result.catch(() => {});
-        return result;
-    };
-}
-
 /** Starts tasks in the order given. Reads run beside each other, and a write runs alone. */
 export function createReadWriteQueue() {
     let lastWrite = Promise.resolve();
@@ -25,6 +15,9 @@ export function createReadWriteQueue() {
         },
     };
 }
+
+/** Runs tasks one at a time, in the order given. */
+export const createQueue = () => createReadWriteQueue().write;
 
 /** Wraps a task so that it never overlaps itself, and the calls made during a run share one more. */
 export function oneAtATime(task) {
