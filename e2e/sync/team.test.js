@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { change, signUp } from "../../backend/tests/support/client.js";
 import { assign, assignedTo, invite, join, newMember } from "../../backend/tests/support/team.js";
 import { createApi } from "../../frontend/src/services/api/client.js";
-import { listAssigned, queueMark } from "../../frontend/src/services/team/assignedIdeas.js";
+import { listAssigned, queuedMarks, queueMark } from "../../frontend/src/services/team/assignedIdeas.js";
 import { startTeam } from "../../frontend/src/services/team/startTeam.js";
 import { readStanding, readTeamState } from "../../frontend/src/services/team/teamState.js";
 import { startDevice } from "./device.js";
@@ -20,7 +20,9 @@ async function deviceOf(member) {
     const replies = [];
     async function get(path, options) {
         const reply = await api.get(path, options);
-        if (path === "/assigned") replies.push(reply);
+        if (path !== "/assigned") return reply;
+        replies.push(reply);
+        await device.beforeReply?.();
         return reply;
     }
     const team = startTeam({ workspace: device, api: { get, post: api.post } });
@@ -90,7 +92,7 @@ test("a mark that arrives after the idea was unassigned is reported once", async
     const lost = await assign(owner, member, { title: "Lost" });
     const kept = await assign(owner, member);
     const { device, team, held } = await deviceOf(member);
-    for (const id of [lost, kept]) await queueMark(device, id);
+    for (const id of [lost, kept]) await queueMark(device, { id });
     await owner.apply(edit("ideas", lost, { assigneeId: null }));
 
     await team.syncStep();
@@ -100,6 +102,19 @@ test("a mark that arrives after the idea was unassigned is reported once", async
         (await held()).map(({ id, recorded }) => [id, recorded]),
         [[kept, true]],
     );
+});
+
+test("a mark made while the reply that withdraws its idea is on the way is reported", async () => {
+    const owner = await signUp(server.url);
+    const member = await newMember(server.url, owner);
+    const id = await assign(owner, member, { title: "Lost" });
+    const { device, refresh, held } = await deviceOf(member);
+    await owner.apply(edit("ideas", id, { assigneeId: null }));
+
+    device.beforeReply = () => queueMark(device, { id });
+    await refresh();
+    assert.deepEqual((await device.read(readTeamState)).lostMarks, ["Lost"]);
+    assert.deepEqual([await held(), await device.read(queuedMarks)], [[], []]);
 });
 
 test("a draft keeps the owner's tabs through joining a team, even once it is discarded", async () => {

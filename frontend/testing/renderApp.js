@@ -4,6 +4,7 @@ import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { resumeSession, useAuth } from "../src/context/useAuth.js";
 import { usePreferences } from "../src/context/usePreferences.js";
+import { hideToast } from "../src/context/useToast.js";
 import { forgetSignIn, saveSignIn } from "../src/services/auth/savedSignIn.js";
 import { reportAppState } from "./native/appState.js";
 import { reportConnection } from "./native/network.js";
@@ -36,6 +37,7 @@ async function quit() {
     const { phase, session } = useAuth.getState();
     if (phase === "signedIn") await session.stop();
     useAuth.setState(useAuth.getInitialState());
+    hideToast();
 }
 
 /** Starts the whole app at `url`, signed in as `account` if one is given. */

@@ -17,7 +17,7 @@ export function MarkRecorded({ idea: { id, title }, ...props }) {
             confirmLabel: "Mark recorded",
         };
         if (!(await confirm(question))) return;
-        await queueMark(workspace, id);
+        if (!(await queueMark(workspace, { id, title }))) return;
         tapFeedback();
         showToast({ message: `“${title}” marked recorded` });
     }

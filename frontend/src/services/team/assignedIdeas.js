@@ -2,6 +2,7 @@ import { hasScript } from "../../../../domain/prompter.js";
 import { awaitsRecording } from "../../../../domain/team.js";
 import { IN_LIST } from "../database/database.js";
 import { LOCAL_EDIT } from "../database/writeEdits.js";
+import { readTeamState, saveTeamState } from "./teamState.js";
 
 const marks = (db) => `FROM recordedMarks WHERE account = ${db.account}`;
 const isMarked = (db) => `id IN (SELECT id ${marks(db)})`;
@@ -56,6 +57,8 @@ async function storedOrder(db) {
 
 async function arrange(db, order) {
     const ids = [JSON.stringify(order)];
+    for (const idea of await select(db, `AND ${isMarked(db)} AND id NOT ${IN_LIST}`, ids))
+        await loseMark(db, idea);
     await db.run(
         `DELETE FROM assignedIdeas WHERE account = ${db.account} AND id NOT ${IN_LIST}`,
         ids,
@@ -90,11 +93,24 @@ function touchMarks(db) {
     db.touch("changes");
 }
 
-export const queueMark = (workspace, id) =>
+/** Keeps the title of an idea whose mark came too late, until the user has been told. */
+export async function loseMark(db, { id, title }) {
+    const { lostMarks = [] } = await readTeamState(db);
+    await saveTeamState(db, { lostMarks: [...lostMarks, title] });
+    await removeMarks(db, [id]);
+}
+
+/** Gives false if the idea has left this device since it was shown. */
+export const queueMark = (workspace, idea) =>
     workspace.transact(async (db) => {
-        await db.put("recordedMarks", [{ account: db.account, id }]);
+        if (!(await findAssigned(db, idea.id))) {
+            await loseMark(db, idea);
+            return false;
+        }
+        await db.put("recordedMarks", [{ account: db.account, id: idea.id }]);
         touchMarks(db);
         db.touch(LOCAL_EDIT);
+        return true;
     });
 
 export const queuedMarks = async (db) =>

@@ -1,6 +1,6 @@
 import { unexpectedReply } from "../api/client.js";
 import { createQueue } from "../taskQueue.js";
-import { findAssigned, queuedMarks, removeMarks, storeAssigned } from "./assignedIdeas.js";
+import { findAssigned, loseMark, queuedMarks, removeMarks, storeAssigned } from "./assignedIdeas.js";
 import { readStanding, readTeamState, saveTeamState } from "./teamState.js";
 
 function unlessAccessEnded(error) {
@@ -16,21 +16,15 @@ export function startTeam({ workspace, api }) {
     const save = (changes) => workspace.transact((db) => saveTeamState(db, changes));
     const saveName = ({ displayName }) => save({ displayName });
 
-    /** Keeps the title of an idea whose mark came too late, until the user has been told. */
-    const loseMark = (id) =>
-        workspace.transact(async (db) => {
-            const { lostMarks = [] } = await readTeamState(db);
-            const idea = await findAssigned(db, id);
-            if (idea) await saveTeamState(db, { lostMarks: [...lostMarks, idea.title] });
-            await removeMarks(db, [id]);
-        });
-
     async function sendMark(id) {
         try {
             await api.post(`/assigned/${id}/recorded`);
         } catch (error) {
             unlessAccessEnded(error);
-            await loseMark(id);
+            await workspace.transact(async (db) => {
+                const idea = await findAssigned(db, id);
+                if (idea) await loseMark(db, idea);
+            });
         }
     }
 

@@ -95,9 +95,13 @@ test("a mark that came too late is told until dismissed, and a member can rename
     const listed = async () => (await owner.request("GET", "/team")).members[0];
     await renderApp({ account: member });
     await screen.findByText("Lamp hook");
+    await press("Mark recorded");
+    await screen.findByText(/recorded\?$/);
     await owner.update("ideas", ideaId, { assigneeId: null });
-    await markRecorded();
+    await screen.findByText(/Nothing to record yet/, { includeHiddenElements: true });
+    await press("Mark recorded");
     await screen.findByText(/“Lamp” was not marked recorded/);
+    expect(screen.queryByText("“Lamp” marked recorded")).toBeNull();
     await press("Dismiss");
     await waitFor(() => expect(screen.queryByText(/was not marked/)).not.toBeOnTheScreen());
 
