@@ -35,7 +35,9 @@ export function cutText(text, limit) {
 /** Two names are the same when their keys are. Upper case last makes ß, ẞ and SS agree. */
 export const nameKey = (name) => name.trim().toLowerCase().toUpperCase().normalize("NFC");
 
-export const formatCount = (count) => count.toLocaleString("en-US");
+// toLocaleString would build one of these for each call.
+let counts;
+export const formatCount = (count) => (counts ??= new Intl.NumberFormat("en-US")).format(count);
 
 /** "1 idea", "1,200 ideas". */
 export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;

@@ -1,4 +1,1 @@
 import "expo-router/entry";
-import { keepAppOffline } from "./src/services/offline/keepAppOffline";
-
-keepAppOffline();

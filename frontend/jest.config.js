@@ -11,7 +11,7 @@ const SAME_ON_BOTH = [
     "src/context/",
     "src/components/(?:board|calendar|campaigns|drag|labels|prompter)/",
     "src/components/ideas/__tests__/search",
-    "src/services/billing/",
+    "src/services/(?:billing|database)/",
 ].map((pattern) => `<rootDir>/${pattern}`);
 
 function project(platform) {

@@ -9,6 +9,9 @@ module.exports = {
     content: ["./app/**/*.js", "./src/**/*.js"],
     presets: [require("nativewind/preset")],
     darkMode: "class",
+    // Otherwise every element gets its own copy of fifty variables, which slows the browser's styling.
+    experimental: { optimizeUniversalDefaults: true },
+    corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
     theme: {
         colors: { ...colors, transparent: "transparent" },
         extend: { maxWidth: { readable: `${READABLE_WIDTH}px` } },

@@ -31,12 +31,15 @@ test("the error screen, and the way back from it", async ({ app }) => {
     await field(app, "Search").focus();
     // Every count on a screen goes through this call, so breaking it breaks the drawing.
     const mend = await app.evaluateHandle(() => {
-        const { toLocaleString } = Number.prototype;
-        const put = (method) => void Object.assign(Number.prototype, { toLocaleString: method });
-        put(() => {
-            throw new Error("Numbers are out of order");
+        const { prototype } = Intl.NumberFormat;
+        const whole = Object.getOwnPropertyDescriptor(prototype, "format");
+        const put = (property) => void Object.defineProperty(prototype, "format", property);
+        put({
+            get() {
+                throw new Error("Numbers are out of order");
+            },
         });
-        return () => put(toLocaleString);
+        return () => put(whole);
     });
     await app.keyboard.press("l");
     await expect(app.getByText("Something went wrong")).toBeVisible();

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
+import { FirstReads } from "../../src/components/shell/FirstReads.js";
 import { LabelsProvider } from "../../src/components/shell/LabelsProvider.js";
 import { StandingProvider } from "../../src/components/team/StandingProvider.js";
 import { ReminderTaps } from "../../src/components/todos/ReminderTaps.js";
-import { useTodayTicker } from "../../src/context/useToday.js";
 
 export const unstable_settings = { anchor: "(owner)" };
 
@@ -13,12 +13,13 @@ const screenOptions = ({ route }) => ({
 });
 
 export default function SignedInLayout() {
-    useTodayTicker();
     return (
         <StandingProvider>
             <LabelsProvider>
-                <Stack screenOptions={screenOptions} />
-                <ReminderTaps />
+                <FirstReads>
+                    <Stack screenOptions={screenOptions} />
+                    <ReminderTaps />
+                </FirstReads>
             </LabelsProvider>
         </StandingProvider>
     );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { withoutHidden } from "../../../domain/labels.js";
 import { UNCATEGORISED } from "../services/ideas/cards.js";
 import { useCategories, useStatuses } from "./useLabels.js";
@@ -11,13 +11,26 @@ const NO_FILTER = {
     stage: null,
 };
 
+const FIRST_CHOICES = { ...NO_FILTER, sort: "newest" };
+
+const toQuery = ({ noStatus, search, ...choices }, statusIds) => ({
+    ...choices,
+    search: search.trim(),
+    withoutStatusIds: noStatus ? statusIds : [],
+});
+
+export const FIRST_QUERY = toQuery(FIRST_CHOICES);
+
 /**
  * A screen's filter. `choices` is what the user picked, `query` is the same for findCards, and
  * `narrows` says whether it can leave an idea out.
  */
 export function useIdeaFilter() {
-    const [choices, setChoices] = useState({ ...NO_FILTER, sort: "newest" });
-    const update = (changes) => setChoices((current) => ({ ...current, ...changes }));
+    const [choices, setChoices] = useState(FIRST_CHOICES);
+    const update = useCallback(
+        (changes) => setChoices((current) => ({ ...current, ...changes })),
+        [],
+    );
     const statusIds = withoutHidden(useStatuses()).map(({ id }) => id);
     const categoryIds = withoutHidden(useCategories()).map(({ id }) => id);
 
@@ -29,18 +42,18 @@ export function useIdeaFilter() {
         update({ categoryId: null });
     }
 
-    const { noStatus, search, ...query } = choices;
+    const query = toQuery(choices, statusIds);
     return {
         choices,
         update,
         clear: () => update(NO_FILTER),
-        query: {
-            ...query,
-            search: search.trim(),
-            withoutStatusIds: noStatus ? statusIds : [],
-        },
+        query,
         narrows: Boolean(
-            search.trim() || query.categoryId || query.statusIds.length || query.stage || noStatus,
+            query.search ||
+            query.categoryId ||
+            query.statusIds.length ||
+            query.stage ||
+            choices.noStatus,
         ),
     };
 }

@@ -2,6 +2,7 @@ import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
 import { useNavigationContainerRef } from "expo-router";
 import { useNavigation } from "expo-router/react-navigation";
 import { useEffect, useMemo } from "react";
+import { keepUnchanged } from "../services/keepUnchanged.js";
 import { useWorkspace } from "./useSession.js";
 
 const REREAD_AFTER_MS = 1000;
@@ -59,6 +60,7 @@ export function useLocalQuery(key, tables, read, { keepShowing } = {}) {
         queryFn: () => read(workspace),
         meta: { tables },
         networkMode: "always",
+        structuralSharing: keepUnchanged,
         staleTime: Infinity,
         gcTime: 60_000,
         retry: false,

@@ -45,6 +45,17 @@ export async function openDatabaseAsync(name) {
                 return { changes, lastInsertRowId: lastInsertRowid };
             }),
         getAllAsync,
+        async prepareAsync(sql) {
+            let finalized = false;
+            return {
+                async executeAsync(...params) {
+                    if (finalized) throw new Error("Access to closed resource");
+                    const rows = await getAllAsync(sql, ...params);
+                    return { getAllAsync: async () => rows };
+                },
+                finalizeAsync: async () => void (finalized = true),
+            };
+        },
         closeAsync: async () => {},
     };
 }

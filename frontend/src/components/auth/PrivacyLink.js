@@ -9,7 +9,7 @@ export function PrivacyLink() {
     if (!url) return null;
     return (
         <Button
-            accessibilityRole="link"
+            role="link"
             variant="text"
             label="Privacy policy"
             className="self-center"

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { STAGE_NAMES, STAGES } from "../../../../domain/stages.js";
 import { choose } from "../../context/usePrompts.js";
 import { Draggable } from "../drag/Draggable.js";
@@ -5,7 +6,7 @@ import { IdeaCard } from "../ideas/IdeaCard.js";
 import { openIdea } from "../ideas/openIdea.js";
 
 /** An idea on the board, which a drag or its menu takes to another stage. */
-export function BoardCard({ idea, onMove, onDrop }) {
+export const BoardCard = memo(function BoardCard({ idea, onMove, onDrop }) {
     async function openMenu() {
         const stage = await choose({
             title: "Move to",
@@ -29,4 +30,4 @@ export function BoardCard({ idea, onMove, onDrop }) {
             <IdeaCard hidesStage hasMenu idea={idea} onPress={openIdea} />
         </Draggable>
     );
-}
+});

@@ -1,7 +1,8 @@
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { STAGES } from "../../../../domain/stages.js";
-import { useLatest } from "../../hooks/useLatest.js";
+import { useFirstFrameDone } from "../../hooks/useFirstFrameDone.js";
+import { useSteady } from "../../hooks/useSteady.js";
 import { DragArea } from "../drag/DragArea.js";
 import { BoardCard } from "./BoardCard.js";
 import { BoardColumn } from "./BoardColumn.js";
@@ -15,7 +16,8 @@ const isOnStrip = (target) => STRIP_TARGETS.has(target);
 
 /** The stages whose cards are drawn: those wholly in view, then those near, and none goes again. */
 function useDrawnStages({ first, inView }, total) {
-    const reach = useDeferredValue(total > DRAWN_WHOLE ? 1 : STAGES.length, 0);
+    const wanted = total > DRAWN_WHOLE ? 1 : STAGES.length;
+    const reach = useFirstFrameDone() ? wanted : 0;
     // Ahead, the next column is already partly in sight.
     const near = STAGES.slice(Math.max(0, first - reach), first + inView + 2 * reach);
     // A column that went would lose its place, and end the drag of one of its cards.
@@ -29,22 +31,18 @@ export function BoardColumns({ board, total, filtered }) {
     const scroll = useBoardScroll();
     const drawn = useDrawnStages(scroll, total);
 
-    // Behind a ref, so that a move draws only the cards that it changed.
-    const latest = useLatest({ move: board.move, reveal: scroll.reveal });
+    const move = useSteady(board.move);
+    const drop = useSteady((idea, target) => {
+        if (!isOnStrip(target)) scroll.reveal(target);
+        move(idea, STRIP_TARGETS.get(target) ?? target);
+    });
     const renderCard = useCallback(
-        ({ item }) => {
-            const move = (idea, stage) => latest.current.move(idea, stage);
-            const drop = (idea, target) => {
-                if (!isOnStrip(target)) latest.current.reveal(target);
-                move(idea, STRIP_TARGETS.get(target) ?? target);
-            };
-            return (
-                <View className="pb-2">
-                    <BoardCard idea={item} onMove={move} onDrop={drop} />
-                </View>
-            );
-        },
-        [latest],
+        ({ item }) => (
+            <View className="pb-2">
+                <BoardCard idea={item} onMove={move} onDrop={drop} />
+            </View>
+        ),
+        [move, drop],
     );
 
     return (

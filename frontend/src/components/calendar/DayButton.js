@@ -22,26 +22,24 @@ export function MoreCount({ day, picker }) {
 export function DayNumber({ day, faint }) {
     const isToday = useToday() === day;
     const tone = faint ? "muted" : "primary";
-    return (
-        <View
-            className={`min-h-6 min-w-6 items-center justify-center rounded-full ${isToday ? "bg-brand" : ""}`}
+    const number = (
+        <Text
+            variant="supporting"
+            weight={faint ? "normal" : "semibold"}
+            tone={isToday ? "onBrand" : tone}
+            className="min-w-6 py-0.5 text-center"
         >
-            <Text
-                variant="supporting"
-                weight={faint ? "normal" : "semibold"}
-                tone={isToday ? "onBrand" : tone}
-            >
-                {dayjs(day).date()}
-            </Text>
-        </View>
+            {dayjs(day).date()}
+        </Text>
     );
+    return isToday ? <View className="rounded-full bg-brand">{number}</View> : number;
 }
 
 /**
  * A day that can be picked or dropped on. `picker` is { selected, onSelect, onMove, pane }, with the
  * counts and previews of usePeriod.
  */
-export function DayButton({ day, picker, className, children }) {
+export function DayButton({ day, picker, inRow, className, children }) {
     const { open = {}, openCount, done } = picker.counts[day] ?? {};
     const today = useToday();
     const selected = day === picker.selected;
@@ -57,7 +55,7 @@ export function DayButton({ day, picker, className, children }) {
     const resting = selected ? "border-primary bg-raised" : "border-low bg-low";
 
     return (
-        <DropTarget id={day} within={picker.pane} className="grow">
+        <DropTarget id={day} within={picker.pane} className={inRow ? "flex-1" : "grow"}>
             {(over) => (
                 <Touchable
                     role="radio"

@@ -6,12 +6,13 @@ import { DayButton, DayNumber, MoreCount, totalOn } from "./DayButton.js";
 import { DayMarks } from "./DayMarks.js";
 import { EntryTitle } from "./DraggableEntry.js";
 
-const isFaint = (day, { selected }) => !dayjs(day).isSame(selected, "month");
+const monthOf = (day) => day.slice(0, "YYYY-MM".length);
+const isFaint = (day, { selected }) => monthOf(day) !== monthOf(selected);
 
 function MarkedDay({ day, picker }) {
     const isPast = useToday((today) => day < today);
     return (
-        <DayButton day={day} picker={picker} className="items-center py-0.5">
+        <DayButton inRow day={day} picker={picker} className="items-center py-0.5">
             <DayNumber day={day} faint={isFaint(day, picker)} />
             {totalOn(day, picker) > 0 && <DayMarks counts={picker.counts[day]} isPast={isPast} />}
         </DayButton>
@@ -20,7 +21,7 @@ function MarkedDay({ day, picker }) {
 
 function TitledDay({ day, picker }) {
     return (
-        <DayButton day={day} picker={picker} className="px-1.5 py-1">
+        <DayButton inRow day={day} picker={picker} className="px-1.5 py-1">
             <View className="flex-row items-center justify-between">
                 <DayNumber day={day} faint={isFaint(day, picker)} />
                 <MoreCount day={day} picker={picker} />
@@ -59,9 +60,7 @@ export function MonthGrid({ weeks, picker, titled }) {
                     }
                 >
                     {week.map((day) => (
-                        <View key={day} className="flex-1">
-                            <Day day={day} picker={picker} />
-                        </View>
+                        <Day key={day} day={day} picker={picker} />
                     ))}
                 </View>
             ))}

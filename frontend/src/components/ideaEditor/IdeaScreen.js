@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useRef } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 import { DAYS_UNTIL_PURGE } from "../../../../domain/limits.js";
 import { useEditorForm } from "../../hooks/useEditorForm.js";
+import { useFirstFrameDone } from "../../hooks/useFirstFrameDone.js";
 import { useCategories } from "../../hooks/useLabels.js";
 import { useVersions } from "../../hooks/useVersions.js";
 import { EditorScreen } from "../editing/EditorScreen.js";
@@ -20,7 +21,7 @@ import { IdeaTexts } from "./IdeaTexts.js";
 import { StageStepper } from "./StageStepper.js";
 
 /** For what lies low on the screen, so that the top need not wait for it. */
-const AfterFirstFrame = ({ children }) => useDeferredValue(true, false) && children;
+const AfterFirstFrame = ({ children }) => useFirstFrameDone() && children;
 
 /** Reads the versions beside the idea and not after it, so that both are drawn at once. */
 function ReadAhead({ ideaId }) {

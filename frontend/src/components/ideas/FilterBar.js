@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { withoutHidden } from "../../../../domain/labels.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
@@ -13,11 +13,12 @@ import { categoryName } from "./describeIdea.js";
 import { SortAndStageDialog } from "./SortAndStageDialog.js";
 import { StatusSwitches } from "./StatusSwitches.js";
 
-function CategoryChips({ filter: { choices, update } }) {
+// The two rows stay as they are while a search is typed.
+const CategoryChips = memo(function CategoryChips({ categoryId, update }) {
     const categories = useCategories();
     const usedIds = Object.keys(useIdeaCounts("categoryId") ?? {});
     const offersUncategorised =
-        choices.categoryId === UNCATEGORISED ||
+        categoryId === UNCATEGORISED ||
         usedIds.some((usedId) => !categories.some(({ id }) => id === usedId));
     const options = [
         { id: null, name: "All" },
@@ -35,16 +36,15 @@ function CategoryChips({ filter: { choices, update } }) {
                     role="radio"
                     label={name}
                     dot={color}
-                    selected={id === choices.categoryId}
+                    selected={id === categoryId}
                     onPress={() => update({ categoryId: id })}
                 />
             ))}
         </ChipRow>
     );
-}
+});
 
-function StatusChips({ filter: { choices, update } }) {
-    const { statusIds, noStatus, stage } = choices;
+const StatusChips = memo(function StatusChips({ statusIds, noStatus, stage, update }) {
     const toggle = (id, on) =>
         update({
             noStatus: false,
@@ -71,12 +71,12 @@ function StatusChips({ filter: { choices, update } }) {
             />
         </ChipRow>
     );
-}
+});
 
 /** Search, category and status chips for a filter from useIdeaFilter; `sortable` adds stage and order. */
 export function FilterBar({ filter, sortable }) {
     const [showsOptions, setShowsOptions] = useState(false);
-    const { search, sort, stage } = filter.choices;
+    const { search, sort, stage, categoryId, statusIds, noStatus } = filter.choices;
     return (
         <View className="px-4 pb-1">
             <SearchField
@@ -95,8 +95,13 @@ export function FilterBar({ filter, sortable }) {
                 }
             />
             <View className="pt-1.5">
-                <CategoryChips filter={filter} />
-                <StatusChips filter={filter} />
+                <CategoryChips categoryId={categoryId} update={filter.update} />
+                <StatusChips
+                    statusIds={statusIds}
+                    noStatus={noStatus}
+                    stage={stage}
+                    update={filter.update}
+                />
             </View>
             {showsOptions && (
                 <SortAndStageDialog filter={filter} onClose={() => setShowsOptions(false)} />

@@ -1,26 +1,16 @@
 import { View } from "react-native";
-import { ActivityIndicator, Button as PaperButton } from "react-native-paper";
+import { ActivityIndicator } from "react-native-paper";
 import { useTheme } from "../../hooks/useTheme.js";
 import { Icon } from "./Icon.js";
-import { pressHandler } from "./pressHandler.js";
 import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
 
+const OUTLINED = "min-h-12 border border-outline px-4";
 const VARIANTS = {
-    filled: { mode: "contained", tone: "onBrand" },
-    outlined: { mode: "outlined", tone: "primary" },
-    danger: { mode: "outlined", tone: "error" },
-    text: { mode: "text", tone: "accent" },
-};
-
-const PILL = { borderRadius: 24, minWidth: 44 };
-const NO_LABEL = { display: "none" };
-
-// Paper puts 6 or 8 points before the icon, so the padding on that side is less.
-const COLUMN = { flexDirection: "column", alignItems: "stretch", paddingVertical: 8 };
-const CONTENT = {
-    contained: { ...COLUMN, minHeight: 48, paddingLeft: 8, paddingRight: 16 },
-    outlined: { ...COLUMN, minHeight: 46, paddingLeft: 8, paddingRight: 16 },
-    text: { ...COLUMN, minHeight: 44, paddingLeft: 2, paddingRight: 8 },
+    filled: { look: "min-h-12 bg-brand px-4", tone: "onBrand" },
+    outlined: { look: OUTLINED, tone: "primary" },
+    danger: { look: OUTLINED, tone: "error" },
+    text: { look: "min-h-11 px-2", tone: "accent" },
 };
 
 /** A pill button whose label wraps under large text; while `busy` it ignores presses. */
@@ -30,52 +20,32 @@ export function Button({
     small = variant === "text",
     icon,
     busy,
-    repeats,
     onPress,
-    className,
+    className = "",
     ...props
 }) {
     const { colors } = useTheme();
-    const { mode, tone } = VARIANTS[variant];
-    const { "aria-label": name, ...rest } = { "aria-label": label, ...props };
-
-    const press = (event) => {
-        if (!busy) onPress?.(event);
-    };
-
-    // Paper cuts its own label off at one line, so ours rides in the icon's place.
-    const face = ({ color }) => (
-        <View className={`flex-row items-center justify-center ${small ? "gap-1" : "gap-2"}`}>
-            {busy && <ActivityIndicator aria-hidden size={18} color={color} />}
-            {icon && !busy && <Icon name={icon} size={small ? 18 : 20} color={color} />}
-            <Text
-                variant={small ? "supporting" : "body"}
-                weight="semibold"
-                selectable={false}
-                className="shrink text-center"
-                style={{ color }}
-            >
-                {label}
-            </Text>
-        </View>
-    );
-
+    const { look, tone } = VARIANTS[variant];
     return (
-        <View className={`justify-center ${className ?? ""}`}>
-            <PaperButton
-                compact
-                mode={mode}
-                icon={face}
-                accessibilityLabel={name}
+        <View className={`justify-center ${className}`}>
+            <Touchable
+                aria-label={label}
                 aria-busy={busy}
-                buttonColor={mode === "contained" ? colors.brand : undefined}
-                textColor={colors[tone]}
-                style={PILL}
-                contentStyle={CONTENT[mode]}
-                labelStyle={NO_LABEL}
-                onPress={pressHandler(press, repeats)}
-                {...rest}
-            />
+                onPress={(event) => busy || onPress?.(event)}
+                className={`min-w-11 flex-row items-center justify-center rounded-3xl py-2 ${small ? "gap-1" : "gap-2"} ${look}`}
+                {...props}
+            >
+                {busy && <ActivityIndicator aria-hidden size={18} color={colors[tone]} />}
+                {icon && !busy && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
+                <Text
+                    variant={small ? "supporting" : "body"}
+                    weight="semibold"
+                    tone={tone}
+                    className="shrink text-center"
+                >
+                    {label}
+                </Text>
+            </Touchable>
         </View>
     );
 }

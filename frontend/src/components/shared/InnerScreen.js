@@ -12,6 +12,12 @@ import { Text } from "./Text.js";
 const FILL = { flex: 1 };
 const CARET_MARGIN = 32;
 
+// Apart, because useFocusEffect draws its component again after mounting.
+function HeaderClaim() {
+    useFocusEffect(claimHeaderSurface);
+    return null;
+}
+
 function Footer({ wide, children }) {
     const { bottom } = useSafeAreaInsets();
     if (!children) return <View style={{ height: bottom }} />;
@@ -81,10 +87,9 @@ export function InnerScreen({
     ...body
 }) {
     const Body = scroll ? ScrollingBody : FixedBody;
-    useFocusEffect(claimHeaderSurface);
-
     return (
         <View className="flex-1 bg-canvas">
+            <HeaderClaim />
             <View className="bg-low">
                 <Column wide={body.wide} className="min-h-14 flex-row items-center gap-2 px-1.5">
                     <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} />

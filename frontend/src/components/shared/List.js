@@ -1,13 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { Platform } from "react-native";
 import { ListCell } from "./ListCell";
 
 // Otherwise a new first item would arrive above the top of the list, out of sight.
 const NO_ANCHORING = { disabled: true };
 
-// FlashList's own distances.
-const DRAWN_AHEAD = Platform.OS === "web" ? 500 : 250;
+const DRAWN_AHEAD = 250;
+
+// By default the first screenful comes two rows at a time, each with a layout of its own.
+const ALL_IN_SIGHT = { initialDrawBatchSize: 20 };
 
 const byId = (item) => item.id;
 
@@ -20,6 +21,7 @@ export function List(props) {
             drawDistance={drawDistance}
             onLoad={() => setDrawDistance(DRAWN_AHEAD)}
             CellRendererComponent={ListCell}
+            overrideProps={ALL_IN_SIGHT}
             keyExtractor={byId}
             maintainVisibleContentPosition={NO_ANCHORING}
             keyboardShouldPersistTaps="handled"

@@ -1,26 +1,20 @@
 import { tapFeedback } from "../../services/haptics.js";
-import { Icon } from "./Icon.js";
-import { Touchable } from "./Touchable.js";
+import { IconButton } from "./IconButton.js";
 
 /** A round checkbox on a 44-point target; `label` is its name for screen readers. */
-export function TickButton({ label, checked = false, onPress, ...props }) {
+export function TickButton({ checked = false, onPress, ...props }) {
     return (
-        <Touchable
+        <IconButton
             role="checkbox"
-            aria-label={label}
             aria-checked={checked}
+            icon={checked ? "checkmark-circle" : "ellipse-outline"}
+            size={26}
+            tone={checked ? "success" : "muted"}
             onPress={() => {
                 tapFeedback();
                 onPress();
             }}
-            className="h-11 w-11 items-center justify-center rounded-full"
             {...props}
-        >
-            <Icon
-                name={checked ? "checkmark-circle" : "ellipse-outline"}
-                size={26}
-                tone={checked ? "success" : "muted"}
-            />
-        </Touchable>
+        />
     );
 }

@@ -1,7 +1,10 @@
 import { Pressable } from "react-native";
-import { pressHandler } from "./pressHandler.js";
+import { allowRepeat } from "./TapGuard";
 
-/** Anything that can be pressed: a button unless `role` says otherwise, dimmed under the finger. */
+/**
+ * Anything that can be pressed: a button unless `role` says otherwise, dimmed under the finger.
+ * With `repeats`, as on a stepper, both halves of a double tap count.
+ */
 export function Touchable({
     role = "button",
     disabled,
@@ -10,6 +13,11 @@ export function Touchable({
     className = "",
     ...props
 }) {
+    const pressAgain = (event) => {
+        allowRepeat();
+        onPress?.(event);
+    };
+
     // On the web, only buttons answer the space bar by themselves.
     const pressOnSpace = (event) => {
         if (event.key !== " " || role === "button" || disabled) return;
@@ -21,9 +29,9 @@ export function Touchable({
         <Pressable
             role={role}
             disabled={disabled}
-            onPress={pressHandler(onPress, repeats)}
+            onPress={repeats ? pressAgain : onPress}
             onKeyDown={pressOnSpace}
-            className={`active:opacity-60 ${disabled ? "opacity-50" : ""} ${className}`}
+            className={`active:opacity-60 web:select-none ${disabled ? "opacity-50" : ""} ${className}`}
             {...props}
         />
     );

@@ -5,11 +5,10 @@ import { listLabels } from "../../services/labels/labels.js";
 const useSorted = (table) =>
     useLocalQuery(["labels", table], [table], (workspace) => listLabels(workspace, table)).data;
 
-/** Reads statuses and categories once for every card, and before any card can show grey. */
+/** Reads statuses and categories once for every card. Both are undefined until then. */
 export function LabelsProvider({ children }) {
     const statuses = useSorted("statuses");
     const categories = useSorted("categories");
-    if (!statuses || !categories) return null;
     return (
         <StatusesContext value={statuses}>
             <CategoriesContext value={categories}>{children}</CategoriesContext>

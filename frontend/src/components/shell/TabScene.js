@@ -14,7 +14,8 @@ function Lagging({ context: Context, lags, children }) {
 export function TabScene({ children }) {
     const hidden = !useIsFocused();
     // On the web a tab that was left stays in the page, where the Tab key would still reach it.
-    const look = hidden ? "flex-1 web:invisible" : "flex-1";
+    // Skipping its content spares the browser from styling each card again as it is hidden.
+    const look = hidden ? "flex-1 web:invisible web:[content-visibility:hidden]" : "flex-1";
     return [ThemeContext, StatusesContext, CategoriesContext].reduce(
         (content, context) => (
             <Lagging context={context} lags={hidden}>

@@ -20,7 +20,6 @@ export function TabSet({ name, tabs }) {
             </>
         );
     if (tabSet) return <Redirect href={HOMES[tabSet]} />;
-    if (tabSet === undefined) return null;
     return (
         <Column className="px-4 pt-20">
             <Skeleton />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { formatDuration } from "../../../../domain/readTime.js";
 import { hasReached, STAGE_NAMES } from "../../../../domain/stages.js";
 import { countOf } from "../../../../domain/text.js";
@@ -29,7 +30,7 @@ function DayButton(props) {
 }
 
 /** Something that is due, to open, move to another day or tick off. */
-export function DueRow({ entry, onPickDay, onTick }) {
+export const DueRow = memo(function DueRow({ entry, onPickDay, onTick }) {
     const { kind, record } = entry;
     const { icon, tone, counted } = ENTRY_LOOKS[kind];
     return (
@@ -55,10 +56,10 @@ export function DueRow({ entry, onPickDay, onTick }) {
             />
         </TaskRow>
     );
-}
+});
 
 /** An idea that has stood still, which a day for its next step gets going. */
-export function StuckRow({ entry, onPickDay }) {
+export const StuckRow = memo(function StuckRow({ entry, onPickDay }) {
     const { record, days } = entry;
     const [kind, date] = hasReached(record.stage, "recorded")
         ? ["publish", "Publish date"]
@@ -77,4 +78,4 @@ export function StuckRow({ entry, onPickDay }) {
             />
         </TaskRow>
     );
-}
+});

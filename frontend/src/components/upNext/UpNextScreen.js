@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { formatCount } from "../../../../domain/text.js";
 import { GUTTER } from "../../constants/tokens.js";
+import { useSteady } from "../../hooks/useSteady.js";
 import { useUpNext } from "../../hooks/useUpNext.js";
 import { useEntryMove } from "../calendar/useEntryMove.js";
 import { Button } from "../shared/Button.js";
@@ -39,12 +40,13 @@ export function UpNextScreen() {
     const { lists, counts, showMore } = useUpNext();
     const mover = useEntryMove();
     const { tick, dialogs } = useEntryTick();
+    const handlers = { onPickDay: useSteady(mover.pickDay), onTick: useSteady(tick) };
 
     function renderItem({ item: { entry, section, isFirst, isLast, hasMore } }) {
         const EntryRow = section === "stuck" ? StuckRow : DueRow;
         const edges = `${isFirst ? "rounded-t-2xl border-t" : ""} ${isLast ? "rounded-b-2xl" : ""}`;
         return (
-            <View>
+            <>
                 {isFirst && (
                     <Text
                         heading={2}
@@ -56,7 +58,7 @@ export function UpNextScreen() {
                     </Text>
                 )}
                 <View className={`border-x border-b border-divider bg-raised ${edges}`}>
-                    <EntryRow entry={entry} onPickDay={mover.pickDay} onTick={tick} />
+                    <EntryRow entry={entry} {...handlers} />
                 </View>
                 {hasMore && (
                     <Button
@@ -66,7 +68,7 @@ export function UpNextScreen() {
                         onPress={() => showMore(section)}
                     />
                 )}
-            </View>
+            </>
         );
     }
 

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { Text as NativeText, View } from "react-native";
 import { useStartsUnsaved } from "../../hooks/useEditor.js";
+import { useFirstFrameDone } from "../../hooks/useFirstFrameDone.js";
 import { EditorField } from "../editing/EditorField.js";
 import { Text } from "../shared/Text.js";
 import { PLAIN_TEXT } from "../shared/TextField.js";
@@ -9,6 +10,7 @@ import { ScriptTools } from "./ScriptTools.js";
 const SCRIPT_HINT = "What you say. [Cues] are not timed, and # starts a section.";
 // The ruler ends beneath the heading. This keeps the heading and the line before it in view.
 const ROOM_ABOVE = 80;
+const SCREENFULS = 3000;
 
 function Part({ label, divided, tools, children }) {
     return (
@@ -22,6 +24,12 @@ function Part({ label, divided, tools, children }) {
             {children}
         </View>
     );
+}
+
+/** A long script takes several frames to lay out, so the screen opens with only its start. */
+function StartFirst({ text, children }) {
+    if (useFirstFrameDone() || text.length <= SCREENFULS) return children;
+    return <NativeText className={PLAIN_TEXT.page}>{text.slice(0, SCREENFULS)}</NativeText>;
 }
 
 /** An input cannot say where a line of its text lies, so the text before it is laid out unseen. */
@@ -73,15 +81,17 @@ export function VersionPage({ ref, editor, form, scrollRef, children }) {
             </Part>
             <Part divided label="Script" tools={<ScriptTools editor={editor} />}>
                 <View className="-mt-1">
-                    <EditorField
-                        {...field}
-                        ref={script}
-                        name="body"
-                        label="Script"
-                        plain="page"
-                        placeholder={SCRIPT_HINT}
-                        minHeight={220}
-                    />
+                    <StartFirst text={editor.getState().values.body}>
+                        <EditorField
+                            {...field}
+                            ref={script}
+                            name="body"
+                            label="Script"
+                            plain="page"
+                            placeholder={SCRIPT_HINT}
+                            minHeight={220}
+                        />
+                    </StartFirst>
                     {skipped !== null && (
                         <Ruler
                             text={skipped}

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { claimStorage } from "./claimStorage";
 import { openDatabase } from "./database.js";
+import { keepStatements } from "./keepStatements.js";
 
 let opening = null;
 
@@ -14,6 +15,7 @@ function explainRefusal(cause) {
 export function deviceDatabase() {
     opening ??= claimStorage()
         .then(() => openDatabaseAsync("planner.db").catch(explainRefusal))
+        .then(keepStatements)
         .then(openDatabase)
         .catch((error) => {
             opening = null;

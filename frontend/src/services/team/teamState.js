@@ -36,7 +36,9 @@ async function hasOwnRecords(db) {
 
 /** What decides which tabs this account gets. */
 export async function readStanding(db) {
-    const { teams, startedWorkspace } = await readTeamState(db);
-    const hasWorkspace = startedWorkspace || (await hasOwnRecords(db));
-    return { teams, hasWorkspace, caughtUp: db.syncState.caughtUp };
+    const [{ teams, startedWorkspace }, hasRecords] = await Promise.all([
+        readTeamState(db),
+        hasOwnRecords(db),
+    ]);
+    return { teams, hasWorkspace: startedWorkspace || hasRecords, caughtUp: db.syncState.caughtUp };
 }

@@ -61,21 +61,25 @@ async function withReadTimes(db, entries) {
 
 /** How many things are { late, today, week, stuck } at the time `now`. */
 export async function countUpNext(db, now) {
-    const { late, today, week } = await countEntries(db, spansAt(now), OPEN_ONLY);
     const [ideas, params] = stuckIdeas(db, now);
-    const { stuck } = await db.get(`SELECT count(*) AS stuck FROM ${ideas}`, params);
+    const [{ late, today, week }, { stuck }] = await Promise.all([
+        countEntries(db, spansAt(now), OPEN_ONLY),
+        db.get(`SELECT count(*) AS stuck FROM ${ideas}`, params),
+    ]);
     return { late: late.openCount, today: today.openCount, week: week.openCount, stuck };
 }
 
 /** The `counts`, and the first `limits[section]` entries of each section's list. */
 export async function readUpNext(db, now, limits) {
-    const lists = { stuck: await listStuck(db, now, limits.stuck) };
-    for (const [section, span] of Object.entries(spansAt(now))) {
-        Object.assign(
-            lists,
-            await listEntries(db, { [section]: span }, limits[section], OPEN_ONLY),
-        );
-    }
-    lists.today = await withReadTimes(db, lists.today);
-    return { counts: await countUpNext(db, now), lists };
+    const spans = spansAt(now);
+    const list = async (section) =>
+        (await listEntries(db, { [section]: spans[section] }, limits[section], OPEN_ONLY))[section];
+    const [today, late, week, stuck, counts] = await Promise.all([
+        list("today").then((entries) => withReadTimes(db, entries)),
+        list("late"),
+        list("week"),
+        listStuck(db, now, limits.stuck),
+        countUpNext(db, now),
+    ]);
+    return { counts, lists: { late, today, week, stuck } };
 }

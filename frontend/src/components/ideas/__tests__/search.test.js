@@ -12,11 +12,11 @@ function slowDownIndexing() {
     const open = sqlite.openDatabaseAsync;
     jest.spyOn(sqlite, "openDatabaseAsync").mockImplementation(async (name) => {
         const connection = await open(name);
-        async function runAsync(sql, params) {
+        async function getAllAsync(sql, params) {
             if (slow && sql.includes("INTO searchWords")) await delay(1000);
-            return connection.runAsync(sql, params);
+            return connection.getAllAsync(sql, params);
         }
-        return { ...connection, runAsync };
+        return { ...connection, getAllAsync };
     });
     return () => (slow = false);
 }

@@ -1,5 +1,4 @@
 import { render, screen } from "@testing-library/react-native";
-import { pressHandler } from "../pressHandler.js";
 import { allowRepeat, TapGuard } from "../TapGuard";
 
 beforeEach(allowRepeat);
@@ -23,7 +22,7 @@ test.each([
     ["after a pause", [{ at: 0 }, { at: 200 }, { at: 450 }], [true, false, true]],
     ["on the next control", [{ at: 0 }, { at: 70, x: 144 }], [true, true]],
     ["where a swipe began", [{ at: 0, liftX: 200 }, { at: 70 }], [true, true]],
-    ["on a stepper", [{ at: 0, onPress: pressHandler(() => {}, true) }, { at: 70 }], [true, true]],
+    ["on a stepper", [{ at: 0, onPress: allowRepeat }, { at: 70 }], [true, true]],
 ])("a tap %s", (_, touches, expected) => {
     render(<TapGuard />);
     expect(touches.map(reaches)).toEqual(expected);
