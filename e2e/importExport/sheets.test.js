@@ -246,6 +246,25 @@ describe("a spreadsheet", () => {
             ],
         );
     });
+
+    test("says how many cells held an error", async () => {
+        const cell = (at, text) => `<c r="${at}" t="inlineStr"><is><t>${text}</t></is></c>`;
+        const rows = `<row r="1">${cell("A1", "Title")}${cell("B1", "Notes")}</row>
+            <row r="2">${cell("A2", "Lamp")}<c r="B2" t="e"><v>#REF!</v></c></row>`;
+        const read = await check(readFiles([file("plan.xlsx", workbookOf({ Plan: rows }))]));
+        assert.deepEqual(pluck(read, "description"), [""]);
+        assert.deepEqual(read.plan.leftOut, ["1 cell: an error such as #REF! is read as empty."]);
+    });
+
+    test("judges a script by what is spoken, however it begins", async () => {
+        const [cues, speech] = ["[a slow pan]\n".repeat(120), "Say it. ".repeat(60)];
+        const scripts = [cues + speech, speech + cues, cues + speech.repeat(9), speech.repeat(9)];
+        const { ideas } = await csv(column("Script", scripts));
+        assert.deepEqual(
+            ideas.map(({ versions }) => versions[0].format),
+            ["s60", "s60", "youtube", "youtube"],
+        );
+    });
 });
 
 describe("a file that cannot be imported", () => {

@@ -5,8 +5,12 @@ import { addToReceipt, startReceipt } from "./receipt.js";
 
 // A first batch shows progress at once. Later ones are as large as still lets Cancel feel prompt.
 const FIRST_BATCH = 25;
-const LARGEST_BATCH = 400;
-const BATCH_MS = 600;
+const LARGEST_BATCH = 2000;
+const BATCH_MS = 700;
+
+/** Every commit writes the indexes again, so batches grow for as long as they stay within their time. */
+const nextSize = (size, elapsed) =>
+    Math.min(Math.ceil((size * BATCH_MS) / Math.max(elapsed, BATCH_MS / 2)), LARGEST_BATCH);
 
 // The write path stores a run of edits to one table in a few statements.
 const byTable = (edits) =>
@@ -56,7 +60,7 @@ export async function runImport({ workspace, keepFile }, plan, { signal, onProgr
             const started = workspace.now();
             const write = (db) => writeUnits(db, batch);
             await (file ? keepFile(file.id, file.bytes, write) : workspace.transact(write));
-            size = workspace.now() - started < BATCH_MS ? Math.min(2 * size, LARGEST_BATCH) : size;
+            if (batch.length === size) size = nextSize(size, workspace.now() - started);
             done += batch.length;
             onProgress?.(done / plan.units.length);
         }

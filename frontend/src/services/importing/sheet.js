@@ -1,3 +1,4 @@
+import crc32 from "crc-32";
 import { v5 } from "uuid";
 import { countOf, formatCount } from "../../../../domain/text.js";
 import { checkTableSize } from "./limits.js";
@@ -22,11 +23,7 @@ export const tally = (count, noun, reason) =>
     count > 0 ? [`${countOf(count, noun)}: ${reason}`] : [];
 
 // v5's SHA-1 over thousands of whole scripts would take a phone minutes.
-function checksum(text) {
-    let sum = 0;
-    for (let at = 0; at < text.length; at++) sum = (sum * 65_599 + text.charCodeAt(at)) | 0;
-    return `${text.length}:${sum}`;
-}
+const checksum = (text) => `${text.length}:${crc32.str(text)}`;
 
 const contentKey = (cells) =>
     v5(

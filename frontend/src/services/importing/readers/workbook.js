@@ -8,6 +8,8 @@ import { LEADING_ROWS, sheetFromGrid, tidyRow } from "./grid.js";
 
 const XML_PART = /^xl\/(?!drawings\/|theme\/).*\.xml(?:\.rels)?$/;
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+const ERROR_CELL = /<(?:\w+:)?c [^<>]*?\bt="e"/g;
+const LINK = /relationships\/hyperlink"/g;
 
 /** A workbook's dates have no time zone, and arrive as if in UTC. */
 function textOf(cell) {
@@ -30,14 +32,13 @@ function checkExtent(name, xml) {
     }
 }
 
-function leftOutOf(entries, parts) {
+function leftOutOf(entries, sheetXml) {
     const count = (pattern) => entries.filter(({ path }) => pattern.test(path)).length;
-    const links = parts
-        .filter(({ name }) => name.startsWith("xl/worksheets/_rels/"))
-        .flatMap(({ bytes }) => strFromU8(bytes).match(/relationships\/hyperlink"/g) ?? []);
+    const found = (pattern) => sheetXml.flatMap((xml) => xml.match(pattern) ?? []).length;
     return [
         ...tally(count(/^xl\/media\//), "image", "only the workbook's text is imported."),
-        ...tally(links.length, "link", "a cell that is a link keeps only the text that it shows."),
+        ...tally(found(LINK), "link", "a cell that is a link keeps only the text that it shows."),
+        ...tally(found(ERROR_CELL), "cell", "an error such as #REF! is read as empty."),
         ...(count(/^xl\/comments/) > 0 ? ["Comments on cells: only the cells are imported."] : []),
     ];
 }
@@ -49,9 +50,10 @@ export async function readWorkbook(file) {
         file,
         entries.filter(({ path }) => XML_PART.test(path)),
     );
-    for (const { name, bytes } of parts) {
-        if (name.startsWith("xl/worksheets/")) checkExtent(file.name, strFromU8(bytes));
-    }
+    const sheetXml = parts
+        .filter(({ name }) => name.startsWith("xl/worksheets/"))
+        .map(({ bytes }) => strFromU8(bytes));
+    for (const xml of sheetXml) checkExtent(file.name, xml);
     // The library would inflate a large part in a Worker, which a phone lacks, and with no limit.
     const uncompressed = zipSync(Object.fromEntries(parts.map((part) => [part.name, part.bytes])), {
         level: 0,
@@ -62,7 +64,7 @@ export async function readWorkbook(file) {
             { cause },
         );
     });
-    const leftOut = leftOutOf(entries, parts);
+    const leftOut = leftOutOf(entries, sheetXml);
     const read = sheets.map(({ sheet: name, data }) => {
         const grid = data.map((row) => tidyRow(row.map(textOf))).filter((row) => row.length > 0);
         return sheetFromGrid({ name: sheets.length > 1 ? name : file.name, grid, leftOut });
