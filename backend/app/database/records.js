@@ -182,15 +182,15 @@ export function recordsOf(db, ownerId) {
                 .where("number", ">", after)
                 .where("number", "<=", upTo)
                 .orderBy("number");
-            const times = withTimes ? sql`coalesce(',"changedAt":' || changed_at, '')` : sql`''`;
-            const item = sql`'{"table":"' || table_name || '"' || ${times} || ',"record":' || json || '}'`;
+            const times = withTimes ? sql`',"changedAt":' || changed_at` : sql`''`;
+            const item = sql`concat('{"table":"', table_name, '"', ${times}, ',"record":', json, '}')`;
             const items = sql`string_agg(${item}, ',')`;
             // As text, SQLite's reply would be decoded only to be encoded again.
             const { list } = await db
                 .selectFrom(rows.as("page"))
                 .select((isEmbedded(db) ? sql`cast(${items} as blob)` : items).as("list"))
                 .executeTakeFirst();
-            return Buffer.from(list ?? "");
+            return Buffer.isBuffer(list) ? list : Buffer.from(list ?? "");
         },
     };
 }

@@ -2,8 +2,8 @@ import { createReadWriteQueue } from "../taskQueue.js";
 import { migrations } from "./migrations/index.js";
 import { explainFailure } from "./storageErrors.js";
 
-// SQLite's limit for one statement.
-const MAX_PARAMETERS = 32766;
+// Between two statements, taps and arriving pages get their turn.
+const ROWS_PER_INSERT = 500;
 
 function statementsOn(connection) {
     const all = (sql, params = []) => connection.getAllAsync(sql, params).catch(explainFailure);
@@ -12,17 +12,15 @@ function statementsOn(connection) {
         all,
         run,
         get: async (sql, params) => (await all(sql, params))[0],
-        /** Inserts or replaces objects of one shape, in few statements. */
-        async put(table, rows) {
-            if (rows.length === 0) return;
-            const columns = Object.keys(rows[0]);
-            const rowsPerInsert = Math.floor(MAX_PARAMETERS / columns.length);
-            for (let start = 0; start < rows.length; start += rowsPerInsert) {
-                const chunk = rows.slice(start, start + rowsPerInsert);
-                const slots = Array(chunk.length).fill(`(${columns.map(() => "?")})`);
+        /** Inserts or replaces items, each as the object of one shape that `toRow` makes of it. */
+        async put(table, items, toRow = (row) => row) {
+            for (let start = 0; start < items.length; start += ROWS_PER_INSERT) {
+                const rows = items.slice(start, start + ROWS_PER_INSERT).map(toRow);
+                const columns = Object.keys(rows[0]);
+                const slots = Array(rows.length).fill(`(${columns.map(() => "?")})`);
                 await run(
                     `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${slots}`,
-                    chunk.flatMap(Object.values),
+                    rows.flatMap(Object.values),
                 );
             }
         },

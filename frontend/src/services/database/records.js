@@ -74,17 +74,17 @@ export async function storeRecords(db, table, records) {
     const columns = Object.entries(QUERY_COLUMNS[table] ?? {});
     const { parent } = TABLES[table];
     if (parent) columns.push([parent, (record) => record[parent]]);
-    const rows = records.map((record) => {
+    function toRow(record) {
         const { id, createdAt, updatedAt, deletedAt } = record;
         const row = { account: db.account, id, createdAt, updatedAt, deletedAt };
         for (const [column, valueOf] of columns) row[column] = valueOf(record) ?? null;
         row.data = JSON.stringify(record);
         return row;
-    });
+    }
     const purgedIds = records.filter((record) => record.purged).map((record) => record.id);
     await forgetTraces(db, table, purgedIds);
     const ideaIds = await ideasWithPosts(db, table, records);
-    await db.put(table, rows);
+    await db.put(table, records, toRow);
     await refreshPostDays(db, ideaIds);
     await markForIndexing(db, table, records);
     db.touch(table);
