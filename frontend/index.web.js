@@ -3,6 +3,8 @@ import { readSavedSignIn } from "./src/services/auth/savedSignIn.js";
 import { deviceDatabase } from "./src/services/database/deviceDatabase.js";
 import { keepAppOffline } from "./src/services/offline/keepAppOffline.js";
 
+const AFTER_LAUNCH_MS = 1000;
+
 // The session meets any failure again, and explains it.
 const ignore = () => {};
 
@@ -18,3 +20,6 @@ startDatabase()
     .catch(ignore)
     .then(() => require("expo-router/entry"));
 keepAppOffline();
+
+// A phone loads this at launch. Here the first board or dialog would wait for it.
+setTimeout(() => require("react-native-reanimated"), AFTER_LAUNCH_MS);

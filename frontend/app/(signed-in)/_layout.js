@@ -3,6 +3,7 @@ import { FirstReads } from "../../src/components/shell/FirstReads.js";
 import { LabelsProvider } from "../../src/components/shell/LabelsProvider.js";
 import { StandingProvider } from "../../src/components/team/StandingProvider.js";
 import { ReminderTaps } from "../../src/components/todos/ReminderTaps.js";
+import { useAuth } from "../../src/context/useAuth.js";
 
 export const unstable_settings = { anchor: "(owner)" };
 
@@ -13,6 +14,7 @@ const screenOptions = ({ route }) => ({
 });
 
 export default function SignedInLayout() {
+    if (useAuth(({ phase }) => phase === "opening")) return null;
     return (
         <StandingProvider>
             <LabelsProvider>

@@ -9,10 +9,12 @@ import { hideToast } from "./useToast.js";
 /**
  * Who is signed in. `phase` is "opening", "signedOut", "signedIn" (with `session`) or "blocked"
  * (with `error`: the device's data could not be opened). After a 401, `accountState` is "exists",
- * "deleted" or "unknown", and `expiredUser` is set if the work is still on this device.
+ * "deleted" or "unknown", and `expiredUser` is set if the work is still on this device. While
+ * opening, `hasSignIn` says that a saved sign-in was found.
  */
 export const useAuth = create(() => ({
     phase: "opening",
+    hasSignIn: false,
     session: null,
     error: null,
     expiredUser: null,
@@ -73,6 +75,7 @@ export async function resumeSession() {
     try {
         const signIn = await readSavedSignIn();
         if (!signIn) return useAuth.setState({ phase: "signedOut" });
+        useAuth.setState({ hasSignIn: true });
         useSyncState.setState(useSyncState.getInitialState());
         const session = await startSession(signIn, onSyncState);
         useAuth.setState({

@@ -1,36 +1,48 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack, usePathname } from "expo-router";
+import { useMemo } from "react";
 import { useAuth } from "../../context/useAuth.js";
 import { useLocalQueryClient } from "../../hooks/useLocalQuery.js";
 import { SyncBanner } from "../sync/SyncBanner.js";
 import { BlockedScreen } from "./BlockedScreen.js";
 import { TopBar } from "./TopBar.js";
 
-// A mailed link opens in a new tab, often while another one holds the database.
-function WhileBlocked({ error, children }) {
-    const resetting = usePathname() === "/reset-password" && error.code !== "insecure_page";
-    return resetting ? children : <BlockedScreen error={error} />;
+/** Draws the navigator, unless the device's data is still opening or cannot be opened. */
+function Gate({ children }) {
+    const { phase, hasSignIn, error } = useAuth();
+    const path = usePathname();
+    // The usual launch builds it meanwhile. Any other address would be lost if the opening failed.
+    if (phase === "opening") return hasSignIn && path === "/" && children;
+    // A mailed link opens in a new tab, often while another one holds the database.
+    const resetting = path === "/reset-password" && error?.code !== "insecure_page";
+    return phase === "blocked" && !resetting ? <BlockedScreen error={error} /> : children;
 }
 
 /** Shows the signed-in or the signed-out routes. Each session has a query cache of its own. */
 export function RootNavigator() {
-    const { phase, session, error } = useAuth();
+    const { phase, session } = useAuth();
     const queryClient = useLocalQueryClient(session?.workspace);
-    const signedIn = phase === "signedIn";
-
-    if (phase === "opening") return null;
-    const routes = (
-        <QueryClientProvider client={queryClient}>
-            <TopBar>{signedIn && <SyncBanner />}</TopBar>
+    const inside = phase === "signedIn" || phase === "opening";
+    const routes = useMemo(
+        () => (
             <Stack screenOptions={{ headerShown: false, animation: "none" }}>
-                <Stack.Protected guard={signedIn}>
+                <Stack.Protected guard={inside}>
                     <Stack.Screen name="(signed-in)" />
                 </Stack.Protected>
-                <Stack.Protected guard={!signedIn}>
+                <Stack.Protected guard={!inside}>
                     <Stack.Screen name="(signed-out)" />
                 </Stack.Protected>
             </Stack>
-        </QueryClientProvider>
+        ),
+        [inside],
     );
-    return phase === "blocked" ? <WhileBlocked error={error}>{routes}</WhileBlocked> : routes;
+
+    return (
+        <Gate>
+            <QueryClientProvider client={queryClient}>
+                <TopBar>{phase === "signedIn" && <SyncBanner />}</TopBar>
+                {routes}
+            </QueryClientProvider>
+        </Gate>
+    );
 }

@@ -68,7 +68,6 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
             });
         });
 
-    tidy(removeLeftovers);
     const unsubscribe = workspace.subscribe((tables) => tables.has("files") && tidy(removeDeleted));
 
     return {
@@ -105,6 +104,7 @@ export function startFiles({ workspace, api, baseUrl, token, sync }) {
             tidy(removeDeleted);
         },
 
+        begin: () => void tidy(removeLeftovers),
         syncStep: () => void uploader.run(),
         async describeUnsynced() {
             const count = await workspace.read(countNotUploaded);

@@ -80,10 +80,10 @@ export function startReminders({ workspace, notifier }) {
         return reconcile();
     }
     const foreground = AppState.addEventListener("change", (to) => to === "active" && onReturn());
-    reconcile();
 
     return {
         state,
+        begin: () => void reconcile(),
         reconcile,
         async askPermission() {
             await notifier.permission({ ask: true });

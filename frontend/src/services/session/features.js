@@ -11,6 +11,7 @@ import { startEarlierWork } from "./startEarlierWork.js";
  * { workspace, api, user, baseUrl, token, sync }, and returns an object that screens reach as
  * `session.features.<name>`. The session calls these members of it, where present:
  *
+ * - `begin()`: once the first screen has had time to draw
  * - `syncStep()`: at the end of each sync that reached the server; an error shows in the banner
  * - `describeUnsynced()`: what signing out would lose, as "2 files", or null
  * - `stop()`: when the session ends for any reason

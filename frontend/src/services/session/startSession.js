@@ -20,6 +20,7 @@ import { FEATURES } from "./features.js";
 export { takeOverStorage } from "../database/claimStorage";
 
 const PATIENCE_MS = 2000;
+const FIRST_SCREEN_MS = 150;
 
 async function describeUnsyncedRecords(db, editors) {
     const counts = {
@@ -34,6 +35,9 @@ async function describeUnsyncedRecords(db, editors) {
 
 /** Opens an account's data on this device and keeps it in sync until `stop`. */
 export async function startSession({ token, user }, onSyncState) {
+    const baseUrl = serverAddress();
+    const requests = new AbortController();
+    const api = createApi({ baseUrl, token, signal: requests.signal });
     const workspace = await openWorkspace({
         database: await deviceDatabase(),
         userId: deviceAccountId(user.id),
@@ -41,9 +45,6 @@ export async function startSession({ token, user }, onSyncState) {
         newId: randomUUID,
         sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     });
-    const baseUrl = serverAddress();
-    const requests = new AbortController();
-    const api = createApi({ baseUrl, token, signal: requests.signal });
     const editors = createEditors(workspace);
     const stopProtecting = await protectLastWords(editors, user.id);
 
@@ -64,8 +65,14 @@ export async function startSession({ token, user }, onSyncState) {
         features[name] = start({ workspace, api, user, baseUrl, token, sync: engine.sync });
     }
     const watch = createWatcher({ workspace, api, engine, onTeamChange: features.team.markStale });
+    function begin() {
+        stoppers.push(startSyncTriggers(workspace, engine, watch));
+        for (const feature of Object.values(features)) feature.begin?.();
+    }
+    // A new device has nothing to draw until it has synced.
+    const beginning = setTimeout(begin, workspace.getSyncState().caughtUp ? FIRST_SCREEN_MS : 0);
     const stoppers = [
-        startSyncTriggers(workspace, engine, watch),
+        () => clearTimeout(beginning),
         onStorageWanted(editors.flushAll),
         stopProtecting,
         engine.stop,
