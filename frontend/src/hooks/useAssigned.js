@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { findAssigned } from "../services/team/assignedIdeas.js";
+import { countAssigned, findAssigned, listAssigned } from "../services/team/assignedIdeas.js";
 import { useLocalQuery } from "./useLocalQuery.js";
+import { usePagedQuery } from "./usePagedQuery.js";
 
 /** Runs a query of services/team/assignedIdeas.js, and again when those ideas change. */
 export const useAssignedQuery = (key, query, options) =>
@@ -10,6 +11,14 @@ export const useAssignedQuery = (key, query, options) =>
         (workspace) => workspace.read(query),
         options,
     ).data;
+
+/** How many ideas are assigned in `total`, and how many of them are `awaited`. */
+export const useAssignedCounts = () => useAssignedQuery(["counts"], countAssigned) ?? {};
+
+export const useAssignedList = (onlyAwaited) =>
+    usePagedQuery(["assigned", "list", onlyAwaited], ["assignedIdeas"], (workspace, limit) =>
+        workspace.read((db) => listAssigned(db, { onlyAwaited, limit })),
+    );
 
 /** The assigned idea that the address names: undefined while loading, null if there is none. */
 export function useOpenedAssignment() {

@@ -2,10 +2,8 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { cutText, formatCount, isBlank } from "../../../../domain/text.js";
-import { useAssignedQuery } from "../../hooks/useAssigned.js";
-import { usePagedQuery } from "../../hooks/usePagedQuery.js";
+import { useAssignedCounts, useAssignedList } from "../../hooks/useAssigned.js";
 import { useStanding } from "../../hooks/useTeam.js";
-import { countAssigned, listAssigned } from "../../services/team/assignedIdeas.js";
 import { Card } from "../shared/Card.js";
 import { ChoiceChips } from "../shared/ChoiceChips.js";
 import { EmptyState } from "../shared/EmptyState.js";
@@ -59,15 +57,11 @@ function NothingAssigned() {
 
 /** The ideas that others have assigned to this account, by recording date. */
 export function AssignedList() {
-    const { total, awaited } = useAssignedQuery(["counts"], countAssigned) ?? {};
+    const { total, awaited } = useAssignedCounts();
     const [wantsAwaited, setWantsAwaited] = useState(false);
     const mixed = awaited > 0 && awaited < total;
     const onlyAwaited = mixed && wantsAwaited;
-    const { items, loadMore } = usePagedQuery(
-        ["assigned", "list", onlyAwaited],
-        ["assignedIdeas"],
-        (workspace, limit) => workspace.read((db) => listAssigned(db, { onlyAwaited, limit })),
-    );
+    const { items, loadMore } = useAssignedList(onlyAwaited);
 
     return (
         <>

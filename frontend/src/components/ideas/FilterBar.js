@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { withoutHidden } from "../../../../domain/labels.js";
 import { STAGE_NAMES } from "../../../../domain/stages.js";
+import { useFirstFrameDone } from "../../hooks/useFirstFrameDone.js";
 import { useIdeaCounts } from "../../hooks/useIdeaCounts.js";
 import { useCategories } from "../../hooks/useLabels.js";
 import { UNCATEGORISED } from "../../services/ideas/cards.js";
@@ -13,9 +14,15 @@ import { categoryName } from "./describeIdea.js";
 import { SortAndStageDialog } from "./SortAndStageDialog.js";
 import { StatusSwitches } from "./StatusSwitches.js";
 
+const IN_SIGHT = 5;
+
+/** The chips that are scrolled out of sight are drawn a frame later. */
+const useChipLimit = () => (useFirstFrameDone() ? Infinity : IN_SIGHT);
+
 // The two rows stay as they are while a search is typed.
 const CategoryChips = memo(function CategoryChips({ categoryId, update }) {
     const categories = useCategories();
+    const limit = useChipLimit();
     const usedIds = Object.keys(useIdeaCounts("categoryId") ?? {});
     const offersUncategorised =
         categoryId === UNCATEGORISED ||
@@ -30,7 +37,7 @@ const CategoryChips = memo(function CategoryChips({ categoryId, update }) {
     ];
     return (
         <ChipRow label="Category" role="radiogroup">
-            {options.map(({ id, name, color }) => (
+            {options.slice(0, limit).map(({ id, name, color }) => (
                 <Chip
                     key={id}
                     role="radio"
@@ -45,6 +52,7 @@ const CategoryChips = memo(function CategoryChips({ categoryId, update }) {
 });
 
 const StatusChips = memo(function StatusChips({ statusIds, noStatus, stage, update }) {
+    const limit = useChipLimit();
     const toggle = (id, on) =>
         update({
             noStatus: false,
@@ -61,7 +69,7 @@ const StatusChips = memo(function StatusChips({ statusIds, noStatus, stage, upda
                     onPress={() => update({ stage: null })}
                 />
             )}
-            <StatusSwitches statusIds={statusIds} onToggle={toggle} />
+            <StatusSwitches statusIds={statusIds} onToggle={toggle} limit={limit} />
             <Chip
                 small
                 role="checkbox"

@@ -24,13 +24,15 @@ export function StatusSwitch({ status, on, onToggle, ...props }) {
 }
 
 /** Each visible status as a StatusSwitch, for a ChipRow. */
-export function StatusSwitches({ statusIds, onToggle }) {
-    return withoutHidden(useStatuses()).map((status) => (
-        <StatusSwitch
-            key={status.id}
-            status={status}
-            on={statusIds.includes(status.id)}
-            onToggle={onToggle}
-        />
-    ));
+export function StatusSwitches({ statusIds, onToggle, limit }) {
+    return withoutHidden(useStatuses())
+        .slice(0, limit)
+        .map((status) => (
+            <StatusSwitch
+                key={status.id}
+                status={status}
+                on={statusIds.includes(status.id)}
+                onToggle={onToggle}
+            />
+        ));
 }

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack, usePathname } from "expo-router";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useAuth } from "../../context/useAuth.js";
 import { useLocalQueryClient } from "../../hooks/useLocalQuery.js";
 import { SyncBanner } from "../sync/SyncBanner.js";
@@ -12,7 +12,8 @@ function Gate({ children }) {
     const { phase, hasSignIn, error } = useAuth();
     const path = usePathname();
     // The usual launch builds it meanwhile. Any other address would be lost if the opening failed.
-    if (phase === "opening") return hasSignIn && path === "/" && children;
+    const buildsEarly = useDeferredValue(hasSignIn, false);
+    if (phase === "opening") return buildsEarly && path === "/" && children;
     // A mailed link opens in a new tab, often while another one holds the database.
     const resetting = path === "/reset-password" && error?.code !== "insecure_page";
     return phase === "blocked" && !resetting ? <BlockedScreen error={error} /> : children;

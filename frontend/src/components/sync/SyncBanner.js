@@ -3,8 +3,10 @@ import { View } from "react-native";
 import { countOf } from "../../../../domain/text.js";
 import { useSyncState } from "../../context/useSyncState.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { useElapsed } from "../../hooks/useElapsed.js";
 import { useAppIsBehind, usePendingCount, useRejections } from "../../hooks/useSyncSummary.js";
 import { explain } from "../../services/explain.js";
+import { FIRST_SCREEN_MS } from "../../services/session/startSession.js";
 import { LostMarksLine } from "../assigned/LostMarksLine.js";
 import { Icon } from "../shared/Icon.js";
 import { Text } from "../shared/Text.js";
@@ -62,6 +64,7 @@ function RejectedLine() {
 
 /** Shows above every screen while sync is not simply working. */
 export function SyncBanner() {
+    if (!useElapsed(FIRST_SCREEN_MS)) return null;
     return (
         <>
             <ConnectionLine />

@@ -20,7 +20,8 @@ import { FEATURES } from "./features.js";
 export { takeOverStorage } from "../database/claimStorage";
 
 const PATIENCE_MS = 2000;
-const FIRST_SCREEN_MS = 150;
+/** Work in the background leaves this much time to the first screen. */
+export const FIRST_SCREEN_MS = 150;
 
 async function describeUnsyncedRecords(db, editors) {
     const counts = {

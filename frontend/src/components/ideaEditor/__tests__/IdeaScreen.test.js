@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { newAccount, renderApp } from "../../../../testing/renderApp.js";
 import { find, press } from "../../../../testing/user.js";
+import { useAuth } from "../../../context/useAuth.js";
 
 const layOut = (view, width) => fireEvent(view, "layout", { nativeEvent: { layout: { width } } });
 
@@ -33,4 +34,33 @@ test("statuses fold to two rows behind those that are on, and a linked file open
 
     await press("Brief");
     expect(await find(/^Linked idea, Lamp/)).toBeOnTheScreen();
+});
+
+test("an idea that waits behind a long write can be left again", async () => {
+    const account = await newAccount();
+    await account.add("ideas", { title: "Lamp" });
+    await renderApp({ account });
+    await find(/^Lamp/);
+    let finishWrite;
+    const written = new Promise((resolve) => (finishWrite = resolve));
+    useAuth.getState().session.workspace.transact(() => written);
+    try {
+        await press(/^Lamp/);
+        await press("Back");
+        expect(screen.queryByLabelText("Title")).toBeNull();
+        await find("New idea");
+    } finally {
+        finishWrite();
+    }
+});
+
+test("a long script opens whole in its field, and its row has its read time", async () => {
+    const account = await newAccount();
+    const ideaId = await account.add("ideas", { title: "Lamp" });
+    const body = "Turn the lamp on now.\n".repeat(300);
+    await account.add("versions", { ideaId, format: "youtube", body });
+    await renderApp({ account });
+    await press(/^Lamp/);
+    fireEvent.press(await screen.findByText("10:00 / 12:00"));
+    expect(await screen.findByLabelText("Script")).toHaveDisplayValue(body);
 });
