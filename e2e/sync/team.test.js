@@ -4,7 +4,11 @@ import { test } from "node:test";
 import { change, signUp } from "../../backend/tests/support/client.js";
 import { assign, assignedTo, invite, join, newMember } from "../../backend/tests/support/team.js";
 import { createApi } from "../../frontend/src/services/api/client.js";
-import { listAssigned, queuedMarks, queueMark } from "../../frontend/src/services/team/assignedIdeas.js";
+import {
+    listAssigned,
+    queuedMarks,
+    queueMark,
+} from "../../frontend/src/services/team/assignedIdeas.js";
 import { startTeam } from "../../frontend/src/services/team/startTeam.js";
 import { readStanding, readTeamState } from "../../frontend/src/services/team/teamState.js";
 import { startDevice } from "./device.js";

@@ -6,7 +6,7 @@ import { CARD_TABLES } from "../services/ideas/cards.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 import { usePageLimit } from "./usePageLimit.js";
 
-const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 10]));
+const FIRST_PAGES = Object.fromEntries(STAGES.map((stage) => [stage, 12]));
 
 /**
  * The columns for a filter, each growing by `loadMore(stage)`. `move(idea, stage)` shows at once,

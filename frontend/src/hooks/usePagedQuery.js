@@ -1,7 +1,7 @@
 import { usePageLimit } from "./usePageLimit.js";
 import { useSearchQuery } from "./useSearchQuery.js";
 
-const FIRST_PAGE = 14;
+const FIRST_PAGE = 16;
 
 /**
  * A list that grows as it is scrolled, so that it opens as quickly at any size. `read` gets the

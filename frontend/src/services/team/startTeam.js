@@ -1,6 +1,12 @@
 import { unexpectedReply } from "../api/client.js";
 import { createQueue } from "../taskQueue.js";
-import { findAssigned, loseMark, queuedMarks, removeMarks, storeAssigned } from "./assignedIdeas.js";
+import {
+    findAssigned,
+    loseMark,
+    queuedMarks,
+    removeMarks,
+    storeAssigned,
+} from "./assignedIdeas.js";
 import { readStanding, readTeamState, saveTeamState } from "./teamState.js";
 
 function unlessAccessEnded(error) {
